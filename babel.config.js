@@ -1,0 +1,3 @@
+module.exports = {
+  presets: [['babel-preset-expo', { native: { unstable_transformProfile: 'hermes-stable' } }]],
+};
