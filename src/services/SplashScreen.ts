@@ -1,0 +1,4 @@
+export interface SplashScreen {
+  /** Safe to call more than once. */
+  hideSplash(): void;
+}
