@@ -1,0 +1,6 @@
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const RADIUS = { input: 12, button: 16, photo: 16, card: 20, sheet: 28, pill: 999 } as const;
+
+export const MIN_TOUCH_SIZE = 44;
+export const BUTTON_HEIGHT = 50;
