@@ -1,0 +1,64 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+import { DARK_COLORS, LIGHT_COLORS } from '../../constants/colors';
+import { logError } from '../../utils/logError';
+import type { DatePickerProps } from '../DatePicker';
+
+/** The library's component reopens the dialog whenever a callback changes, losing the selection. */
+function DatePickerDialog({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  onDismiss,
+}: DatePickerProps) {
+  const reportChange = useEffectEvent(onChange);
+  const reportDismissal = useEffectEvent(onDismiss);
+  const getInitialOptions = useEffectEvent(() => ({ value, minimumDate, maximumDate }));
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...getInitialOptions(),
+      mode,
+      onValueChange: (_event, selectedValue) => reportChange(selectedValue),
+      onDismiss: () => reportDismissal(),
+      onError: error => {
+        logError('DateTimePickerAndroid.open', error);
+        reportDismissal();
+      },
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss(mode).catch(error =>
+        logError('DateTimePickerAndroid.dismiss', error),
+      );
+    };
+  }, [mode]);
+
+  return null;
+}
+
+function InlineDatePicker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  colorScheme,
+  onChange,
+}: DatePickerProps) {
+  return (
+    <DateTimePicker
+      mode={mode}
+      display={mode === 'date' ? 'inline' : 'spinner'}
+      value={value}
+      minimumDate={minimumDate}
+      maximumDate={maximumDate}
+      themeVariant={colorScheme}
+      accentColor={(colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS).action}
+      onValueChange={(_event, selectedValue) => onChange(selectedValue)}
+    />
+  );
+}
+
+export const DatePicker = Platform.OS === 'android' ? DatePickerDialog : InlineDatePicker;

@@ -1,0 +1,48 @@
+import { Platform } from 'react-native';
+import { logError } from '../../utils/logError';
+import type { PermissionControl } from '../Permission';
+import { fileSystem } from './fileSystem';
+
+type PermissionName = 'camera' | 'location' | 'motion' | 'notifications';
+
+/**
+ * Android reports only whether a permission is granted. A marker file tells a refusal (`denied`)
+ * from a permission that was never requested or whose grant expired (`undetermined`). The marker
+ * is not in the database because, like the permission, it must outlive "Delete all data".
+ */
+export function trackAndroidRefusal(
+  permissionName: PermissionName,
+  systemPermission: PermissionControl,
+): PermissionControl {
+  if (Platform.OS !== 'android') {
+    return systemPermission;
+  }
+  const markerPath = `${fileSystem.dataDirectory}/${permissionName}-permission-refused`;
+
+  async function recordRefusal(isRefused: boolean): Promise<void> {
+    try {
+      await (isRefused ? fileSystem.writeText(markerPath, '') : fileSystem.removePath(markerPath));
+    } catch (error) {
+      logError('recordRefusal', error);
+    }
+  }
+
+  return {
+    async getPermission() {
+      const status = await systemPermission.getPermission();
+      const wasRefused = await fileSystem.hasPath(markerPath);
+      if (status === 'granted' && wasRefused) {
+        await recordRefusal(false);
+      }
+      if (status === 'granted' || status === 'unavailable') {
+        return status;
+      }
+      return wasRefused ? 'denied' : 'undetermined';
+    },
+    async requestPermission() {
+      const status = await systemPermission.requestPermission();
+      await recordRefusal(status === 'denied');
+      return status;
+    },
+  };
+}
