@@ -1,4 +1,4 @@
-export interface Coordinates {
+interface Coordinates {
   lat: number;
   lon: number;
 }
@@ -14,4 +14,19 @@ export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
       Math.cos(to.lat * RADIANS_PER_DEGREE) *
       Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** The point at `fraction` (0 to 1) of the way between two nearby points. */
+export function interpolateCoordinates(
+  from: Coordinates,
+  to: Coordinates,
+  fraction: number,
+): Coordinates {
+  const lonDelta = to.lon - from.lon;
+  // Across the antimeridian, 179° to -179° is +2°, not -358°.
+  const shortestLonDelta = lonDelta - 360 * Math.round(lonDelta / 360);
+  return {
+    lat: from.lat + fraction * (to.lat - from.lat),
+    lon: from.lon + fraction * shortestLonDelta,
+  };
 }
