@@ -19,7 +19,10 @@ export interface Runtime {
 
 /** The work that a feature does outside its screens. */
 export interface FeatureLifecycle {
-  /** Runs before the first screen and after `replaceData`. It delays both, so it must be brief. */
+  /**
+   * Runs before the first screen and after `replaceData`, and delays both, so it must be brief.
+   * It must be idempotent: Retry after a failed startup runs it again.
+   */
   startFeature?(runtime: Runtime): Promise<void>;
   /**
    * Runs after `startFeature`, on foreground, at midnight and on pull-to-refresh.

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../Touchable';
+import { BarChartLabels } from './BarChartLabels';
+import { BarChartPlot } from './BarChartPlot';
+import type { ChartBar } from './ChartBar';
+import { ChartTooltip } from './ChartTooltip';
+
+interface BarChartProps {
+  /** The spoken summary. */
+  summary: string;
+  bars: readonly ChartBar[];
+  /** The height of the tallest bar. */
+  height: number;
+  /** Draws a dashed line at this value. */
+  goalValue?: number;
+  selectedKey: string | null;
+  /** Receives `null` when the selected bar is pressed again. */
+  onSelect: (key: string | null) => void;
+}
+
+export function BarChart({ selectedKey, onSelect, ...plotProps }: BarChartProps) {
+  const { bars } = plotProps;
+  const selectedIndex = bars.findIndex(bar => bar.key === selectedKey);
+  const selectedBar = bars[selectedIndex];
+
+  return (
+    <View style={styles.chart}>
+      <BarChartLabels bars={bars} labelName="valueLabel" isInvisible={selectedBar !== undefined} />
+      <View>
+        <BarChartPlot {...plotProps} selectedBar={selectedBar} />
+        <View style={styles.columns}>
+          {bars.map(bar =>
+            bar.isFuture ? (
+              <View key={bar.key} style={styles.column} />
+            ) : (
+              <Touchable
+                key={bar.key}
+                label={bar.description}
+                onPress={() => onSelect(bar === selectedBar ? null : bar.key)}
+                style={styles.column}
+              />
+            ),
+          )}
+        </View>
+        {selectedBar && (
+          <ChartTooltip
+            text={selectedBar.description}
+            positionFraction={(selectedIndex + 0.5) / bars.length}
+          />
+        )}
+      </View>
+      <BarChartLabels bars={bars} labelName="axisLabel" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: 6 },
+  columns: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { SPACING } from '../../constants/spacing';
+import { FormScrollView } from './FormScrollView';
+import { useContentPadding } from './useContentPadding';
+
+interface ScreenScrollViewProps extends ScrollViewProps {
+  hasFloatingButton?: boolean;
+}
+
+/** A screen's scrolling content, with the standard margins and a gap between its children. */
+export function ScreenScrollView({
+  hasFloatingButton = false,
+  contentContainerStyle,
+  ...scrollViewProps
+}: ScreenScrollViewProps) {
+  const padding = useContentPadding(hasFloatingButton);
+  // tabIndex lets a hardware keyboard scroll content that has no control.
+  return (
+    <FormScrollView
+      tabIndex={0}
+      {...scrollViewProps}
+      contentContainerStyle={[styles.content, padding, contentContainerStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.md } });

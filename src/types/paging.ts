@@ -1,0 +1,5 @@
+/** The operands of SQL's `LIMIT ? OFFSET ?`. */
+export interface PageBounds {
+  limit: number;
+  offset: number;
+}

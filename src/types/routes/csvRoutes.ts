@@ -1,0 +1,3 @@
+export type CsvRoutes = {
+  CsvImport: undefined;
+};

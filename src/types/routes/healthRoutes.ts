@@ -1,0 +1,3 @@
+export type HealthRoutes = {
+  Reports: undefined;
+};

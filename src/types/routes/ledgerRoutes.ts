@@ -1,0 +1,3 @@
+export type LedgerRoutes = {
+  Categories: undefined;
+};

@@ -1,0 +1,3 @@
+export type ReadingsRoutes = {
+  ReadingsHistory: undefined;
+};

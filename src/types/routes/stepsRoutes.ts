@@ -1,0 +1,3 @@
+export type StepsRoutes = {
+  Blessings: undefined;
+};

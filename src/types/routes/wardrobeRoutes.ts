@@ -1,0 +1,3 @@
+export type WardrobeRoutes = {
+  SavedOutfits: undefined;
+};
