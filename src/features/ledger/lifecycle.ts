@@ -1,0 +1,3 @@
+import type { FeatureLifecycle } from '../../types/runtime';
+
+export const ledgerLifecycle: FeatureLifecycle = {};

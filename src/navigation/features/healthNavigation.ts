@@ -1,0 +1,3 @@
+import type { FeatureNavigation } from '../types';
+
+export const healthNavigation: FeatureNavigation = { stackScreens: [] };
