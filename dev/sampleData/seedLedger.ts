@@ -1,0 +1,1 @@
+export async function seedLedger(): Promise<void> {}
