@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+import type { UrlParameters } from '../../dev/browser/urlParameters';
+import type { FakeDatabase } from '../../dev/fakes/FakeDatabase';
+
+/** Thursday 21 January 2027, 09:41. The browser's clock starts here and runs on. */
+export const START_TIME = new Date('2027-01-21T09:41:00Z');
+
+const LAUNCH_TIMEOUT_MS = 240_000;
+
+async function waitForLaunch(page: Page): Promise<void> {
+  await page.waitForFunction(() => window.previewLaunchTimes?.endMs !== undefined, null, {
+    timeout: LAUNCH_TIMEOUT_MS,
+  });
+}
+
+/** Opens the preview with these URL `parameters`, and waits until the first screen has its data. */
+export async function openPreview(page: Page, parameters: Partial<UrlParameters>): Promise<void> {
+  const query = new URLSearchParams(
+    Object.entries(parameters).map(([name, value]) => [name, String(value)]),
+  );
+  await page.goto(`/?${query}`, { timeout: LAUNCH_TIMEOUT_MS });
+  await waitForLaunch(page);
+}
+
+/** Restarts the app as after a kill. */
+export async function reloadPreview(page: Page): Promise<void> {
+  await page.reload({ timeout: LAUNCH_TIMEOUT_MS });
+  await waitForLaunch(page);
+}
+
+export function pressControl(
+  page: Page,
+  role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab',
+  name: string | RegExp,
+): Promise<void> {
+  return page.getByRole(role, { name, exact: true }).click();
+}
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return pressControl(page, 'button', name);
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return pressControl(page, 'tab', name);
+}
+
+export function enterText(page: Page, label: string, text: string): Promise<void> {
+  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+/** Makes later reads hang or fail, so that the next screen shows its loading or error state. */
+export function setReadMode(page: Page, readMode: FakeDatabase['readMode']): Promise<void> {
+  return page.evaluate(mode => {
+    window.previewServices.database.readMode = mode;
+  }, readMode);
+}
