@@ -1,7 +1,7 @@
 export const READINGS_SCHEMA = [
   `CREATE TABLE readings (
     id TEXT PRIMARY KEY,
-    takenAt TEXT NOT NULL,
+    takenAt TEXT NOT NULL CHECK (takenAt IS strftime('%Y-%m-%dT%H:%M:%fZ', takenAt)),
     date TEXT NOT NULL CHECK (date IS date(date)),
     tempC REAL CHECK (tempC BETWEEN 34.0 AND 43.0),
     feeling TEXT CHECK (feeling IN ('great', 'ok', 'tired', 'unwell')),
@@ -9,5 +9,5 @@ export const READINGS_SCHEMA = [
     CHECK (tempC IS NOT NULL OR feeling IS NOT NULL)
   ) STRICT`,
   'CREATE INDEX readingsByTakenAt ON readings (takenAt)',
-  'CREATE INDEX readingsByDate ON readings (date)',
+  'CREATE INDEX readingsByDate ON readings (date, tempC, feeling)',
 ];
