@@ -1,0 +1,4 @@
+export interface WorkoutTotals {
+  workoutCount: number;
+  activeSeconds: number;
+}
