@@ -1,0 +1,44 @@
+import type { ChartBar } from '../../../components/charts/ChartBar';
+import type { Region } from '../../../services/Region';
+import type { LocalDate } from '../../../types/calendar';
+import { formatDate } from '../../../utils/dateFormats';
+import { formatCompactNumber } from '../../../utils/numberFormats';
+import type { StepDay } from '../types';
+import { formatStepCount } from './stepFormats';
+
+const WEEK_DAY_COUNT = 7;
+
+function getWeekLabels({ date, steps }: StepDay, today: LocalDate, region: Region) {
+  const valueLabel = steps > 0 ? formatCompactNumber(steps, region) : '–';
+  return {
+    axisLabel: date === today ? 'Today' : formatDate(date, 'EEE'),
+    valueLabel: date > today ? undefined : valueLabel,
+  };
+}
+
+function getMonthLabels({ date }: StepDay, index: number) {
+  const isLabeled = index % WEEK_DAY_COUNT === 0;
+  return { axisLabel: isLabeled ? formatDate(date, 'd') : undefined };
+}
+
+export function createDailyBars(
+  days: readonly StepDay[],
+  today: LocalDate,
+  region: Region,
+): ChartBar[] {
+  return days.map((day, index) => {
+    const dateLabel = day.date === today ? 'Today' : formatDate(day.date, 'EEE d MMM');
+    const goalSuffix = day.isGoalMet ? ', goal met' : '';
+    return {
+      key: day.date,
+      value: day.steps,
+      description: `${dateLabel}: ${formatStepCount(day.steps, region)}${goalSuffix}`,
+      isCurrent: day.date === today,
+      isGoalMet: day.isGoalMet,
+      isFuture: day.date > today,
+      ...(days.length <= WEEK_DAY_COUNT
+        ? getWeekLabels(day, today, region)
+        : getMonthLabels(day, index)),
+    };
+  });
+}
