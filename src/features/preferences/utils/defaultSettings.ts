@@ -3,6 +3,7 @@ import { truncateCodePoints } from '../../../utils/text';
 import type { Settings } from '../types';
 
 export const DEFAULT_WEIGHT_KG = 70;
+export const DEFAULT_STRIDE_CM = 70;
 export const MAX_CURRENCY_LENGTH = 5;
 
 /** Countries and territories where most people live south of the equator. */
@@ -13,7 +14,7 @@ const SOUTHERN_COUNTRY_CODES = `AO AQ AR AS AU BI BO BR BW CC CD CG CK CL CX EC 
 export function getDefaultSettings({ countryCode, currencySymbol }: Region): Settings {
   return {
     weightKg: null,
-    strideCm: 70,
+    strideCm: DEFAULT_STRIDE_CM,
     theme: 'system',
     currency: truncateCodePoints(currencySymbol, MAX_CURRENCY_LENGTH),
     hemisphere: SOUTHERN_COUNTRY_CODES.includes(countryCode ?? '') ? 'southern' : 'northern',

@@ -1,18 +1,48 @@
-import { queryRequiredRow } from '../../../database/queries';
+import { queryOptionalRow, queryRequiredRow } from '../../../database/queries';
 import type { SqlExecutor } from '../../../services/Database';
 import type { DateRange, LocalDate, Timestamp } from '../../../types/calendar';
+import type { PageBounds } from '../../../types/paging';
 import type { Reading, TemperatureRange } from '../types';
 import { FEVER_THRESHOLD_C } from '../utils/feverRules';
+
+const NEWEST_FIRST = 'ORDER BY takenAt DESC, rowid DESC';
+
+/** Inserts `reading`, or replaces the stored reading that has its `id`. */
+export function upsertReading(executor: SqlExecutor, reading: Reading): Promise<void> {
+  const { id, takenAt, date, tempC, feeling, note } = reading;
+  return executor.executeStatement(
+    `INSERT OR REPLACE INTO readings (id, takenAt, date, tempC, feeling, note)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [id, takenAt, date, tempC, feeling, note],
+  );
+}
+
+export function deleteReadingById(executor: SqlExecutor, id: string): Promise<void> {
+  return executor.executeStatement('DELETE FROM readings WHERE id = ?', [id]);
+}
+
+export function findLatestReading(executor: SqlExecutor): Promise<Reading | null> {
+  return queryOptionalRow<Reading>(executor, `SELECT * FROM readings ${NEWEST_FIRST} LIMIT 1`);
+}
+
+export function listReadings(
+  executor: SqlExecutor,
+  { limit, offset }: PageBounds,
+): Promise<Reading[]> {
+  return executor.queryRows<Reading>(`SELECT * FROM readings ${NEWEST_FIRST} LIMIT ? OFFSET ?`, [
+    limit,
+    offset,
+  ]);
+}
 
 /** Lists the readings taken at or after `startTimestamp`, newest first. */
 export function listReadingsSince(
   executor: SqlExecutor,
   startTimestamp: Timestamp,
 ): Promise<Reading[]> {
-  return executor.queryRows<Reading>(
-    'SELECT * FROM readings WHERE takenAt >= ? ORDER BY takenAt DESC, rowid DESC',
-    [startTimestamp],
-  );
+  return executor.queryRows<Reading>(`SELECT * FROM readings WHERE takenAt >= ? ${NEWEST_FIRST}`, [
+    startTimestamp,
+  ]);
 }
 
 /** Lists the dates that have a feverish or "unwell" reading, in ascending order. */

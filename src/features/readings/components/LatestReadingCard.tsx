@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Card } from '../../../components/Card';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/lists/ListRow';
+import { QueryContent } from '../../../components/states/QueryContent';
+import { ACCENT_COLORS } from '../../../constants/colors';
+import { SPACING } from '../../../constants/spacing';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useServices } from '../../../hooks/useServices';
+import { useLatestReading } from '../hooks/useLatestReading';
+import { formatReadingTime } from '../utils/readingFormats';
+import { ReadingSheet } from './ReadingSheet';
+import { ReadingSummary } from './ReadingSummary';
+
+export function LatestReadingCard() {
+  const navigation = useNavigation();
+  const { region } = useServices();
+  const today = useCurrentDate();
+  const query = useLatestReading();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <QueryContent query={query} skeletonHeights={[122]} isInline>
+        {reading => (
+          <Card style={styles.card}>
+            {reading ? (
+              <ReadingSummary
+                reading={reading}
+                timeText={formatReadingTime(reading.takenAt, today, region)}
+              />
+            ) : (
+              <ListRow
+                title="No readings yet"
+                subtitle="Log your temperature or how you feel."
+                leading={<IconCircle icon={Thermometer} color={ACCENT_COLORS.green} />}
+              />
+            )}
+            <View style={styles.actions}>
+              <ButtonRow>
+                <Button
+                  label="Add reading"
+                  icon={Plus}
+                  variant="tinted"
+                  size="small"
+                  onPress={() => setIsSheetOpen(true)}
+                />
+                <Button
+                  label="Readings history"
+                  variant="text"
+                  size="small"
+                  onPress={() => navigation.navigate('ReadingsHistory')}
+                />
+              </ButtonRow>
+            </View>
+          </Card>
+        )}
+      </QueryContent>
+      {isSheetOpen && <ReadingSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 0, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  actions: { paddingHorizontal: SPACING.lg },
+});

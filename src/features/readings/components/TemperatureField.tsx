@@ -1,0 +1,80 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { FormLargeNumberField } from '../../../components/forms/FormLargeNumberField';
+import { IconButton } from '../../../components/IconButton';
+import { StatusPill } from '../../../components/StatusPill';
+import { ThemedText } from '../../../components/ThemedText';
+import { SPACING } from '../../../constants/spacing';
+import { useServices } from '../../../hooks/useServices';
+import type { ReadingFormControl } from '../hooks/useReadingForm';
+import { isFeverish } from '../utils/feverRules';
+import { adjustTemperatureText, parseTemperature } from '../utils/readingForm';
+
+const INCREMENT_C = 0.1;
+
+interface TemperatureFieldProps {
+  control: ReadingFormControl;
+  autoFocus: boolean;
+}
+
+export function TemperatureField({ control, autoFocus }: TemperatureFieldProps) {
+  const { region } = useServices();
+  const { field } = useController({ control, name: 'tempC' });
+  const hasFever = isFeverish(parseTemperature(field.value));
+
+  function adjustTemperature(offsetC: number) {
+    field.onChange(adjustTemperatureText(field.value, offsetC, region));
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <View style={styles.button}>
+          <IconButton
+            label="Decrease by 0.1 °C"
+            icon={Minus}
+            onPress={() => adjustTemperature(-INCREMENT_C)}
+          />
+        </View>
+        <View style={styles.input}>
+          <FormLargeNumberField
+            control={control}
+            name="tempC"
+            label="Temperature"
+            placeholder={`––${region.decimalSeparator}–`}
+            suffix="°C"
+            color={hasFever ? 'warning' : 'text'}
+            autoFocus={autoFocus}
+          />
+        </View>
+        <View style={styles.button}>
+          <IconButton
+            label="Increase by 0.1 °C"
+            icon={Plus}
+            onPress={() => adjustTemperature(INCREMENT_C)}
+          />
+        </View>
+      </View>
+      <View aria-live="polite" style={styles.caption}>
+        {hasFever ? (
+          <StatusPill label="Feverish" tone="warning" icon={Thermometer} />
+        ) : (
+          <ThemedText variant="secondary" color="secondaryText" maxFontSizeMultiplier={1.6}>
+            Temperature
+          </ThemedText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { alignItems: 'center' },
+  row: { width: '100%', maxWidth: 310, flexDirection: 'row' },
+  button: { marginTop: SPACING.md },
+  input: { flex: 1 },
+  caption: { minHeight: 28, justifyContent: 'center' },
+});
