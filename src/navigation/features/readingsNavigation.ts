@@ -1,3 +1,6 @@
+import { ReadingsHistoryScreen } from '../../features/readings/screens/ReadingsHistoryScreen';
 import type { FeatureNavigation } from '../types';
 
-export const readingsNavigation: FeatureNavigation = { stackScreens: [] };
+export const readingsNavigation: FeatureNavigation = {
+  stackScreens: [{ name: 'ReadingsHistory', getComponent: () => ReadingsHistoryScreen }],
+};

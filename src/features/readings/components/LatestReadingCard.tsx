@@ -11,17 +11,12 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { SPACING } from '../../../constants/spacing';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
-import { useServices } from '../../../hooks/useServices';
 import { useLatestReading } from '../hooks/useLatestReading';
-import { formatReadingTime } from '../utils/readingFormats';
 import { ReadingSheet } from './ReadingSheet';
 import { ReadingSummary } from './ReadingSummary';
 
 export function LatestReadingCard() {
   const navigation = useNavigation();
-  const { region } = useServices();
-  const today = useCurrentDate();
   const query = useLatestReading();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -31,10 +26,7 @@ export function LatestReadingCard() {
         {reading => (
           <Card style={styles.card}>
             {reading ? (
-              <ReadingSummary
-                reading={reading}
-                timeText={formatReadingTime(reading.takenAt, today, region)}
-              />
+              <ReadingSummary reading={reading} />
             ) : (
               <ListRow
                 title="No readings yet"

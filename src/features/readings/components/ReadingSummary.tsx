@@ -1,14 +1,17 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '../../../components/IconCircle';
 import { ThemedText } from '../../../components/ThemedText';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { SPACING } from '../../../constants/spacing';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
+import { useTheme } from '../../../hooks/useTheme';
 import type { Reading } from '../types';
 import { isFeverish } from '../utils/feverRules';
-import { formatFeeling, formatTemperature } from '../utils/readingFormats';
+import { formatFeeling, formatReadingTime, formatTemperature } from '../utils/readingFormats';
 import { FEELING_OPTIONS } from './feelingOptions';
 
 const FEVER_ICON = { icon: Thermometer, color: ACCENT_COLORS.amber };
@@ -16,13 +19,15 @@ const TEMPERATURE_ICON = { icon: Thermometer, color: ACCENT_COLORS.green };
 
 interface ReadingSummaryProps {
   reading: Reading;
-  timeText: string;
+  hasChevron?: boolean;
 }
 
-export function ReadingSummary({ reading, timeText }: ReadingSummaryProps) {
+export function ReadingSummary({ reading, hasChevron = false }: ReadingSummaryProps) {
   const { region } = useServices();
+  const { colors } = useTheme();
+  const today = useCurrentDate();
   const { isLargeText } = useResponsiveLayout();
-  const { tempC, feeling, note } = reading;
+  const { tempC, feeling, takenAt, note } = reading;
   const hasFever = isFeverish(tempC);
   const feelingOption = FEELING_OPTIONS.find(option => option.feeling === feeling);
   const { icon, color } = hasFever ? FEVER_ICON : (feelingOption ?? TEMPERATURE_ICON);
@@ -47,7 +52,7 @@ export function ReadingSummary({ reading, timeText }: ReadingSummaryProps) {
             </ThemedText>
           )}
           {hasFever && ' · '}
-          {timeText}
+          {formatReadingTime(takenAt, today, region)}
         </ThemedText>
         {note !== '' && (
           <ThemedText variant="secondary" style={styles.note}>
@@ -55,6 +60,7 @@ export function ReadingSummary({ reading, timeText }: ReadingSummaryProps) {
           </ThemedText>
         )}
       </View>
+      {hasChevron && <ChevronRight size={18} color={colors.secondaryText} style={styles.chevron} />}
     </View>
   );
 }
@@ -67,5 +73,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
+  chevron: { alignSelf: 'center', marginHorizontal: -SPACING.xs },
   note: { marginTop: SPACING.xs },
 });

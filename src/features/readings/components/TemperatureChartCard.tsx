@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { LineChart } from '../../../components/charts/LineChart';
+import { SegmentedControl } from '../../../components/forms/SegmentedControl';
+import { QueryContent } from '../../../components/states/QueryContent';
+import { ThemedText } from '../../../components/ThemedText';
+import { SPACING } from '../../../constants/spacing';
+import { useServices } from '../../../hooks/useServices';
+import { useTemperatureChart } from '../hooks/useTemperatureChart';
+import { FEVER_THRESHOLD_C } from '../utils/feverRules';
+import { formatTemperature } from '../utils/readingFormats';
+import { formatPointRange } from '../utils/temperatureChart';
+
+export const CHART_CARD_HEIGHT = 338;
+
+const PERIOD_OPTIONS = ['3', '7', '30'].map(value => ({ value, label: `${value} days` }));
+
+export function TemperatureChartCard() {
+  const { region } = useServices();
+  const [dayCount, setDayCount] = useState(7);
+  const query = useTemperatureChart(dayCount);
+
+  return (
+    <QueryContent query={query} skeletonHeights={[CHART_CARD_HEIGHT]} isInline>
+      {({ points, axisLabels }) => {
+        const title = `Temperature, last ${dayCount} days`;
+        const rangeText = points.length > 0 ? formatPointRange(points, region) : 'None taken';
+        return (
+          <Card style={styles.card}>
+            <View>
+              <ThemedText variant="secondary" color="secondaryText">
+                {title}
+              </ThemedText>
+              <ThemedText variant="heading">{rangeText}</ThemedText>
+            </View>
+            <LineChart
+              summary={`${title}: ${rangeText}`}
+              points={points}
+              axisLabels={axisLabels}
+              height={148}
+              thresholdValue={FEVER_THRESHOLD_C}
+              thresholdLabel={`Feverish from ${formatTemperature(FEVER_THRESHOLD_C, region)}`}
+            />
+            <SegmentedControl
+              label="Period"
+              options={PERIOD_OPTIONS}
+              value={String(dayCount)}
+              onChange={value => setDayCount(Number(value))}
+            />
+          </Card>
+        );
+      }}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });
