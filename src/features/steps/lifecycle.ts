@@ -1,8 +1,21 @@
 import type { FeatureLifecycle } from '../../types/runtime';
 import { getHealthSync } from './service/healthSync';
+import { getLiveStepCounter } from './service/liveStepCounter';
 
-export const stepsLifecycle: FeatureLifecycle = {
-  startFeature: async runtime => getHealthSync(runtime).enableSyncs(),
-  refreshData: runtime => getHealthSync(runtime).syncSteps(),
-  stopFeature: async runtime => getHealthSync(runtime).disableSyncs(),
-};
+export const stepsLifecycle = {
+  async startFeature(runtime) {
+    getHealthSync(runtime).enableSyncs();
+    getLiveStepCounter(runtime).enableCounting();
+  },
+  async refreshData(runtime) {
+    await Promise.all([
+      getHealthSync(runtime).syncSteps(),
+      getLiveStepCounter(runtime).refreshCounter(),
+    ]);
+  },
+  updateDerivedData: runtime => getLiveStepCounter(runtime).refreshCounter(),
+  async stopFeature(runtime) {
+    getHealthSync(runtime).disableSyncs();
+    getLiveStepCounter(runtime).disableCounting();
+  },
+} satisfies FeatureLifecycle;

@@ -1,3 +1,4 @@
 export type StepsRoutes = {
   Blessings: undefined;
+  StepHistory: undefined;
 };

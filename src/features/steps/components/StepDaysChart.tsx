@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { BarChart } from '../../../components/charts/BarChart';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
-import { sumNumbers } from '../../../utils/sumNumbers';
-import { pluralizeNoun } from '../../../utils/text';
 import type { StepDay } from '../types';
 import { createDailyBars } from '../utils/stepChartBars';
-import { formatStepCount } from '../utils/stepFormats';
+import { formatDayCount, formatStepCount } from '../utils/stepFormats';
+import { summarizeStepDays } from '../utils/summarizeStepDays';
 
 interface StepDaysChartProps {
   /** A week or a month of consecutive days. The goal line is that of the last one. */
@@ -14,16 +13,15 @@ interface StepDaysChartProps {
   height?: number;
 }
 
-export function StepDaysChart({ days, height = 72 }: StepDaysChartProps) {
+export function StepDaysChart({ days, height = 68 }: StepDaysChartProps) {
   const { region } = useServices();
   const today = useCurrentDate();
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
 
-  const total = formatStepCount(sumNumbers(days.map(day => day.steps)), region);
-  const goalDayCount = days.filter(day => day.isGoalMet).length;
+  const { totalSteps, goalDayCount } = summarizeStepDays(days);
   return (
     <BarChart
-      summary={`Steps by day: ${total} in total, goal met on ${goalDayCount} ${pluralizeNoun(goalDayCount, 'day')}`}
+      summary={`Steps by day: ${formatStepCount(totalSteps, region)} in total, goal met on ${formatDayCount(goalDayCount, region)}`}
       bars={createDailyBars(days, today, region)}
       height={height}
       goalValue={days.at(-1)?.goalSteps}

@@ -16,7 +16,7 @@ const ACTION_LABELS: Partial<Record<HealthAccessStatus, string>> = {
   denied: 'Open settings',
 };
 
-interface HealthAccess {
+export interface HealthAccess {
   /** `undefined` while it loads. */
   status: HealthAccessStatus | undefined;
   /** Connects, installs or opens settings. `undefined` if `status` leaves the user nothing to do. */

@@ -10,15 +10,26 @@ import { readDailyStepsByDate } from './dailyStepsRepository';
 
 const INITIAL_STREAK_DAY_COUNT = 16;
 
-/** Returns one entry per date of `range`, oldest first. A date without data has 0 steps. */
-export async function listStepDays(executor: SqlExecutor, range: DateRange): Promise<StepDay[]> {
+/** Resolves with a lookup function for the dates of `range`. */
+async function loadStepDays(executor: SqlExecutor, range: DateRange) {
   const goalHistory = await listGoalHistory(executor);
   const rowsByDate = await readDailyStepsByDate(executor, range);
-  return listDates(range).map(date => {
+  return (date: LocalDate): StepDay => {
     const { steps = 0, pointsAwarded = 0 } = rowsByDate.get(date) ?? {};
     const goalSteps = findGoalOnDate(goalHistory, 'daily_steps', date).target;
     return { date, steps, goalSteps, isGoalMet: steps >= goalSteps, points: pointsAwarded };
-  });
+  };
+}
+
+/** Returns one entry per date of `range`, oldest first. A date without data has 0 steps. */
+export async function listStepDays(executor: SqlExecutor, range: DateRange): Promise<StepDay[]> {
+  const getStepDay = await loadStepDays(executor, range);
+  return listDates(range).map(getStepDay);
+}
+
+export async function readStepDay(executor: SqlExecutor, date: LocalDate): Promise<StepDay> {
+  const getStepDay = await loadStepDays(executor, { startDate: date, endDate: date });
+  return getStepDay(date);
 }
 
 /** Doubles the range until it contains the streak's start, so older history is never read. */

@@ -2,7 +2,19 @@ import type { Region } from '../../../services/Region';
 import { formatNumber } from '../../../utils/numberFormats';
 import { pluralizeNoun } from '../../../utils/text';
 
+const CM_PER_KM = 100_000;
+
 /** Returns "1 step" or "8,432 steps". */
 export function formatStepCount(steps: number, region: Region): string {
   return `${formatNumber(steps, region)} ${pluralizeNoun(steps, 'step')}`;
+}
+
+/** Returns "1 day" or "12 days". */
+export function formatDayCount(dayCount: number, region: Region): string {
+  return `${formatNumber(dayCount, region)} ${pluralizeNoun(dayCount, 'day')}`;
+}
+
+/** Returns the kilometres that `steps` cover, with one decimal and no unit. */
+export function formatDistanceKm(steps: number, strideCm: number, region: Region): string {
+  return formatNumber((steps * strideCm) / CM_PER_KM, region, 1);
 }

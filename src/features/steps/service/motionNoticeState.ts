@@ -1,0 +1,3 @@
+import { defineDeviceState } from '../../../database/deviceState';
+
+export const motionNoticeDismissedState = defineDeviceState('motionNoticeDismissed', false);
