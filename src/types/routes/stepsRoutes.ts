@@ -1,4 +1,7 @@
+import type { LocalMonth } from '../calendar';
+
 export type StepsRoutes = {
   Blessings: undefined;
-  StepHistory: undefined;
+  /** Opens on `month`, or else on the current week. */
+  StepHistory: { month: LocalMonth } | undefined;
 };

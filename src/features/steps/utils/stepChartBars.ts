@@ -2,9 +2,11 @@ import type { ChartBar } from '../../../components/charts/ChartBar';
 import type { Region } from '../../../services/Region';
 import type { LocalDate } from '../../../types/calendar';
 import { formatDate } from '../../../utils/dateFormats';
+import { toLocalMonth } from '../../../utils/dates';
 import { formatCompactNumber } from '../../../utils/numberFormats';
 import type { StepDay } from '../types';
-import { formatStepCount } from './stepFormats';
+import { formatDayResult, formatStepCount } from './stepFormats';
+import { summarizeByMonth } from './summarizeStepDays';
 
 const WEEK_DAY_COUNT = 7;
 
@@ -28,11 +30,10 @@ export function createDailyBars(
 ): ChartBar[] {
   return days.map((day, index) => {
     const dateLabel = day.date === today ? 'Today' : formatDate(day.date, 'EEE d MMM');
-    const goalSuffix = day.isGoalMet ? ', goal met' : '';
     return {
       key: day.date,
       value: day.steps,
-      description: `${dateLabel}: ${formatStepCount(day.steps, region)}${goalSuffix}`,
+      description: `${dateLabel}: ${formatDayResult(day, region)}`,
       isCurrent: day.date === today,
       isGoalMet: day.isGoalMet,
       isFuture: day.date > today,
@@ -41,4 +42,21 @@ export function createDailyBars(
         : getMonthLabels(day, index)),
     };
   });
+}
+
+/** Plots daily averages, so that a short or unfinished month compares fairly with the others. */
+export function createMonthlyBars(
+  days: readonly StepDay[],
+  today: LocalDate,
+  region: Region,
+): ChartBar[] {
+  const currentMonth = toLocalMonth(today);
+  return summarizeByMonth(days).map(({ month, averageSteps }) => ({
+    key: month,
+    value: averageSteps,
+    description: `${formatDate(month, 'MMMM')}: ${formatStepCount(averageSteps, region)} a day`,
+    axisLabel: formatDate(month, 'MMMMM'),
+    isCurrent: month === currentMonth,
+    isFuture: month > currentMonth,
+  }));
 }

@@ -1,0 +1,124 @@
+import { expect, type Page } from '@playwright/test';
+import type { HealthAvailability } from '../../src/services/HealthStore';
+import { captureScreen, scrollToEnd } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { pressButton, pressControl, setReadMode } from '../support/previewActions';
+
+const DAY_MS = 86_400_000;
+
+function returnToForeground(page: Page, elapsedMs = 0): Promise<void> {
+  return page.evaluate(offsetMs => {
+    const { appVisibility, clock } = window.previewServices;
+    appVisibility.setForeground(false);
+    clock.offsetMs += offsetMs;
+    appVisibility.setForeground(true);
+  }, elapsedMs);
+}
+
+async function setHealthAvailability(page: Page, availability: HealthAvailability): Promise<void> {
+  await page.evaluate(value => {
+    window.previewServices.healthStore.availability = value;
+  }, availability);
+  await returnToForeground(page);
+}
+
+for (const scenario of ['sample', 'extreme'] as const) {
+  const state = scenario === 'sample' ? 'full' : scenario;
+
+  test(`Steps and Blessings with ${scenario} data`, async ({ page, openApp }) => {
+    await openApp({ scenario });
+    await expect(page.getByText('Goal reached!', { exact: true })).toBeHidden();
+    await captureScreen(page, `steps-tab-${state}`);
+    await scrollToEnd(page);
+    await pressButton(page, /^Sat 16 Jan/);
+    await captureScreen(page, `steps-tab-${state}-end`);
+
+    await pressButton(page, /^Blessings/);
+    await captureScreen(page, `steps-blessings-${state}`);
+    await pressControl(page, 'radio', /^Wednesday 20 January/);
+    await page.getByText('Each saved workout').scrollIntoViewIfNeeded();
+    await captureScreen(page, `steps-blessings-${state}-day`);
+    await scrollToEnd(page);
+    await captureScreen(page, `steps-blessings-${state}-end`);
+  });
+
+  test(`Step history with ${scenario} data`, async ({ page, openApp }) => {
+    await openApp({ scenario });
+    await pressButton(page, /^Step history/);
+    await captureScreen(page, `steps-history-${state}-week`);
+    await pressControl(page, 'radio', 'Month');
+    await pressButton(page, /^Tue 12 Jan/);
+    await captureScreen(page, `steps-history-${state}-month`);
+    await pressControl(page, 'radio', 'Year');
+    await pressButton(page, 'Previous year');
+    await captureScreen(page, `steps-history-${state}-year`);
+    await scrollToEnd(page);
+    await captureScreen(page, `steps-history-${state}-year-end`);
+  });
+}
+
+test('empty states', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty', stepCount: 0 });
+  await captureScreen(page, 'steps-tab-no-steps');
+  await pressButton(page, /^Blessings/);
+  await captureScreen(page, 'steps-blessings-empty');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Step history/);
+  await captureScreen(page, 'steps-history-empty');
+});
+
+test('health access notices', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty', healthPermission: 'denied' });
+  await captureScreen(page, 'steps-tab-denied');
+  await setHealthAvailability(page, 'install-required');
+  await captureScreen(page, 'steps-tab-install-required');
+  await setHealthAvailability(page, 'unsupported');
+  await captureScreen(page, 'steps-tab-unsupported');
+
+  await page.evaluate(() =>
+    window.previewServices.database.executeStatement(
+      "DELETE FROM deviceState WHERE key = 'healthAccessRequested'",
+    ),
+  );
+  await setHealthAvailability(page, 'available');
+  await captureScreen(page, 'steps-tab-not-connected');
+});
+
+test('a slow health store without motion access', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty', motionPermission: 'denied' });
+  await page.evaluate(() => {
+    window.previewServices.healthStore.waitBeforeReply = () => new Promise(() => {});
+  });
+  await returnToForeground(page);
+  await page.getByText('Showing your saved steps').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'steps-tab-slow-store');
+});
+
+test('the goal celebration', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample', stepCount: 9_990 });
+  await page.evaluate(() => window.previewServices.pedometer.emitSteps(12));
+  await page.getByText('Goal reached!', { exact: true }).waitFor();
+  await captureScreen(page, 'steps-tab-celebration');
+});
+
+for (const [readMode, state] of [
+  ['pending', 'loading'],
+  ['failing', 'error'],
+] as const) {
+  test(`${state} states`, async ({ page, openApp }) => {
+    await openApp({ scenario: 'empty' });
+    await setReadMode(page, readMode);
+    await pressButton(page, /^Blessings/);
+    await captureScreen(page, `steps-blessings-${state}`);
+    await pressButton(page, 'Back');
+    await pressButton(page, /^Step history/);
+    await captureScreen(page, `steps-history-${state}`);
+  });
+}
+
+test('a failed read on Steps', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await setReadMode(page, 'failing');
+  await returnToForeground(page, DAY_MS);
+  await captureScreen(page, 'steps-tab-error');
+});

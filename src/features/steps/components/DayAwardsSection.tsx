@@ -1,0 +1,82 @@
+import Footprints from 'lucide-react-native/icons/footprints';
+import Target from 'lucide-react-native/icons/target';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Timer from 'lucide-react-native/icons/timer';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { SectionTitle } from '../../../components/lists/SectionTitle';
+import { ACCENT_COLORS } from '../../../constants/colors';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useServices } from '../../../hooks/useServices';
+import { formatFullDate } from '../../../utils/dateFormats';
+import type { StepDay, WorkoutActivity } from '../types';
+import {
+  calculateStepPoints,
+  calculateWorkoutPoints,
+  GOAL_MET_POINTS,
+} from '../utils/blessingPoints';
+import { formatStepCount } from '../utils/stepFormats';
+import { PointsRow } from './PointsRow';
+
+interface DayAwardsSectionProps {
+  day: StepDay;
+  workouts: readonly WorkoutActivity[];
+  isSickDay: boolean;
+}
+
+function WorkoutRow({ workout: { mode, activeSeconds } }: { workout: WorkoutActivity }) {
+  const modeLabel = mode.charAt(0).toUpperCase() + mode.slice(1);
+  const points = calculateWorkoutPoints(activeSeconds);
+  return (
+    <PointsRow
+      title={`${modeLabel}, ${Math.floor(activeSeconds / 60)} min`}
+      subtitle={points === 0 ? 'Too short to earn points' : undefined}
+      icon={Timer}
+      color={ACCENT_COLORS.orange}
+      points={points}
+    />
+  );
+}
+
+export function DayAwardsSection({ day, workouts, isSickDay }: DayAwardsSectionProps) {
+  const { region } = useServices();
+  const today = useCurrentDate();
+  const isToday = day.date === today;
+  return (
+    <>
+      <SectionTitle title={formatFullDate(day.date, today)} detail={`${day.points} earned`} />
+      <ListGroup>
+        <PointsRow
+          title={formatStepCount(day.steps, region)}
+          icon={Footprints}
+          color={ACCENT_COLORS.blue}
+          points={calculateStepPoints(day.steps)}
+        />
+        {day.isGoalMet ? (
+          <PointsRow
+            title="Daily goal met"
+            icon={Target}
+            color={ACCENT_COLORS.green}
+            points={GOAL_MET_POINTS}
+          />
+        ) : (
+          <PointsRow
+            title={`${formatStepCount(day.goalSteps - day.steps, region)} ${isToday ? 'to your goal' : 'short of your goal'}`}
+            icon={Target}
+            color={ACCENT_COLORS.slate}
+          />
+        )}
+        {workouts.map(workout => (
+          <WorkoutRow key={workout.id} workout={workout} />
+        ))}
+        {isSickDay && !day.isGoalMet && (
+          <PointsRow
+            title="Sick day"
+            subtitle="Resting doesn't break your streak"
+            icon={Thermometer}
+            color={ACCENT_COLORS.amber}
+          />
+        )}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { DateRange, LocalDate } from '../../../types/calendar';
+import { formatDate, formatDateRange, formatMonth } from '../../../utils/dateFormats';
+import { getMonthRange, getWeekRange, shiftDate, toLocalMonth } from '../../../utils/dates';
+
+export type HistoryUnit = 'week' | 'month' | 'year';
+
+export interface HistoryPeriod extends DateRange {
+  unit: HistoryUnit;
+}
+
+/** Returns the calendar week, month or year that contains `date`. */
+export function getHistoryPeriod(unit: HistoryUnit, date: LocalDate): HistoryPeriod {
+  if (unit === 'week') return { unit, ...getWeekRange(date) };
+  if (unit === 'month') return { unit, ...getMonthRange(toLocalMonth(date)) };
+  const year = formatDate(date, 'yyyy');
+  return { unit, startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+export function shiftHistoryPeriod(period: HistoryPeriod, periodOffset: -1 | 1): HistoryPeriod {
+  const boundaryDate = periodOffset < 0 ? period.startDate : period.endDate;
+  return getHistoryPeriod(period.unit, shiftDate(boundaryDate, periodOffset));
+}
+
+/** Returns "18–24 January", "January 2027" or "2027". */
+export function formatHistoryPeriod(period: HistoryPeriod, today: LocalDate): string {
+  if (period.unit === 'week') return formatDateRange(period, today);
+  if (period.unit === 'month') return formatMonth(toLocalMonth(period.startDate));
+  return formatDate(period.startDate, 'yyyy');
+}
