@@ -1,4 +1,4 @@
-import { NitroSQLite, open, type NitroSQLiteConnection } from 'react-native-nitro-sqlite';
+import { NitroSQLite, type NitroSQLiteConnection } from 'react-native-nitro-sqlite';
 import { logError } from '../../utils/logError';
 import type { Database, SqlExecutor, SqlValue } from '../Database';
 import { createTaskQueue } from './createTaskQueue';
@@ -38,7 +38,7 @@ export function createDatabase(): Database {
     }
     await prepareDataDirectory();
     closeStaleConnection();
-    connection = open({ name: DATABASE_NAME, location: DATA_DIRECTORY_NAME });
+    connection = NitroSQLite.open({ name: DATABASE_NAME, location: DATA_DIRECTORY_NAME });
   }
 
   async function runSql<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
