@@ -1,0 +1,93 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useEffect, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { announceAlert } from '../../../components/announceAlert';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/screen/Screen';
+import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
+import {
+  OrbitIllustration,
+  type OrbitIllustrationProps,
+} from '../../../components/states/OrbitIllustration';
+import { ThemedText } from '../../../components/ThemedText';
+import { SPACING } from '../../../constants/spacing';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
+import type { LabeledAction } from '../../../types/action';
+import type { PageNavigation } from '../types';
+import { PageIndicator } from './PageIndicator';
+
+interface OnboardingPageProps extends Omit<OrbitIllustrationProps, 'size'> {
+  pageNavigation: PageNavigation;
+  /** Shrinks the illustration to leave room for a form. */
+  isCompact?: boolean;
+  title: string;
+  message: string;
+  primaryAction: LabeledAction & { isBusy?: boolean };
+  /** Defaults to skipping the page. */
+  secondaryAction?: LabeledAction;
+  children: ReactNode;
+}
+
+export function OnboardingPage({
+  pageNavigation: { pageIndex, pageCount, goBack, goForward },
+  isCompact = false,
+  title,
+  message,
+  primaryAction,
+  secondaryAction = { label: 'Skip for now', onPress: goForward },
+  children,
+  ...illustrationProps
+}: OnboardingPageProps) {
+  const { isLargeText, isNarrow, isShort } = useResponsiveLayout();
+  const isAndroid = Platform.OS === 'android';
+
+  // Pages share one route, so the navigator announces no change.
+  useEffect(() => announceAlert(title), [title]);
+
+  return (
+    <Screen
+      footer={
+        <>
+          <PageIndicator pageIndex={pageIndex} pageCount={pageCount} />
+          <Button {...primaryAction} />
+          <Button {...secondaryAction} variant="text" size="small" />
+        </>
+      }
+    >
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        {pageIndex > 0 && (
+          <View style={styles.backButton}>
+            <IconButton
+              label="Back"
+              icon={isAndroid ? ArrowLeft : ChevronLeft}
+              variant={isAndroid ? 'plain' : 'outlined'}
+              onPress={goBack}
+            />
+          </View>
+        )}
+        <OrbitIllustration
+          {...illustrationProps}
+          size={isCompact || isShort || isLargeText ? 124 : 236}
+        />
+        <View style={styles.texts}>
+          <ThemedText role="heading" variant={isNarrow ? 'heading' : 'title'} align="center">
+            {title}
+          </ThemedText>
+          <ThemedText color="secondaryText" align="center" style={styles.message}>
+            {message}
+          </ThemedText>
+        </View>
+        {children}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  backButton: { position: 'absolute', top: SPACING.sm, left: 14 },
+  texts: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  message: { maxWidth: 320, alignSelf: 'center' },
+});

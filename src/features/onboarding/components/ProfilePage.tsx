@@ -1,0 +1,90 @@
+import Flame from 'lucide-react-native/icons/flame';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Target from 'lucide-react-native/icons/target';
+import Weight from 'lucide-react-native/icons/weight';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card';
+import { CloverMark } from '../../../components/CloverMark';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { SegmentedControl } from '../../../components/forms/SegmentedControl';
+import { ACCENT_COLORS } from '../../../constants/colors';
+import { SPACING } from '../../../constants/spacing';
+import { useServices } from '../../../hooks/useServices';
+import { formatNumber } from '../../../utils/numberFormats';
+import { GOAL_MET_POINTS } from '../../steps/utils/blessingPoints';
+import { formatStepCount } from '../../steps/utils/stepFormats';
+import type { ProfileForm } from '../hooks/useProfileForm';
+import { useTodayStepCount } from '../hooks/useTodayStepCount';
+import type { PageNavigation } from '../types';
+import type { Profile } from '../utils/profileSchema';
+import { OnboardingPage } from './OnboardingPage';
+
+const SUGGESTED_GOALS = [6_000, 8_000, 10_000, 12_000];
+
+const SMALL_ICONS = [
+  { icon: Footprints, color: ACCENT_COLORS.blue },
+  { icon: CloverMark, color: ACCENT_COLORS.amber },
+  { icon: Weight, color: ACCENT_COLORS.violet },
+  { icon: Flame, color: ACCENT_COLORS.orange },
+];
+
+interface ProfilePageProps {
+  pageNavigation: PageNavigation;
+  form: ProfileForm;
+  onSubmit: (profile: Profile) => void;
+}
+
+export function ProfilePage({ pageNavigation, form, onSubmit }: ProfilePageProps) {
+  const { region } = useServices();
+  const { control, handleSubmit } = form;
+  const { field: goalField } = useController({ control, name: 'goalSteps' });
+  const todayStepCount = useTodayStepCount();
+  const todayText =
+    todayStepCount > 0 ? `You've walked ${formatStepCount(todayStepCount, region)} today. ` : '';
+  const goalOptions = SUGGESTED_GOALS.map(goalSteps => ({
+    value: String(goalSteps),
+    label: formatNumber(goalSteps, region),
+  }));
+
+  return (
+    <OnboardingPage
+      pageNavigation={pageNavigation}
+      icon={Target}
+      smallIcons={SMALL_ICONS}
+      isCompact
+      title="Set your pace"
+      message={`${todayText}Reaching your goal earns ${GOAL_MET_POINTS} extra points a day.`}
+      primaryAction={{ label: 'Start walking', onPress: handleSubmit(onSubmit) }}
+    >
+      <Card style={styles.card}>
+        <FormTextField
+          control={control}
+          name="goalSteps"
+          label="Daily step goal"
+          unit="steps"
+          keyboardType="number-pad"
+          selectTextOnFocus
+        />
+        <SegmentedControl
+          label="Suggested goals"
+          options={goalOptions}
+          value={goalField.value}
+          onChange={goalField.onChange}
+        />
+      </Card>
+      <Card>
+        <FormTextField
+          control={control}
+          name="weightKg"
+          label="Body weight"
+          placeholder="Optional, for calories"
+          unit="kg"
+          keyboardType="decimal-pad"
+        />
+      </Card>
+    </OnboardingPage>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.sm } });

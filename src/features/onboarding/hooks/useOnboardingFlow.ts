@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { completeOnboarding } from '../service/completeOnboarding';
+import { hasRestoredData } from '../service/onboardingRepository';
+import type { PageNavigation } from '../types';
+
+const PAGE_NAMES = ['welcome', 'health', 'motion', 'profile'] as const;
+
+export function useOnboardingFlow() {
+  const runtime = useRuntime();
+  const isFocused = useIsScreenFocused();
+  const [pageIndex, setPageIndex] = useState(0);
+  const [isRestored, setIsRestored] = useState(false);
+  const restoreQuery = useDatabaseQuery(['hasRestoredData'], hasRestoredData);
+  const { runMutation: completeFlow } = useDatabaseMutation(completeOnboarding, {
+    // Starts the work that was waiting for a permission.
+    onSuccess: () => void runtime.refreshData(),
+  });
+
+  if (restoreQuery.data && !isRestored) {
+    setIsRestored(true);
+    setPageIndex(PAGE_NAMES.indexOf('health'));
+  }
+
+  // The profile page would overwrite the restored weight and goal history.
+  const pageNames = PAGE_NAMES.filter(pageName => !isRestored || pageName !== 'profile');
+  const pageNavigation: PageNavigation = {
+    pageIndex,
+    pageCount: pageNames.length,
+    goBack: () => setPageIndex(pageIndex - 1),
+    goForward: () => {
+      if (pageIndex < pageNames.length - 1) setPageIndex(pageIndex + 1);
+      else completeFlow(null);
+    },
+  };
+  useHardwareBack(pageNavigation.goBack, isFocused && pageIndex > 0);
+
+  return { pageName: pageNames[pageIndex], pageNavigation, completeFlow };
+}
