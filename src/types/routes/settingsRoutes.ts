@@ -1,3 +1,5 @@
 export type SettingsRoutes = {
   Settings: undefined;
+  Permissions: undefined;
+  About: undefined;
 };
