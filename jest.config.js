@@ -13,6 +13,7 @@ const UNCOMPILED_PACKAGES = [
   '@bam.tech',
   '@dr.pogodin',
   '@notifee',
+  'nitro-core',
 ];
 
 const COMMON_OPTIONS = {
