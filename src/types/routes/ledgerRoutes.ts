@@ -1,3 +1,5 @@
 export type LedgerRoutes = {
   Categories: undefined;
+  ExpenseSearch: undefined;
+  RecurringExpenses: undefined;
 };

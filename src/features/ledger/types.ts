@@ -1,0 +1,57 @@
+import type { LocalDate, Timestamp } from '../../types/calendar';
+
+export interface CategoryDraft {
+  name: string;
+  color: string;
+  icon: string;
+}
+
+export interface Category extends CategoryDraft {
+  id: string;
+  sortOrder: number;
+  archived: 0 | 1;
+}
+
+/** The columns that a join with `categories` adds to a row. */
+export interface CategoryColumns {
+  categoryName: string;
+  categoryColor: string;
+  categoryIcon: string;
+}
+
+/** What an expense has in common with a recurring expense. */
+export interface ExpenseDetails {
+  amountCents: number;
+  categoryId: string;
+  note: string;
+}
+
+export interface ExpenseDraft extends ExpenseDetails {
+  date: LocalDate;
+  recurringExpenseId?: string | null;
+}
+
+export interface Expense extends Required<ExpenseDraft> {
+  id: string;
+  /** The result of `normalizeSearchText` for `note`. */
+  searchText: string;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+export interface Budget {
+  /** 0 means no budget. */
+  limitCents: number;
+  alertPercent: number;
+}
+
+/** `month` applies to one month. `default` applies from one month on. */
+export type BudgetScope = 'month' | 'default';
+
+export type AlertLevel = 'none' | 'warn' | 'over';
+
+export interface BudgetAlert {
+  alertedLevel: AlertLevel;
+  /** Whether the user closed the banner. */
+  dismissed: 0 | 1;
+}
