@@ -23,6 +23,7 @@ export class FakeNotifications extends FakePermission implements Notifications {
   }
 
   async scheduleNotification(notification: LocalNotification, deliveryTime: Date) {
+    if (this.permissionStatus !== 'granted') return;
     if (deliveryTime <= this.clock.getCurrentTime()) {
       throw new Error(`deliveryTime must be in the future, received ${deliveryTime.toISOString()}`);
     }
