@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { ProgressRing } from '../../../components/charts/ProgressRing';
+import { ThemedText } from '../../../components/ThemedText';
+import { SPACING } from '../../../constants/spacing';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
+import { useServices } from '../../../hooks/useServices';
+import { useTheme } from '../../../hooks/useTheme';
+import { formatDate } from '../../../utils/dateFormats';
+import { pluralizeNoun } from '../../../utils/text';
+import { formatStepCount } from '../../steps/utils/stepFormats';
+import type { ReportPeriod, StepMetrics } from '../types';
+
+interface GoalHitRateCardProps {
+  metrics: StepMetrics;
+  period: ReportPeriod;
+}
+
+export function GoalHitRateCard({ metrics, period }: GoalHitRateCardProps) {
+  const { region } = useServices();
+  const { colors } = useTheme();
+  const { isLargeText } = useResponsiveLayout();
+  const { bestDay, goalDayCount, goalHitRate, stepDayCount } = metrics;
+  const bestDayName = formatDate(bestDay.date, period === 'week' ? 'EEEE' : 'd MMM');
+
+  return (
+    <Card style={[styles.card, !isLargeText && styles.row]}>
+      <ProgressRing
+        label="Goal hit rate"
+        fraction={goalHitRate}
+        size={66}
+        strokeWidth={8}
+        color={colors.successFill}
+      >
+        <ThemedText aria-hidden variant="secondary" weight="semibold" allowFontScaling={false}>
+          {Math.round(goalHitRate * 100)}%
+        </ThemedText>
+      </ProgressRing>
+      <View accessible style={styles.texts}>
+        <ThemedText variant="headline">
+          Goal met on {goalDayCount} of {stepDayCount} {pluralizeNoun(stepDayCount, 'day')}
+        </ThemedText>
+        <ThemedText variant="secondary" color="secondaryText">
+          Best day: {bestDayName}, {formatStepCount(bestDay.steps, region)}
+        </ThemedText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flexShrink: 1 },
+});

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SegmentedControl } from '../../../components/forms/SegmentedControl';
+import { ListGroupItem } from '../../../components/lists/ListGroupItem';
+import { Screen } from '../../../components/screen/Screen';
+import { ScreenList } from '../../../components/screen/ScreenList';
+import { StackHeader } from '../../../components/screen/StackHeader';
+import { QueryContent } from '../../../components/states/QueryContent';
+import { SPACING } from '../../../constants/spacing';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { EmptyReportState } from '../components/EmptyReportState';
+import { ReportRow } from '../components/ReportRow';
+import { useReportSummaries } from '../hooks/useReportSummaries';
+import type { ReportPeriod } from '../types';
+import { formatFirstReportMessage } from '../utils/reportFormats';
+import { REPORT_PERIODS } from '../utils/reportPeriods';
+
+const FILTER_OPTIONS = [
+  { value: 'all', label: 'All' },
+  { value: 'week', label: 'Weekly' },
+  { value: 'month', label: 'Monthly' },
+] as const;
+
+export function ReportsScreen() {
+  const today = useCurrentDate();
+  const [filter, setFilter] = useState<ReportPeriod | 'all'>('all');
+  const periods = filter === 'all' ? REPORT_PERIODS : [filter];
+  const { query, loadNextPage } = useReportSummaries(periods);
+
+  return (
+    <Screen header={<StackHeader title="Reports" />}>
+      <View style={styles.filter}>
+        <SegmentedControl
+          label="Report period"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      <QueryContent query={query} skeletonHeights={[480]}>
+        {summaries =>
+          summaries.length > 0 ? (
+            <ScreenList
+              key={filter}
+              data={summaries}
+              keyExtractor={summary => summary.id}
+              onEndReached={loadNextPage}
+              renderItem={({ item, index }) => (
+                <ListGroupItem isFirst={index === 0} isLast={index === summaries.length - 1}>
+                  <ReportRow summary={item} />
+                </ListGroupItem>
+              )}
+            />
+          ) : (
+            <EmptyReportState
+              title={filter === 'all' ? 'No reports yet' : `No ${filter}ly reports yet`}
+              message={formatFirstReportMessage(periods, today)}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});
