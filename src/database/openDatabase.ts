@@ -2,7 +2,13 @@ import type { Database } from '../services/Database';
 import { MIGRATIONS, type Migration } from './migrations';
 import { queryRequiredRow } from './queries';
 
-const CONNECTION_PRAGMAS = ['foreign_keys = ON', 'journal_mode = WAL', 'secure_delete = ON'];
+const CONNECTION_PRAGMAS = [
+  'foreign_keys = ON',
+  'journal_mode = WAL',
+  'secure_delete = ON',
+  // Android has no writable default directory for the temporary files of VACUUM and large statements.
+  'temp_store = MEMORY',
+];
 
 /** The database was written by a later release, which this one must not modify. */
 export class NewerDatabaseError extends Error {}
