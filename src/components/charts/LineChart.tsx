@@ -32,6 +32,15 @@ export function LineChart({ axisLabels, thresholdLabel, ...plotProps }: LineChar
 
   return (
     <View style={styles.chart}>
+      {/* The tooltip occupies the legend's row. */}
+      <View style={[styles.legend, selectedPoint && styles.invisible]}>
+        <Svg width={20} height={2}>
+          <Line x1={0} x2={20} y1={1} y2={1} stroke={colors.warning} strokeDasharray="4 4" />
+        </Svg>
+        <ThemedText variant="caption" weight="medium" color="warning" maxFontSizeMultiplier={1.6}>
+          {thresholdLabel}
+        </ThemedText>
+      </View>
       <View>
         <LineChartPlot {...plotProps} selectedPoint={selectedPoint} />
         <View style={styles.columns}>
@@ -65,14 +74,6 @@ export function LineChart({ axisLabels, thresholdLabel, ...plotProps }: LineChar
           </ThemedText>
         ))}
       </View>
-      <View style={styles.legend}>
-        <Svg width={20} height={2}>
-          <Line x1={0} x2={20} y1={1} y2={1} stroke={colors.warning} strokeDasharray="4 4" />
-        </Svg>
-        <ThemedText variant="caption" weight="medium" color="warning" maxFontSizeMultiplier={1.6}>
-          {thresholdLabel}
-        </ThemedText>
-      </View>
     </View>
   );
 }
@@ -90,8 +91,8 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    marginTop: SPACING.sm,
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
   },
+  invisible: { opacity: 0 },
 });

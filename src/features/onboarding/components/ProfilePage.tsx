@@ -41,7 +41,7 @@ export function ProfilePage({ pageNavigation, form, onSubmit }: ProfilePageProps
   const { field: goalField } = useController({ control, name: 'goalSteps' });
   const todayStepCount = useTodayStepCount();
   const todayText =
-    todayStepCount > 0 ? `You've walked ${formatStepCount(todayStepCount, region)} today. ` : '';
+    todayStepCount > 0 ? `You've walked ${formatStepCount(todayStepCount, region)} today.\n` : '';
   const goalOptions = SUGGESTED_GOALS.map(goalSteps => ({
     value: String(goalSteps),
     label: formatNumber(goalSteps, region),
@@ -54,7 +54,7 @@ export function ProfilePage({ pageNavigation, form, onSubmit }: ProfilePageProps
       smallIcons={SMALL_ICONS}
       isCompact
       title="Set your pace"
-      message={`${todayText}Reaching your goal earns ${GOAL_MET_POINTS} extra points a day.`}
+      message={`${todayText}Meet your goal for ${GOAL_MET_POINTS} extra points.`}
       primaryAction={{ label: 'Start walking', onPress: handleSubmit(onSubmit) }}
     >
       <Card style={styles.card}>

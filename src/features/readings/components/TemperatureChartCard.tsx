@@ -12,7 +12,7 @@ import { FEVER_THRESHOLD_C } from '../utils/feverRules';
 import { formatTemperature } from '../utils/readingFormats';
 import { formatPointRange } from '../utils/temperatureChart';
 
-export const CHART_CARD_HEIGHT = 338;
+export const CHART_CARD_HEIGHT = 330;
 
 const PERIOD_OPTIONS = ['3', '7', '30'].map(value => ({ value, label: `${value} days` }));
 

@@ -22,7 +22,7 @@ interface TemperatureFieldProps {
 
 export function TemperatureField({ control, autoFocus }: TemperatureFieldProps) {
   const { region } = useServices();
-  const { field } = useController({ control, name: 'tempC' });
+  const { field, fieldState } = useController({ control, name: 'tempC' });
   const hasFever = isFeverish(parseTemperature(field.value));
 
   function adjustTemperature(offsetC: number) {
@@ -44,7 +44,7 @@ export function TemperatureField({ control, autoFocus }: TemperatureFieldProps) 
             control={control}
             name="tempC"
             label="Temperature"
-            placeholder={`––${region.decimalSeparator}–`}
+            placeholder={`00${region.decimalSeparator}0`}
             suffix="°C"
             color={hasFever ? 'warning' : 'text'}
             autoFocus={autoFocus}
@@ -58,15 +58,17 @@ export function TemperatureField({ control, autoFocus }: TemperatureFieldProps) 
           />
         </View>
       </View>
-      <View aria-live="polite" style={styles.caption}>
-        {hasFever ? (
-          <StatusPill label="Feverish" tone="warning" icon={Thermometer} />
-        ) : (
-          <ThemedText variant="secondary" color="secondaryText" maxFontSizeMultiplier={1.6}>
-            Temperature
-          </ThemedText>
-        )}
-      </View>
+      {!fieldState.error && (
+        <View aria-live="polite" style={styles.caption}>
+          {hasFever ? (
+            <StatusPill label="Feverish" tone="warning" icon={Thermometer} />
+          ) : (
+            <ThemedText variant="secondary" color="secondaryText" maxFontSizeMultiplier={1.6}>
+              Temperature
+            </ThemedText>
+          )}
+        </View>
+      )}
     </View>
   );
 }

@@ -22,10 +22,11 @@ export function formatFeeling(feeling: Feeling): string {
   return FEELING_DESCRIPTIONS[feeling];
 }
 
-/** Returns "Today, 07:40". */
+/** Returns "Today, 7:40 AM", with a no-break space inside the time. */
 export function formatReadingTime(takenAt: Timestamp, today: LocalDate, region: Region): string {
   const time = new Date(takenAt);
-  return `${formatRelativeDate(toLocalDate(time), today)}, ${formatTimeOfDay(time, region)}`;
+  const timeText = formatTimeOfDay(time, region).replace(' ', '\u00A0');
+  return `${formatRelativeDate(toLocalDate(time), today)}, ${timeText}`;
 }
 
 /** Returns every part of `reading` as one phrase, for screen readers. */

@@ -46,7 +46,7 @@ export function createDateLabels(range: DateRange): AxisLabel[] {
 }
 
 /** Returns "36.4–38.2 °C", or one temperature if all are equal. `points` must not be empty. */
-export function formatPointRange(points: readonly ChartPoint[], region: Region): string {
+export function formatPointRange(points: readonly { value: number }[], region: Region): string {
   const values = points.map(point => point.value);
   const minimum = Math.min(...values);
   const maximum = Math.max(...values);
