@@ -1,3 +1,5 @@
 export type WardrobeRoutes = {
+  ItemDetail: { itemId: string };
   SavedOutfits: undefined;
+  SuggestedOutfit: { pinnedItemId: string } | undefined;
 };

@@ -5,7 +5,7 @@ export const WARDROBE_SCHEMA = [
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 20),
     type TEXT NOT NULL CHECK (type IN ('top', 'bottom', 'outer', 'shoes', 'dress', 'accessory')),
-    seasons TEXT NOT NULL CHECK (json_array_length(seasons) > 0),
+    seasons TEXT NOT NULL CHECK (json_valid(seasons) AND json_array_length(seasons) > 0),
     color TEXT NOT NULL CHECK (color IN (
       'black', 'white', 'grey', 'beige', 'brown', 'green', 'navy', 'blue',
       'red', 'pink', 'purple', 'orange', 'yellow', 'patterned'
@@ -25,7 +25,8 @@ export const WARDROBE_SCHEMA = [
   // itemIds is a sorted JSON array, so each combination has one row. It keeps deleted items' ids.
   `CREATE TABLE outfits (
     id TEXT PRIMARY KEY,
-    itemIds TEXT NOT NULL UNIQUE CHECK (json_array_length(itemIds) BETWEEN 2 AND 4),
+    itemIds TEXT NOT NULL UNIQUE
+      CHECK (json_valid(itemIds) AND json_array_length(itemIds) BETWEEN 2 AND 4),
     season TEXT NOT NULL CHECK (season IN ('spring', 'summer', 'autumn', 'winter')),
     saved INTEGER NOT NULL CHECK (saved IN (0, 1)),
     savedAt TEXT,

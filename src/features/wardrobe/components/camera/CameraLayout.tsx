@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardFooter } from '../../../../components/screen/KeyboardFooter';
+import { RADIUS, SPACING } from '../../../../constants/spacing';
+import { PhotoFrame } from '../photos/PhotoFrame';
+
+/** Gives the live image and the captured photo the same frame, above their `controls`. */
+export function CameraLayout({ controls, children }: { controls: ReactNode; children: ReactNode }) {
+  return (
+    <>
+      <View style={styles.stage}>
+        <PhotoFrame style={styles.frame}>{children}</PhotoFrame>
+      </View>
+      <KeyboardFooter>
+        <View style={styles.controls}>{controls}</View>
+      </KeyboardFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.sm },
+  frame: { width: '100%', maxHeight: '100%', aspectRatio: 3 / 4, borderRadius: RADIUS.sheet },
+  controls: { minHeight: 128, justifyContent: 'center', gap: SPACING.lg },
+});

@@ -1,0 +1,46 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Images from 'lucide-react-native/icons/images';
+import { Button } from '../../../../components/Button';
+import { IconCircle } from '../../../../components/IconCircle';
+import { ScreenScrollView } from '../../../../components/screen/ScreenScrollView';
+import { StateMessage } from '../../../../components/states/StateMessage';
+import { useServices } from '../../../../hooks/useServices';
+import { useTheme } from '../../../../hooks/useTheme';
+
+const DENIED_TEXTS = {
+  title: 'Camera access off',
+  message: 'Allow the camera in settings to photograph your clothes. Photos stay on this phone.',
+};
+
+const FAILED_TEXTS = {
+  title: 'Camera not available',
+  message: 'Another app may be using it, or it may be switched off on this phone.',
+};
+
+interface CameraUnavailableStateProps {
+  isDenied: boolean;
+  onOpenLibrary: () => void;
+}
+
+export function CameraUnavailableState({ isDenied, onOpenLibrary }: CameraUnavailableStateProps) {
+  const { systemSettings } = useServices();
+  const { colors } = useTheme();
+  return (
+    <ScreenScrollView>
+      <StateMessage
+        {...(isDenied ? DENIED_TEXTS : FAILED_TEXTS)}
+        illustration={<IconCircle icon={CameraOff} color={colors.warningFill} size={72} />}
+      >
+        {isDenied && (
+          <Button label="Open settings" onPress={() => systemSettings.openAppSettings()} />
+        )}
+        <Button
+          label="Choose from library"
+          icon={Images}
+          variant={isDenied ? 'text' : 'primary'}
+          onPress={onOpenLibrary}
+        />
+      </StateMessage>
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { usePermission } from '../../../../hooks/usePermission';
+import { useServices } from '../../../../hooks/useServices';
+import type { CameraViewHandle } from '../../../../services/Camera';
+import { logError } from '../../../../utils/logError';
+import { CameraLayout } from './CameraLayout';
+import { CameraUnavailableState } from './CameraUnavailableState';
+import { ShutterControls } from './ShutterControls';
+
+interface ViewfinderProps {
+  isCapturing: boolean;
+  onShutterPress: (capturePhoto: CameraViewHandle['capturePhoto']) => void;
+  onOpenLibrary: () => void;
+}
+
+/** Requests camera access, then shows the live image with its shutter. */
+export function Viewfinder({ isCapturing, onShutterPress, onOpenLibrary }: ViewfinderProps) {
+  const { camera } = useServices();
+  const { status, requestPermission } = usePermission('camera');
+  const [sessionState, setSessionState] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const cameraRef = useRef<CameraViewHandle>(null);
+
+  const requestAccess = useEffectEvent(requestPermission);
+  useEffect(() => {
+    if (status === 'undetermined') void requestAccess();
+  }, [status]);
+
+  function handleSessionError(error: Error): void {
+    logError('camera session', error);
+    setSessionState('failed');
+  }
+
+  function handleShutterPress(): void {
+    if (cameraRef.current) onShutterPress(cameraRef.current.capturePhoto);
+  }
+
+  if (status === 'denied' || status === 'unavailable' || sessionState === 'failed') {
+    return <CameraUnavailableState isDenied={status === 'denied'} onOpenLibrary={onOpenLibrary} />;
+  }
+  return (
+    <CameraLayout
+      controls={
+        <ShutterControls
+          isShutterDisabled={sessionState !== 'ready' || isCapturing}
+          onShutterPress={handleShutterPress}
+          onOpenLibrary={onOpenLibrary}
+        />
+      }
+    >
+      {status === 'granted' && (
+        <camera.View
+          ref={cameraRef}
+          isActive
+          onReady={() => setSessionState('ready')}
+          onError={handleSessionError}
+        />
+      )}
+    </CameraLayout>
+  );
+}

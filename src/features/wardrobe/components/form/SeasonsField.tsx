@@ -1,0 +1,33 @@
+import Check from 'lucide-react-native/icons/check';
+import { useController, type Control } from 'react-hook-form';
+import { Chip } from '../../../../components/Chip';
+import { ChipRow } from '../../../../components/ChipRow';
+import { FieldError } from '../../../../components/forms/FieldError';
+import { SEASON_TAGS, type ItemAttributes } from '../../types';
+import { capitalizeText } from '../../utils/itemLabels';
+import { toggleSeasonTag } from '../../utils/seasons';
+import { FieldGroup } from './FieldGroup';
+
+export function SeasonsField({ control }: { control: Control<ItemAttributes> }) {
+  const { field, fieldState } = useController({ control, name: 'seasons' });
+  return (
+    <FieldGroup label="Seasons" role="group">
+      <ChipRow>
+        {SEASON_TAGS.map(tag => {
+          const isSelected = field.value.includes(tag);
+          return (
+            <Chip
+              key={tag}
+              label={capitalizeText(tag)}
+              role="checkbox"
+              icon={isSelected ? Check : undefined}
+              isSelected={isSelected}
+              onPress={() => field.onChange(toggleSeasonTag(field.value, tag))}
+            />
+          );
+        })}
+      </ChipRow>
+      <FieldError message={fieldState.error?.message} />
+    </FieldGroup>
+  );
+}

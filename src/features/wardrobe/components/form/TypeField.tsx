@@ -1,0 +1,25 @@
+import { useController, type Control } from 'react-hook-form';
+import { Chip } from '../../../../components/Chip';
+import { ChipRow } from '../../../../components/ChipRow';
+import { ITEM_TYPES, type ItemAttributes } from '../../types';
+import { capitalizeText } from '../../utils/itemLabels';
+import { FieldGroup } from './FieldGroup';
+
+export function TypeField({ control }: { control: Control<ItemAttributes> }) {
+  const { field } = useController({ control, name: 'type' });
+  return (
+    <FieldGroup label="Type" role="radiogroup">
+      <ChipRow>
+        {ITEM_TYPES.map(type => (
+          <Chip
+            key={type}
+            label={capitalizeText(type)}
+            role="radio"
+            isSelected={type === field.value}
+            onPress={() => field.onChange(type)}
+          />
+        ))}
+      </ChipRow>
+    </FieldGroup>
+  );
+}

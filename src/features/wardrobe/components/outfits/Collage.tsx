@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+interface CollageProps {
+  /** Two to four tiles that fill their parents, in the order of `sortOutfitItems`. */
+  tiles: ReactNode[];
+  gap: number;
+}
+
+/** Each arrangement has the aspect ratio that keeps its tiles close to the shape of a photo. */
+export function Collage({ tiles, gap }: CollageProps) {
+  const [first, second, third, fourth] = tiles;
+
+  if (tiles.length === 2) {
+    return (
+      <View style={[styles.twoTiles, { gap }]}>
+        <View style={styles.large}>{first}</View>
+        <View style={styles.large}>{second}</View>
+      </View>
+    );
+  }
+  if (tiles.length === 3) {
+    return (
+      <View style={[styles.threeTiles, { gap }]}>
+        <View style={styles.large}>{first}</View>
+        <View style={[styles.small, { gap }]}>
+          <View style={styles.large}>{second}</View>
+          <View style={styles.small}>{third}</View>
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.fourTiles, { gap }]}>
+      <View style={[styles.large, { gap }]}>
+        <View style={styles.large}>{first}</View>
+        <View style={styles.small}>{fourth}</View>
+      </View>
+      <View style={[styles.large, { gap }]}>
+        <View style={styles.medium}>{second}</View>
+        <View style={styles.large}>{third}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  twoTiles: { flexDirection: 'row', aspectRatio: 1.55 },
+  threeTiles: { flexDirection: 'row', aspectRatio: 1.18 },
+  fourTiles: { flexDirection: 'row', aspectRatio: 0.9 },
+  large: { flex: 8 },
+  medium: { flex: 6.5 },
+  small: { flex: 5 },
+});

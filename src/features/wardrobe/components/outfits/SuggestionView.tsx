@@ -1,0 +1,98 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { SegmentedControl } from '../../../../components/forms/SegmentedControl';
+import { Notice } from '../../../../components/Notice';
+import { KeyboardFooter } from '../../../../components/screen/KeyboardFooter';
+import { ScreenScrollView } from '../../../../components/screen/ScreenScrollView';
+import { SPACING } from '../../../../constants/spacing';
+import { BottomClearanceContext } from '../../../../hooks/useBottomClearance';
+import { useOutfitSuggestion } from '../../hooks/useOutfitSuggestion';
+import {
+  SEASONS,
+  type ClothingItem,
+  type ItemAttributes,
+  type Season,
+  type SuggestionFailure,
+} from '../../types';
+import { createOptions } from '../../utils/itemLabels';
+import { AddItemFlow } from '../form/AddItemFlow';
+import { Collage } from './Collage';
+import { ExplanationCard } from './ExplanationCard';
+import { NoOutfitState } from './NoOutfitState';
+import { PinnableTile } from './PinnableTile';
+import { SuggestionActions } from './SuggestionActions';
+
+/** Returns the attributes of an item that would help to resolve `failure`. */
+function getNeededAttributes(failure: SuggestionFailure, season: Season): Partial<ItemAttributes> {
+  return failure.status === 'missingType'
+    ? { seasons: [season], type: failure.missingType }
+    : { seasons: [season], formality: 'smart' };
+}
+
+interface SuggestionViewProps {
+  items: readonly ClothingItem[];
+  initialPinnedId?: string;
+}
+
+export function SuggestionView({ items, initialPinnedId }: SuggestionViewProps) {
+  const { request, suggestion, pinnedItemIds, suggestForSeason, suggestWithoutPins, togglePin } =
+    useOutfitSuggestion(items, initialPinnedId);
+  const [newItemAttributes, setNewItemAttributes] = useState<Partial<ItemAttributes> | null>(null);
+  const { season } = request;
+
+  return (
+    <BottomClearanceContext value={0}>
+      <ScreenScrollView>
+        <SegmentedControl
+          label="Season"
+          options={createOptions(SEASONS)}
+          value={season}
+          onChange={nextSeason => {
+            if (nextSeason !== season) suggestForSeason(nextSeason);
+          }}
+        />
+        {suggestion.status === 'found' ? (
+          <>
+            {suggestion.hasRestarted && (
+              <Notice tone="action" icon={RotateCcw} title="You've seen them all. Starting over." />
+            )}
+            <Collage
+              gap={SPACING.sm}
+              tiles={suggestion.items.map(item => (
+                <PinnableTile
+                  key={item.id}
+                  item={item}
+                  isPinned={pinnedItemIds.includes(item.id)}
+                  onPress={() => togglePin(item.id)}
+                />
+              ))}
+            />
+            <ExplanationCard items={suggestion.items} request={request} />
+          </>
+        ) : (
+          <NoOutfitState
+            failure={suggestion}
+            season={season}
+            hasPins={pinnedItemIds.length > 0}
+            onAddItem={() => setNewItemAttributes(getNeededAttributes(suggestion, season))}
+            onUnpin={suggestWithoutPins}
+          />
+        )}
+      </ScreenScrollView>
+      <KeyboardFooter>
+        {suggestion.status === 'found' && (
+          <SuggestionActions
+            outfit={{ season, itemIds: suggestion.items.map(item => item.id) }}
+            onAnother={() => suggestForSeason(season)}
+          />
+        )}
+      </KeyboardFooter>
+      {newItemAttributes && (
+        <AddItemFlow
+          initialAttributes={newItemAttributes}
+          onClose={() => setNewItemAttributes(null)}
+        />
+      )}
+    </BottomClearanceContext>
+  );
+}

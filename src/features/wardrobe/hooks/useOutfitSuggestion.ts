@@ -1,0 +1,59 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { suggestionHistoryStore } from '../store/suggestionHistoryStore';
+import type { ClothingItem, Season, SuggestionRequest } from '../types';
+import { findSuggestibleSeason, isSuggestible } from '../utils/seasons';
+import { suggestOutfit } from '../utils/suggestOutfit';
+import { useCurrentSeason } from './useCurrentSeason';
+
+/**
+ * Holds the suggestion on screen. Its request is a snapshot, so that pinning an item or marking
+ * the outfit worn does not replace it.
+ */
+export function useOutfitSuggestion(items: readonly ClothingItem[], initialPinnedId?: string) {
+  const today = useCurrentDate();
+  const currentSeason = useCurrentSeason();
+  const [pinnedItemIds, setPinnedItemIds] = useState(initialPinnedId ? [initialPinnedId] : []);
+
+  function createRequest(season: Season, pinnedIds: string[]): SuggestionRequest {
+    const history = suggestionHistoryStore.getState();
+    return { items, season, today, pinnedItemIds: pinnedIds, history };
+  }
+
+  const [request, setRequest] = useState(() => {
+    const pinnedItem = items.find(item => item.id === initialPinnedId);
+    const pinnedSeason = pinnedItem && findSuggestibleSeason(pinnedItem, currentSeason);
+    return createRequest(pinnedSeason ?? currentSeason, pinnedItemIds);
+  });
+  // The user has added an item that the last request was missing.
+  if (items.length !== request.items.length) {
+    setRequest(createRequest(request.season, pinnedItemIds));
+  }
+
+  const suggestion = useMemo(() => suggestOutfit(request), [request]);
+  useEffect(() => {
+    if (suggestion.status === 'found') suggestionHistoryStore.setState(suggestion.nextHistory);
+  }, [suggestion]);
+
+  /** Releases the pins on items that do not suit `season`. */
+  function suggestForSeason(season: Season): void {
+    const keptIds = items
+      .filter(item => pinnedItemIds.includes(item.id) && isSuggestible(item, season))
+      .map(item => item.id);
+    setPinnedItemIds(keptIds);
+    setRequest(createRequest(season, keptIds));
+  }
+
+  function suggestWithoutPins(): void {
+    setPinnedItemIds([]);
+    setRequest(createRequest(request.season, []));
+  }
+
+  function togglePin(itemId: string): void {
+    setPinnedItemIds(ids =>
+      ids.includes(itemId) ? ids.filter(id => id !== itemId) : [...ids, itemId],
+    );
+  }
+
+  return { request, suggestion, pinnedItemIds, suggestForSeason, suggestWithoutPins, togglePin };
+}
