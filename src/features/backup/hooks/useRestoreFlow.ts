@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { announceAlert } from '../../../components/announceAlert';
+import { requestConfirmation } from '../../../components/overlays/requestConfirmation';
+import { showToast } from '../../../components/toast/showToast';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { logError } from '../../../utils/logError';
+import { prepareRestore } from '../service/prepareRestore';
+import { removeExtractedFiles } from '../service/readRestoreFile';
+import { restoreData } from '../service/replaceUserData';
+import type { RestorePlan } from '../types';
+import { describeRestoreError, type ErrorDescription } from '../utils/describeRestoreError';
+import { hasRecords } from '../utils/hasRecords';
+import { useExclusiveAction } from './useExclusiveAction';
+import { useProgressTask } from './useProgressTask';
+import { useSuccessFeedback } from './useSuccessFeedback';
+
+type RestoreStep =
+  | { name: 'intro' }
+  | { name: 'rejected'; error: ErrorDescription }
+  | { name: 'review'; plan: RestorePlan };
+
+function confirmReplacement(): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Replace your data?',
+    message: "Anything on this phone that isn't in the file will be lost. This can't be undone.",
+    confirmLabel: 'Replace',
+  });
+}
+
+export function useRestoreFlow() {
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const { services } = runtime;
+  const runAction = useExclusiveAction();
+  const showSuccess = useSuccessFeedback();
+  const { progress, runTask } = useProgressTask();
+  const [step, setStep] = useState<RestoreStep>({ name: 'intro' });
+
+  useEffect(
+    () => () => {
+      removeExtractedFiles(services.fileSystem).catch(error =>
+        logError('removeExtractedFiles', error),
+      );
+    },
+    [services],
+  );
+
+  async function pickAndCheckFile() {
+    const file = await services.fileSharing.pickFile();
+    if (!file) return;
+    try {
+      const plan = await runTask('Checking the file', onProgress =>
+        prepareRestore(services, file, onProgress),
+      );
+      setStep({ name: 'review', plan });
+    } catch (error) {
+      logError('prepareRestore', error);
+      const description = describeRestoreError(error);
+      setStep({ name: 'rejected', error: description });
+      announceAlert(description.title);
+    }
+  }
+
+  async function confirmAndRestore(plan: RestorePlan) {
+    if (hasRecords(plan.deviceSummary) && !(await confirmReplacement())) return;
+    const result = await runTask('Restoring your data', onProgress =>
+      restoreData(runtime, plan, onProgress),
+    );
+    if (result === 'finished') showSuccess('Your data is restored');
+    else showToast({ type: 'error', message: 'Close and reopen Cloverpace to finish restoring.' });
+    navigation.goBack();
+  }
+
+  return {
+    step,
+    progress,
+    chooseFile: () => runAction("Couldn't open your files. Please try again.", pickAndCheckFile),
+    startRestore: (plan: RestorePlan) =>
+      runAction("Couldn't restore. Nothing was changed.", () => confirmAndRestore(plan)),
+  };
+}

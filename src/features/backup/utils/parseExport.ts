@@ -1,0 +1,69 @@
+import { z } from 'zod/v3';
+import type { ExportDocument, RowsByTable } from '../types';
+import { APP_NAME, ENCODING_CHECK, EXPORTED_TABLE_NAMES, FORMAT_VERSION } from './exportFormat';
+import { InvalidFileError, InvalidSectionError, type FileErrorCode } from './restoreErrors';
+
+/** Hermes provides it, but React Native's types do not declare it. */
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
+/** The start of a UTF-16 or UTF-32 object as UTF-8 decodes it: `{` with NUL characters around it. */
+const WIDE_ENCODING_PATTERN = /^[\uFFFD\0]{0,7}\{\0/;
+const ZIP_SIGNATURE = 'PK';
+
+const headerSchema = z.object({
+  app: z.literal(APP_NAME),
+  formatVersion: z.number().int().positive(),
+});
+
+const bodySchema = z.object({
+  encodingCheck: z.string(),
+  exportedAt: z.string().datetime({ offset: true }),
+  tables: z
+    .object(Object.fromEntries(EXPORTED_TABLE_NAMES.map(name => [name, z.custom(Array.isArray)])))
+    .strict(),
+});
+
+function classifyUnparsableText(text: string): FileErrorCode {
+  if (text === '') return 'empty';
+  if (WIDE_ENCODING_PATTERN.test(text)) return 'wrong-encoding';
+  if (text.startsWith(ZIP_SIGNATURE)) return 'malformed-archive';
+  return text.startsWith('{') ? 'malformed-json' : 'foreign';
+}
+
+function parseJson(text: string): unknown {
+  // trim also removes a byte order mark.
+  const trimmedText = text.trim();
+  try {
+    return JSON.parse(trimmedText);
+  } catch {
+    throw new InvalidFileError(classifyUnparsableText(trimmedText));
+  }
+}
+
+/** A U+FFFD that is in the file takes three bytes there. One that replaced invalid bytes does not. */
+function hasInvalidBytes(text: string, sizeBytes: number): boolean {
+  return text.includes('\uFFFD') && new TextEncoder().encode(text).length !== sizeBytes;
+}
+
+function createSectionError({ issues: [issue] }: z.ZodError): InvalidSectionError {
+  return issue?.code === 'unrecognized_keys'
+    ? new InvalidSectionError('unknown-section', String(issue.keys[0]))
+    : new InvalidSectionError('invalid-section', String(issue?.path.at(-1)));
+}
+
+/** Checks everything but the rows. `text` is the UTF-8 decoding of a file of `sizeBytes`. */
+export function parseExport(text: string, sizeBytes: number): ExportDocument {
+  const json = parseJson(text);
+
+  const header = headerSchema.safeParse(json);
+  if (!header.success) throw new InvalidFileError('foreign');
+  if (header.data.formatVersion > FORMAT_VERSION) throw new InvalidFileError('newer-format');
+
+  const body = bodySchema.safeParse(json);
+  if (!body.success) throw createSectionError(body.error);
+  const { encodingCheck, exportedAt, tables } = body.data;
+  if (encodingCheck !== ENCODING_CHECK || hasInvalidBytes(text, sizeBytes)) {
+    throw new InvalidFileError('wrong-encoding');
+  }
+  return { exportedAt, tables: tables as RowsByTable };
+}
