@@ -7,8 +7,8 @@ export interface GoalProgress {
   goal: Goal;
   /** Today's steps, or this week's workouts or active minutes. */
   currentValue: number;
-  /** Per day or per week, like the goal. `null` without recent data. */
-  recentAverage: number | null;
+  /** Per day or per week, like the goal. 0 without recent data. */
+  recentAverage: number;
 }
 
 /** Everything that the advice rules depend on. */

@@ -1,15 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { launchApp } from '../../../../dev/testing/renderApp';
-import {
-  enterText,
-  openTab,
-  pressButton,
-  pressControl,
-  runDeviceEvent,
-} from '../../../../dev/testing/userActions';
+import { enterText, openTab, pressButton, pressControl } from '../../../../dev/testing/userActions';
 import { listGoalHistory } from '../../goals/service/goalRepository';
 import { storeSteps, storeWorkout } from './healthFixtures';
+import { setSwitchValue } from './setSwitchValue';
 
 async function openHealth() {
   const services = await createTestServices({ stepCount: 8_432 });
@@ -19,11 +14,6 @@ async function openHealth() {
   await launchApp(services);
   await openTab('Health');
   return services;
-}
-
-function setGoalTracked(isTracked: boolean) {
-  const toggle = screen.getByRole('switch', { name: 'Track this goal' });
-  return runDeviceEvent(() => fireEvent(toggle, 'valueChange', isTracked));
 }
 
 test('the three cards show the progress towards the default goals', async () => {
@@ -70,11 +60,11 @@ test('a weekly goal keeps its typed target while it is switched off', async () =
   await openHealth();
   await pressButton(/^Active minutes/);
   await enterText('Active minutes per week', '200');
-  await setGoalTracked(false);
+  await setSwitchValue('Track this goal', false);
   await pressButton('Save');
 
   await pressButton('Active minutes: 75, goal off');
-  await setGoalTracked(true);
+  await setSwitchValue('Track this goal', true);
   await pressButton('Save');
 
   expect(screen.getByLabelText('Active minutes: 75 of 200')).toBeOnTheScreen();
@@ -85,7 +75,7 @@ test('an invalid target does not block switching a goal off', async () => {
 
   await pressButton(/^Workouts this week/);
   await enterText('Workouts per week', '0');
-  await setGoalTracked(false);
+  await setSwitchValue('Track this goal', false);
   await pressButton('Save');
 
   expect(screen.getByLabelText('Workouts this week: 2, goal off')).toBeOnTheScreen();

@@ -28,7 +28,7 @@ export function GoalHitRateCard({ metrics, period }: GoalHitRateCardProps) {
       <ProgressRing
         label="Goal hit rate"
         fraction={goalHitRate}
-        size={66}
+        size={70}
         strokeWidth={8}
         color={colors.successFill}
       >

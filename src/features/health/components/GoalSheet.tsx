@@ -55,9 +55,11 @@ export function GoalSheet({ progress: { goal, recentAverage }, onClose }: GoalSh
               placeholder="0"
               keyboardType="number-pad"
             />
-            <ThemedText variant="secondary" color="secondaryText" align="center">
-              {formatGoalBounds(kind, region)} {formatGoalUnit(kind)}
-            </ThemedText>
+            {!form.hasTargetError && (
+              <ThemedText variant="secondary" color="secondaryText" align="center">
+                {formatGoalBounds(kind, region)} {formatGoalUnit(kind)}
+              </ThemedText>
+            )}
           </View>
           <View role="radiogroup" aria-label="Suggested goals" style={styles.presets}>
             {presetTargets.map(target => (
@@ -70,13 +72,13 @@ export function GoalSheet({ progress: { goal, recentAverage }, onClose }: GoalSh
               />
             ))}
           </View>
+          <Notice
+            tone="action"
+            icon={History}
+            message={formatRecentAverage(kind, recentAverage, region)}
+          />
         </>
       )}
-      <Notice
-        tone="action"
-        icon={History}
-        message={formatRecentAverage(kind, recentAverage, region)}
-      />
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { useServices } from '../../../hooks/useServices';
 import { formatNumber } from '../../../utils/numberFormats';
 import { StepDaysChart } from '../../steps/components/StepDaysChart';
 import type { Report } from '../types';
+import { formatPreviousPeriod } from '../utils/reportFormats';
 import { StepChangePill } from './StepChangePill';
 
 export function ReportStepsCard({ report }: { report: Report }) {
@@ -26,7 +27,10 @@ export function ReportStepsCard({ report }: { report: Report }) {
               : `No steps were recorded that ${period}`}
           </ThemedText>
           {changePercent !== null && (
-            <StepChangePill changePercent={changePercent} period={period} />
+            <StepChangePill
+              changePercent={changePercent}
+              previousPeriodName={formatPreviousPeriod(report)}
+            />
           )}
         </View>
       </View>

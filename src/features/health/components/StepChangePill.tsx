@@ -4,20 +4,19 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { StatusPill } from '../../../components/StatusPill';
 import { useServices } from '../../../hooks/useServices';
 import { formatNumber } from '../../../utils/numberFormats';
-import type { ReportPeriod } from '../types';
 
 interface StepChangePillProps {
   changePercent: number;
-  period: ReportPeriod;
+  previousPeriodName: string;
 }
 
-export function StepChangePill({ changePercent, period }: StepChangePillProps) {
+export function StepChangePill({ changePercent, previousPeriodName }: StepChangePillProps) {
   const { region } = useServices();
   if (changePercent === 0) {
-    return <StatusPill label={`Same as the ${period} before`} tone="neutral" icon={Equal} />;
+    return <StatusPill label={`Same as ${previousPeriodName}`} tone="neutral" icon={Equal} />;
   }
 
-  const label = `${formatNumber(Math.abs(changePercent), region)}% on the ${period} before`;
+  const label = `${formatNumber(Math.abs(changePercent), region)}% on ${previousPeriodName}`;
   return changePercent > 0 ? (
     <StatusPill label={`Up ${label}`} tone="success" icon={TrendingUp} />
   ) : (

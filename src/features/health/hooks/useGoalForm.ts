@@ -32,6 +32,7 @@ export function useGoalForm(goal: Goal, onSaved: () => void) {
 
   return {
     control,
+    hasTargetError: formState.errors.target !== undefined,
     isActive,
     isDirty: formState.isDirty,
     validTarget,

@@ -37,7 +37,7 @@ export function ReportsScreen() {
           onChange={setFilter}
         />
       </View>
-      <QueryContent query={query} skeletonHeights={[480]}>
+      <QueryContent query={query} skeletonHeights={[56, 56, 56, 56, 56, 56]}>
         {summaries =>
           summaries.length > 0 ? (
             <ScreenList

@@ -6,16 +6,12 @@ import { getTrailingRange, getWeekRange } from '../../../utils/dates';
 import { listGoalHistory } from '../../goals/service/goalRepository';
 import { findGoalOnDate } from '../../goals/utils/goalRules';
 import { listStepDays } from '../../steps/service/stepDays';
+import { summarizeStepDays } from '../../steps/utils/summarizeStepDays';
 import { readWorkoutTotals } from '../../workout/service/workoutRepository';
 import type { GoalProgress } from '../types';
-import { calculateAverageSteps } from '../utils/activityMetrics';
 import { RECENT_WEEK_COUNT } from '../utils/goalFormats';
 
 const RECENT_DAY_COUNT = RECENT_WEEK_COUNT * daysInWeek;
-
-function calculateWeeklyAverage(recentTotal: number): number | null {
-  return recentTotal > 0 ? recentTotal / RECENT_WEEK_COUNT : null;
-}
 
 export async function listGoalProgress(
   executor: SqlExecutor,
@@ -31,17 +27,17 @@ export async function listGoalProgress(
       goal: findGoalOnDate(goalHistory, 'daily_steps', today),
       currentValue: stepDays.at(-1)?.steps ?? 0,
       // Today is unfinished and would lower the average.
-      recentAverage: calculateAverageSteps(stepDays.slice(0, -1)),
+      recentAverage: summarizeStepDays(stepDays.slice(0, -1)).averageSteps,
     },
     {
       goal: findGoalOnDate(goalHistory, 'weekly_workouts', today),
       currentValue: weekTotals.workoutCount,
-      recentAverage: calculateWeeklyAverage(recentTotals.workoutCount),
+      recentAverage: recentTotals.workoutCount / RECENT_WEEK_COUNT,
     },
     {
       goal: findGoalOnDate(goalHistory, 'weekly_active_min', today),
       currentValue: secondsToMinutes(weekTotals.activeSeconds),
-      recentAverage: calculateWeeklyAverage(secondsToMinutes(recentTotals.activeSeconds)),
+      recentAverage: secondsToMinutes(recentTotals.activeSeconds) / RECENT_WEEK_COUNT,
     },
   ];
 }

@@ -7,7 +7,7 @@ import { readTemperatureRange } from '../../readings/service/readingRepository';
 import { listStepDays } from '../../steps/service/stepDays';
 import { readWorkoutTotals } from '../../workout/service/workoutRepository';
 import type { Report, ReportPeriod, ReportSummary } from '../types';
-import { calculateChangePercent, calculateStepMetrics } from '../utils/activityMetrics';
+import { calculateChangePercent, calculateStepMetrics } from '../utils/reportMetrics';
 import { getPeriodRange } from '../utils/reportPeriods';
 import { findReportSummary } from './reportRepository';
 

@@ -1,7 +1,7 @@
 import { countDaysBetween } from '../../../utils/dates';
 import { isFeverish, isSickReading } from '../../readings/utils/feverRules';
+import { summarizeStepDays } from '../../steps/utils/summarizeStepDays';
 import type { AdviceInput, AdviceMatch } from '../types';
-import { calculateAverageSteps } from './activityMetrics';
 
 export const ADVICE_DAY_COUNT = 7;
 export const REST_DURATION_HOURS = 48;
@@ -25,9 +25,9 @@ function matchNearGoal({ stepDays }: AdviceInput): AdviceMatch | null {
 }
 
 function matchLowAverage({ stepDays }: AdviceInput): AdviceMatch | null {
-  const averageSteps = calculateAverageSteps(stepDays.slice(0, ADVICE_DAY_COUNT));
-  if (averageSteps === null || averageSteps >= LOW_AVERAGE_STEPS) return null;
-  return { ruleId: 'low_average', averageSteps: Math.floor(averageSteps) };
+  const { averageSteps } = summarizeStepDays(stepDays.slice(0, ADVICE_DAY_COUNT));
+  if (averageSteps === 0 || averageSteps >= LOW_AVERAGE_STEPS) return null;
+  return { ruleId: 'low_average', averageSteps };
 }
 
 function matchNoWorkout({ latestWorkoutDate, today }: AdviceInput): AdviceMatch | null {

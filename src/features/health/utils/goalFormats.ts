@@ -24,12 +24,8 @@ export function formatGoalUnit(kind: GoalKind, count = 0): string {
   return `${pluralizeNoun(count, noun)} a ${interval}`;
 }
 
-export function formatRecentAverage(
-  kind: GoalKind,
-  average: number | null,
-  region: Region,
-): string {
-  if (average === null) return 'No recent average yet. Pick a goal that feels easy, and build up.';
+export function formatRecentAverage(kind: GoalKind, average: number, region: Region): string {
+  if (average === 0) return 'No recent average yet. Pick a goal that feels easy, and build up.';
 
   const decimalCount = average < 10 && !Number.isInteger(average) ? 1 : 0;
   const figure = formatNumber(average, region, decimalCount);

@@ -1,7 +1,7 @@
 import type { Region } from '../../../services/Region';
 import type { LocalDate } from '../../../types/calendar';
-import { formatDateRange, formatFullDate, formatMonth } from '../../../utils/dateFormats';
-import { toLocalMonth } from '../../../utils/dates';
+import { formatDate, formatDateRange, formatMonth } from '../../../utils/dateFormats';
+import { shiftDate, toLocalMonth } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numberFormats';
 import { pluralizeNoun } from '../../../utils/text';
 import type { TemperatureRange } from '../../readings/types';
@@ -17,6 +17,11 @@ export function formatReportTitle(
   return period === 'week'
     ? formatDateRange(getPeriodRange(period, periodStart), today)
     : formatMonth(toLocalMonth(periodStart));
+}
+
+/** Returns "the week before", or the name of the previous month. */
+export function formatPreviousPeriod({ period, periodStart }: ReportSummary): string {
+  return period === 'week' ? 'the week before' : formatDate(shiftDate(periodStart, -1), 'MMMM');
 }
 
 /** Returns "8,840 steps a day · 3 workouts", or as much of it as the period has data for. */
@@ -48,5 +53,6 @@ export function formatFirstReportMessage(
   periods: readonly ReportPeriod[],
   today: LocalDate,
 ): string {
-  return `Your first one arrives on ${formatFullDate(getNextReportDate(periods, today), today)}.`;
+  const date = formatDate(getNextReportDate(periods, today), 'EEEE d\u00A0MMMM');
+  return `Your first one arrives on ${date}.`;
 }

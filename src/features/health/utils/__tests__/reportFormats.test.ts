@@ -1,6 +1,10 @@
 import { US_REGION } from '../../../../../dev/testing/regions';
 import type { ReportSummary } from '../../types';
-import { formatReportSummary, formatTemperatureRange } from '../reportFormats';
+import {
+  formatPreviousPeriod,
+  formatReportSummary,
+  formatTemperatureRange,
+} from '../reportFormats';
 
 const EMPTY_SUMMARY: ReportSummary = {
   id: 'report',
@@ -19,6 +23,12 @@ test.each([
   [{}, 'Not enough data'],
 ])('the summary of %j is "%s"', (metrics, expectedText) => {
   expect(formatReportSummary({ ...EMPTY_SUMMARY, ...metrics }, US_REGION)).toBe(expectedText);
+});
+
+test('the period before January is December', () => {
+  const summary = { ...EMPTY_SUMMARY, period: 'month', periodStart: '2027-01-01' } as const;
+
+  expect(formatPreviousPeriod(summary)).toBe('December');
 });
 
 test.each([
