@@ -17,7 +17,10 @@ const headerSchema = z.object({
 
 const bodySchema = z.object({
   encodingCheck: z.string(),
-  exportedAt: z.string().datetime({ offset: true }),
+  exportedAt: z
+    .string()
+    .datetime({ offset: true })
+    .refine(text => !Number.isNaN(Date.parse(text))),
   tables: z
     .object(Object.fromEntries(EXPORTED_TABLE_NAMES.map(name => [name, z.custom(Array.isArray)])))
     .strict(),
