@@ -1,0 +1,92 @@
+import type { Region } from '../../../services/Region';
+import { formatNumber } from '../../../utils/numberFormats';
+import { pluralizeNoun } from '../../../utils/text';
+import type { WorkoutMode, WorkoutTotals } from '../types';
+
+/** Over a shorter distance, the error of one fix dominates the pace. */
+const MIN_PACE_DISTANCE_M = 50;
+/** A slower average is a standstill, not a pace. */
+const MAX_PACE_SECONDS = 3599;
+
+/** A formatted number, whose unit a tile shows at a smaller size. */
+export interface Figure {
+  value: string;
+  unit?: string;
+}
+
+const MISSING_FIGURE: Figure = { value: '—' };
+
+export function joinFigure({ value, unit }: Figure): string {
+  return unit ? `${value} ${unit}` : value;
+}
+
+export function splitDuration(totalSeconds: number) {
+  return {
+    hours: Math.floor(totalSeconds / 3600),
+    minutes: Math.floor(totalSeconds / 60) % 60,
+    seconds: totalSeconds % 60,
+  };
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Returns "05:07" or "1:05:07". */
+export function formatElapsedTime(totalSeconds: number): string {
+  const { hours, minutes, seconds } = splitDuration(totalSeconds);
+  const minutesAndSeconds = `${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}
+
+/** Returns "5:07" or "1:05:07". */
+export function formatSplitTime(totalSeconds: number): string {
+  return formatElapsedTime(totalSeconds).replace(/^0/, '');
+}
+
+/** Returns "45 s", "52 min", "2 h" or "1 h 5 min". */
+export function formatShortDuration(totalSeconds: number): string {
+  const { hours, minutes, seconds } = splitDuration(totalSeconds);
+  if (hours > 0) return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
+  return minutes > 0 ? `${minutes} min` : `${seconds} s`;
+}
+
+/** Returns "2 workouts · 75 min". */
+export function formatTotals(
+  { workoutCount, activeSeconds }: WorkoutTotals,
+  region: Region,
+): string {
+  const minutes = formatNumber(Math.floor(activeSeconds / 60), region);
+  return `${workoutCount} ${pluralizeNoun(workoutCount, 'workout')} · ${minutes} min`;
+}
+
+export function formatDistance(distanceM: number | null, region: Region): Figure {
+  if (distanceM === null) return MISSING_FIGURE;
+  return { value: formatNumber(distanceM / 1000, region, 2), unit: 'km' };
+}
+
+export function formatSteps(steps: number | null, region: Region): Figure {
+  return steps === null ? MISSING_FIGURE : { value: formatNumber(steps, region) };
+}
+
+export function formatKcal(kcal: number, region: Region): Figure {
+  return { value: formatNumber(kcal, region), unit: 'kcal' };
+}
+
+/** Returns the average as "5:53 /km", or as "21.4 km/h" for cycling. */
+export function formatPace(
+  mode: WorkoutMode,
+  activeSeconds: number,
+  distanceM: number | null,
+  region: Region,
+): Figure {
+  if (distanceM === null || distanceM < MIN_PACE_DISTANCE_M || activeSeconds === 0) {
+    return MISSING_FIGURE;
+  }
+  if (mode === 'cycling') {
+    return { value: formatNumber((3.6 * distanceM) / activeSeconds, region, 1), unit: 'km/h' };
+  }
+  const paceSeconds = Math.round((1000 * activeSeconds) / distanceM);
+  if (paceSeconds > MAX_PACE_SECONDS) return MISSING_FIGURE;
+  return { value: formatSplitTime(paceSeconds), unit: '/km' };
+}
