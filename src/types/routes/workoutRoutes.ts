@@ -1,3 +1,5 @@
 export type WorkoutRoutes = {
   LiveWorkout: undefined;
+  WorkoutHistory: undefined;
+  WorkoutDetail: { workoutId: string };
 };

@@ -1,0 +1,112 @@
+import { captureScreen, scrollToEnd } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  reloadPreview,
+  setReadMode,
+} from '../support/previewActions';
+import { emitRun, startWorkout } from '../support/workoutActions';
+
+test('a run from Start to its summary', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
+  await startWorkout(page, 'Running');
+  await captureScreen(page, 'workout-live-start');
+  await emitRun(page, 1122, 2.84);
+  await captureScreen(page, 'workout-live-running');
+  await pressButton(page, 'Pause');
+  await captureScreen(page, 'workout-live-paused');
+  await pressButton(page, 'Minimise');
+  await captureScreen(page, 'workout-tab-session');
+  await pressButton(page, /^Return to workout/);
+  await pressButton(page, 'Resume');
+  await emitRun(page, 1100, 3.3);
+  await pressButton(page, 'Finish');
+  await captureScreen(page, 'workout-summary-full');
+  await scrollToEnd(page);
+  await captureScreen(page, 'workout-summary-end');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'workout-summary-discard');
+});
+
+for (const [scenario, stateName] of [
+  ['sample', 'full'],
+  ['extreme', 'extreme'],
+] as const) {
+  test(`saved workouts in the ${scenario} scenario`, async ({ page, openApp }) => {
+    await openApp({ scenario });
+    await openTab(page, 'Workout');
+    await captureScreen(page, `workout-tab-${stateName}`);
+    await scrollToEnd(page);
+    await captureScreen(page, `workout-tab-${stateName}-end`);
+    await pressButton(page, 'See all');
+    await captureScreen(page, `workout-history-${stateName}`);
+    await pressButton(page, /^Running, Yesterday/);
+    await captureScreen(page, `workout-detail-${stateName}`);
+    await scrollToEnd(page);
+    await captureScreen(page, `workout-detail-${stateName}-end`);
+    await pressButton(page, 'Edit workout');
+    await captureScreen(page, `workout-edit-${stateName}`);
+  });
+}
+
+test('no workouts', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await openTab(page, 'Workout');
+  await captureScreen(page, 'workout-tab-empty');
+  await page.evaluate(() => window.previewServices.notifications.pressNotification('workout'));
+  await captureScreen(page, 'workout-live-empty');
+  await pressButton(page, 'Back to workouts');
+  await pressButton(page, 'Add past workout');
+  await captureScreen(page, 'workout-add-empty');
+  await enterText(page, 'Distance', '1000');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'workout-add-invalid');
+});
+
+test('denied sensors and a kill in the background', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty', locationPermission: 'denied', motionPermission: 'denied' });
+  await startWorkout(page, 'Running');
+  await emitRun(page, 4000, 3);
+  await captureScreen(page, 'workout-live-denied');
+  await scrollToEnd(page);
+  await captureScreen(page, 'workout-live-denied-end');
+  await page.evaluate(async () => {
+    const { appVisibility, clock, database } = window.previewServices;
+    appVisibility.setForeground(false);
+    await database.queryRows('SELECT 1');
+    // A suspended app stores nothing more.
+    database.onCommit = () => new Promise(() => {});
+    clock.offsetMs += 25 * 60_000;
+  });
+  await reloadPreview(page);
+  await pressButton(page, /^Return to workout/);
+  await captureScreen(page, 'workout-live-restored');
+  await pressButton(page, 'Add missing time');
+  await captureScreen(page, 'workout-missing-time');
+  await pressButton(page, 'Add time');
+  await pressButton(page, 'Finish');
+  await captureScreen(page, 'workout-summary-denied');
+});
+
+for (const [readMode, stateName] of [
+  ['pending', 'loading'],
+  ['failing', 'error'],
+] as const) {
+  test(`${stateName} states`, async ({ page, openApp }) => {
+    await openApp({ scenario: 'sample' });
+    await setReadMode(page, readMode);
+    await openTab(page, 'Workout');
+    await captureScreen(page, `workout-tab-${stateName}`);
+    await reloadPreview(page);
+    await openTab(page, 'Workout');
+    await page.getByText('See all').waitFor();
+    await setReadMode(page, readMode);
+    await pressButton(page, 'See all');
+    await captureScreen(page, `workout-history-${stateName}`);
+    await pressButton(page, 'Back');
+    await pressButton(page, /^Running, Yesterday/);
+    await captureScreen(page, `workout-detail-${stateName}`);
+  });
+}

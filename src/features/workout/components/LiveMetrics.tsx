@@ -1,0 +1,51 @@
+import { Grid } from '../../../components/Grid';
+import { MetricTile } from '../../../components/MetricTile';
+import { useServices } from '../../../hooks/useServices';
+import type { Region } from '../../../services/Region';
+import { useSessionValue } from '../hooks/useWorkoutRecorder';
+import type { WorkoutMode, WorkoutSession } from '../types';
+import { getSessionDistanceM } from '../utils/sessionDistance';
+import {
+  formatDistance,
+  formatKcal,
+  formatPace,
+  formatSteps,
+  type Figure,
+} from '../utils/workoutFormats';
+import { calculateKcal } from '../utils/workoutModes';
+import { getActiveSeconds } from '../utils/workoutSession';
+import { METRIC_TILES } from './metricTiles';
+
+type LiveMetricName = 'distance' | 'pace' | 'speed' | 'steps' | 'calories';
+
+export function LiveMetrics({ mode }: { mode: WorkoutMode }) {
+  return (
+    <Grid columnCount={2}>
+      <LiveMetricTile name="distance" />
+      <LiveMetricTile name={mode === 'cycling' ? 'speed' : 'pace'} />
+      <LiveMetricTile name="steps" />
+      <LiveMetricTile name="calories" />
+    </Grid>
+  );
+}
+
+function LiveMetricTile({ name }: { name: LiveMetricName }) {
+  const { region } = useServices();
+  const figure = useSessionValue(session => formatMetric(name, session, region));
+  return <MetricTile {...METRIC_TILES[name]} {...figure} size="large" />;
+}
+
+function formatMetric(name: LiveMetricName, session: WorkoutSession, region: Region): Figure {
+  const activeSeconds = getActiveSeconds(session);
+  switch (name) {
+    case 'distance':
+      return formatDistance(getSessionDistanceM(session), region);
+    case 'pace':
+    case 'speed':
+      return formatPace(session.mode, activeSeconds, getSessionDistanceM(session), region);
+    case 'steps':
+      return formatSteps(session.steps, region);
+    case 'calories':
+      return formatKcal(calculateKcal(session.mode, session.weightKg, activeSeconds), region);
+  }
+}

@@ -1,0 +1,34 @@
+import History from 'lucide-react-native/icons/history';
+import { useState } from 'react';
+import { Notice } from '../../../components/Notice';
+import { useRecorderValue, useWorkoutRecorder } from '../hooks/useWorkoutRecorder';
+import { formatShortDuration } from '../utils/workoutFormats';
+import { MissingTimeSheet } from './MissingTimeSheet';
+
+/** Offers the time between the last snapshot and the restart, if the workout may have gone on. */
+export function MissingTimeNotice() {
+  const { addMissingMinutes } = useWorkoutRecorder();
+  const missingMinutes = useRecorderValue(({ session }) => session?.missingMinutes);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!missingMinutes) return null;
+
+  return (
+    <>
+      <Notice
+        tone="action"
+        icon={History}
+        title="The app was closed"
+        message={`If you kept going, add up to ${formatShortDuration(missingMinutes * 60)}.`}
+        action={{ label: 'Add missing time', onPress: () => setIsSheetOpen(true) }}
+        onDismiss={() => addMissingMinutes(0)}
+      />
+      {isSheetOpen && (
+        <MissingTimeSheet
+          maxMinutes={missingMinutes}
+          onSubmit={addMissingMinutes}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import Timer from 'lucide-react-native/icons/timer';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { SectionTitle } from '../../../components/lists/SectionTitle';
+import { OrbitIllustration } from '../../../components/states/OrbitIllustration';
+import { ThemedText } from '../../../components/ThemedText';
+import { SPACING } from '../../../constants/spacing';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
+import { WORKOUT_POINTS } from '../../steps/utils/blessingPoints';
+import type { Workout } from '../types';
+import { REWARD_MINUTES } from '../utils/liveProgress';
+import { MODE_ICONS } from './modeIcons';
+import { WorkoutRow } from './WorkoutRow';
+
+export function RecentWorkouts({ workouts }: { workouts: readonly Workout[] }) {
+  const navigation = useNavigation();
+  if (workouts.length === 0) return <EmptyHistoryCard />;
+  return (
+    <>
+      <SectionTitle
+        title="History"
+        action={{ label: 'See all', onPress: () => navigation.navigate('WorkoutHistory') }}
+      />
+      <ListGroup>
+        {workouts.map(workout => (
+          <WorkoutRow key={workout.id} workout={workout} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+/** Compact, so that it fits below Start, which is the action that fills it. */
+function EmptyHistoryCard() {
+  const { isLargeText } = useResponsiveLayout();
+  return (
+    <Card style={styles.emptyCard}>
+      {!isLargeText && (
+        <OrbitIllustration icon={Timer} smallIcons={Object.values(MODE_ICONS)} size={112} />
+      )}
+      <View style={styles.emptyTexts}>
+        <ThemedText role="heading" variant="headline">
+          No workouts yet
+        </ThemedText>
+        <ThemedText variant="secondary" color="secondaryText">
+          Pick a mode and tap Start. {REWARD_MINUTES} minutes earn {WORKOUT_POINTS} blessings.
+        </ThemedText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  emptyTexts: { flex: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,36 @@
+import Footprints from 'lucide-react-native/icons/footprints';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { useServices } from '../../../hooks/useServices';
+import type { IconComponent } from '../../../types/icon';
+import { useSessionValue } from '../hooks/useWorkoutRecorder';
+import { getLocationMessage, getMotionMessage, type SensorMessage } from '../utils/sensorMessages';
+import { Footnote } from './Footnote';
+
+/** Says why a live figure is missing or estimated. */
+export function SensorFootnotes() {
+  const locationMessage = useSessionValue(getLocationMessage);
+  const motionMessage = useSessionValue(getMotionMessage);
+  return (
+    <>
+      {locationMessage && <SensorFootnote {...locationMessage} icon={LocateOff} />}
+      {motionMessage && <SensorFootnote {...motionMessage} icon={Footprints} />}
+    </>
+  );
+}
+
+function SensorFootnote({ text, linksToSettings, icon }: SensorMessage & { icon: IconComponent }) {
+  const { systemSettings } = useServices();
+  if (!linksToSettings) return <Footnote text={text} icon={icon} />;
+  return (
+    <Footnote
+      text={text}
+      icon={icon}
+      tone="warning"
+      action={{
+        label: 'Settings',
+        accessibleName: 'Open settings',
+        onPress: () => systemSettings.openAppSettings(),
+      }}
+    />
+  );
+}

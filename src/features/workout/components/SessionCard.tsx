@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ThemedText } from '../../../components/ThemedText';
+import { SPACING } from '../../../constants/spacing';
+import { useSessionValue } from '../hooks/useWorkoutRecorder';
+import { MODE_NAMES } from '../utils/workoutModes';
+import { MODE_ICONS } from './modeIcons';
+import { SESSION_STATE_TEXTS } from './sessionStateTexts';
+
+/** Replaces the modes and Start while a workout is open. */
+export function SessionCard() {
+  const navigation = useNavigation();
+  const mode = useSessionValue(session => session.mode);
+  const state = useSessionValue(session => session.state);
+  const { icon: ModeIcon, color } = MODE_ICONS[mode];
+
+  return (
+    <Card variant="feature" style={styles.card}>
+      <View aria-hidden style={styles.watermark}>
+        <ModeIcon size={132} color={color} strokeWidth={1.5} />
+      </View>
+      <ThemedText variant="secondary" weight="medium" color="onFeatureCardSecondary">
+        {SESSION_STATE_TEXTS[state]}
+      </ThemedText>
+      <ThemedText variant="title" color="onFeatureCard">
+        {MODE_NAMES[mode].title}
+      </ThemedText>
+      <Button
+        label={state === 'finished' ? 'Review and save' : 'Open workout'}
+        variant="inverse"
+        size="small"
+        onPress={() => navigation.navigate('LiveWorkout')}
+        style={styles.button}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 20 },
+  watermark: { position: 'absolute', top: SPACING.md, right: SPACING.md, opacity: 0.3 },
+  button: { alignSelf: 'flex-start', marginTop: SPACING.lg },
+});

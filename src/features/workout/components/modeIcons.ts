@@ -1,0 +1,14 @@
+import Activity from 'lucide-react-native/icons/activity';
+import Bike from 'lucide-react-native/icons/bike';
+import Footprints from 'lucide-react-native/icons/footprints';
+import PersonRunning from 'lucide-react-native/icons/person-running';
+import { ACCENT_COLORS } from '../../../constants/colors';
+import type { IconComponent } from '../../../types/icon';
+import type { WorkoutMode } from '../types';
+
+export const MODE_ICONS: Record<WorkoutMode, { icon: IconComponent; color: string }> = {
+  aerobic: { icon: Activity, color: ACCENT_COLORS.pink },
+  running: { icon: PersonRunning, color: ACCENT_COLORS.orange },
+  cycling: { icon: Bike, color: ACCENT_COLORS.green },
+  walking: { icon: Footprints, color: ACCENT_COLORS.blue },
+};
