@@ -2,6 +2,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { StackHeader } from '../../../components/screen/StackHeader';
 import { ThemedText } from '../../../components/ThemedText';
+import { YourDataSection } from '../../backup/components/YourDataSection';
 import { BodySection } from '../components/BodySection';
 import { GeneralSection } from '../components/GeneralSection';
 import { RegionSection } from '../components/RegionSection';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
         <ThemeSection />
         <RegionSection />
         <GeneralSection />
+        <YourDataSection />
         <ThemedText variant="caption" color="secondaryText" align="center">
           Cloverpace {APP_VERSION} · Everything stays on this phone
         </ThemedText>
