@@ -55,3 +55,45 @@ export interface BudgetAlert {
   /** Whether the user closed the banner. */
   dismissed: 0 | 1;
 }
+
+export type ListedExpense = Expense & CategoryColumns;
+
+/** `null` accepts every value. */
+export interface ExpenseFilter {
+  categoryId: string | null;
+  date: LocalDate | null;
+}
+
+export interface SpendingTotal {
+  totalCents: number;
+  expenseCount: number;
+}
+
+/** The spending of one category on one date. */
+export interface DailySpending extends SpendingTotal {
+  date: LocalDate;
+  categoryId: string;
+}
+
+export interface CategorySpending extends SpendingTotal {
+  category: Category;
+}
+
+export interface FrequentExpense extends Omit<ExpenseDetails, 'amountCents'> {
+  /** `null` if the amount varies. */
+  amountCents: number | null;
+}
+
+export type Frequency = 'weekly' | 'monthly' | 'yearly';
+
+export interface Schedule {
+  frequency: Frequency;
+  /** Every due date is a whole number of periods after this date. */
+  anchorDate: LocalDate;
+  /** The earliest due date that has not been posted. */
+  nextDueDate: LocalDate;
+}
+
+export interface RecurringExpense extends ExpenseDetails, Schedule {
+  id: string;
+}

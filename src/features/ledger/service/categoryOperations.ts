@@ -1,7 +1,11 @@
 import type { SqlExecutor } from '../../../services/Database';
 import type { Services } from '../../../services/Services';
 import type { Category, CategoryDraft } from '../types';
-import { DEFAULT_CATEGORIES, findCategoryByName } from '../utils/categoryRules';
+import {
+  DEFAULT_CATEGORIES,
+  findCategoryByName,
+  isCategoryNameAvailable,
+} from '../utils/categoryRules';
 import {
   deleteCategory,
   insertCategory,
@@ -11,7 +15,7 @@ import {
 } from './categoryRepository';
 
 function assertNameIsAvailable(categories: readonly Category[], name: string): void {
-  if (findCategoryByName(categories, name)?.archived === 0) {
+  if (!isCategoryNameAvailable(categories, name)) {
     throw new Error(`name must be unique among active categories, received "${name}"`);
   }
 }

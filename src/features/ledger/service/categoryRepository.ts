@@ -1,4 +1,4 @@
-import { insertRows, queryOptionalRow } from '../../../database/queries';
+import { insertRows, queryOptionalRow, queryRequiredRow } from '../../../database/queries';
 import type { SqlExecutor } from '../../../services/Database';
 import type { Category } from '../types';
 
@@ -9,6 +9,10 @@ export const CATEGORY_COLUMNS =
 /** Includes archived categories. */
 export function listCategories(executor: SqlExecutor): Promise<Category[]> {
   return executor.queryRows('SELECT * FROM categories ORDER BY sortOrder');
+}
+
+export function readCategory(executor: SqlExecutor, id: string): Promise<Category> {
+  return queryRequiredRow(executor, 'SELECT * FROM categories WHERE id = ?', [id]);
 }
 
 export function insertCategory(executor: SqlExecutor, category: Category): Promise<void> {

@@ -45,6 +45,10 @@ export function findCategoryByName(
   return matches.find(category => !category.archived) ?? matches[0];
 }
 
+export function isCategoryNameAvailable(categories: readonly Category[], name: string): boolean {
+  return findCategoryByName(categories, name)?.archived !== 0;
+}
+
 /** Returns a draft with the generic icon and the color that the fewest `categories` use. */
 export function createCategoryDraft(name: string, categories: readonly Category[]): CategoryDraft {
   const countUses = (color: string) =>

@@ -1,0 +1,122 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useController, useForm } from 'react-hook-form';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { FormLargeNumberField } from '../../../components/forms/FormLargeNumberField';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { SegmentedControl } from '../../../components/forms/SegmentedControl';
+import { Notice } from '../../../components/Notice';
+import { requestConfirmation } from '../../../components/overlays/requestConfirmation';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
+import { usePermission } from '../../../hooks/usePermission';
+import { useServices } from '../../../hooks/useServices';
+import { useSystemRequest } from '../../../hooks/useSystemRequest';
+import { formatMonth } from '../../../utils/dateFormats';
+import { toLocalMonth } from '../../../utils/dates';
+import { useSettings } from '../../preferences/hooks/useSettings';
+import { saveBudget } from '../service/budgetOperations';
+import type { LedgerOverview } from '../service/readLedgerOverview';
+import { createBudgetSchema, formatAmountInput } from '../utils/formSchemas';
+import { FormHint } from './FormHint';
+
+const SCOPE_OPTIONS = [
+  { value: 'default', label: 'Every month' },
+  { value: 'month', label: 'This month only' },
+] as const;
+
+interface BudgetSheetProps {
+  overview: LedgerOverview;
+  onClose: () => void;
+}
+
+export function BudgetSheet({ overview: { month, budget }, onClose }: BudgetSheetProps) {
+  const { region, systemSettings } = useServices();
+  const { currency } = useSettings();
+  const notificationPermission = usePermission('notifications');
+  const settingsRequest = useSystemRequest(() => systemSettings.openAppSettings());
+  const isFinishedMonth = month < toLocalMonth(useCurrentDate());
+  const hasLimit = budget.limitCents > 0;
+
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createBudgetSchema(region)),
+    defaultValues: {
+      limit: hasLimit ? formatAmountInput(budget.limitCents, region) : '',
+      alertPercent: String(budget.alertPercent),
+      scope: isFinishedMonth ? 'month' : budget.scope,
+    },
+  });
+  const { value: scope, onChange: setScope } = useController({ control, name: 'scope' }).field;
+  const periodText =
+    scope === 'month' ? `for ${formatMonth(month)} only` : `from ${formatMonth(month)} on`;
+
+  const saveMutation = useDatabaseMutation(saveBudget, {
+    successMessage: 'Budget saved',
+    onSuccess: onClose,
+  });
+  const removeMutation = useDatabaseMutation(saveBudget, {
+    successMessage: 'Budget removed',
+    onSuccess: onClose,
+  });
+
+  async function confirmRemoval() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Remove budget?',
+      message: `There will be no limit and no alerts ${periodText}.`,
+      confirmLabel: 'Remove',
+    });
+    if (isConfirmed) removeMutation.runMutation({ ...budget, month, scope, limitCents: 0 });
+  }
+
+  return (
+    <Sheet
+      title="Monthly budget"
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          {hasLimit && <Button label="Remove" variant="dangerText" onPress={confirmRemoval} />}
+          <Button
+            label="Save"
+            onPress={handleSubmit(input => saveMutation.runMutation({ ...input, month }))}
+          />
+        </ButtonRow>
+      }
+    >
+      <FormLargeNumberField
+        control={control}
+        name="limit"
+        label="Monthly limit"
+        placeholder="0"
+        prefix={currency}
+      />
+      <FormHint text={`Monthly limit ${periodText}`} />
+      {!isFinishedMonth && (
+        <SegmentedControl
+          label="Applies to"
+          options={SCOPE_OPTIONS}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="alertPercent"
+        label="Alert threshold"
+        unit="% of the limit"
+        keyboardType="number-pad"
+        selectTextOnFocus
+      />
+      {notificationPermission.status === 'denied' && (
+        <Notice
+          tone="neutral"
+          icon={BellOff}
+          message="Notifications are off, so alerts show only in the Ledger."
+          action={{ label: 'Open settings', onPress: settingsRequest.runRequest }}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,111 @@
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
+import { useServices } from '../../../hooks/useServices';
+import { useExpenseForm } from '../hooks/useExpenseForm';
+import { addExpense } from '../service/expenseOperations';
+import type { LedgerOverview } from '../service/readLedgerOverview';
+import type { ExpenseDraft, Frequency, FrequentExpense } from '../types';
+import { formatAmountInput, type ExpenseInput } from '../utils/formSchemas';
+import { createSchedule } from '../utils/recurrence';
+import { ExpenseFields } from './ExpenseFields';
+import { FrequentExpenseChips } from './FrequentExpenseChips';
+import { RepeatField } from './RepeatField';
+import { ScheduleHint } from './ScheduleHint';
+
+interface Submission {
+  input: ExpenseInput;
+  addsAnother: boolean;
+}
+
+interface NewExpenseSheetProps {
+  overview: LedgerOverview;
+  initialFrequency?: Frequency;
+  onSaved: (expense: ExpenseDraft) => void;
+  onClose: () => void;
+}
+
+export function NewExpenseSheet({
+  overview,
+  initialFrequency,
+  onSaved,
+  onClose,
+}: NewExpenseSheetProps) {
+  const { region } = useServices();
+  const today = useCurrentDate();
+  const { control, formState, handleSubmit, reset, setFocus, setValue } = useExpenseForm({
+    categoryId: overview.defaultCategoryId,
+    frequency: initialFrequency,
+  });
+  const [date, frequency] = useWatch({ control, name: ['date', 'frequency'] });
+
+  const { runMutation } = useDatabaseMutation(
+    (services, { input }: Submission) => addExpense(services, input),
+    {
+      successMessage: 'Expense saved',
+      onSuccess: ({ expense }, { input, addsAnother }) => {
+        onSaved(expense);
+        if (addsAnother) startNextExpense(input);
+        else onClose();
+      },
+    },
+  );
+
+  function startNextExpense(saved: ExpenseInput) {
+    setFocus('amount');
+    reset({
+      amount: '',
+      categoryId: saved.categoryId,
+      date: saved.date,
+      note: '',
+      frequency: null,
+    });
+  }
+
+  function applyFrequentExpense({ note, categoryId, amountCents }: FrequentExpense) {
+    const options = { shouldDirty: true, shouldValidate: true };
+    setValue('note', note, options);
+    setValue('categoryId', categoryId, options);
+    if (amountCents === null) setFocus('amount');
+    else setValue('amount', formatAmountInput(amountCents, region), options);
+  }
+
+  return (
+    <Sheet
+      title="New expense"
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button
+            label="Save & add another"
+            variant="tinted"
+            onPress={handleSubmit(input => runMutation({ input, addsAnother: true }))}
+          />
+          <Button
+            label="Save"
+            onPress={handleSubmit(input => runMutation({ input, addsAnother: false }))}
+          />
+        </ButtonRow>
+      }
+    >
+      <ExpenseFields
+        control={control}
+        categories={overview.categories}
+        maximumDate={today}
+        accessory={<RepeatField control={control} />}
+      />
+      {frequency ? (
+        <ScheduleHint schedule={createSchedule(frequency, date ?? today)} />
+      ) : (
+        <FrequentExpenseChips
+          frequentExpenses={overview.frequentExpenses}
+          onSelect={applyFrequentExpense}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { FloatingAddButton } from '../../../components/FloatingAddButton';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Screen } from '../../../components/screen/Screen';
+import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
+import { StackHeader } from '../../../components/screen/StackHeader';
+import { QueryContent } from '../../../components/states/QueryContent';
+import { CategoryBadge } from '../components/CategoryBadge';
+import { CategorySheet } from '../components/CategorySheet';
+import { useCategories } from '../hooks/useCategories';
+import type { Category } from '../types';
+
+export function CategoriesScreen() {
+  const query = useCategories();
+  const [sheet, setSheet] = useState<{ category?: Category } | null>(null);
+
+  return (
+    <Screen header={<StackHeader title="Categories" />}>
+      <QueryContent query={query} skeletonHeights={[488]}>
+        {categories => (
+          <>
+            <ScreenScrollView hasFloatingButton>
+              <ListGroup>
+                {categories
+                  .filter(category => !category.archived)
+                  .map(category => (
+                    <ListRow
+                      key={category.id}
+                      title={category.name}
+                      leading={<CategoryBadge icon={category.icon} color={category.color} />}
+                      hasChevron
+                      onPress={() => setSheet({ category })}
+                    />
+                  ))}
+              </ListGroup>
+            </ScreenScrollView>
+            <FloatingAddButton label="Add category" onPress={() => setSheet({})} />
+          </>
+        )}
+      </QueryContent>
+      {sheet && query.data && (
+        <CategorySheet {...sheet} categories={query.data} onClose={() => setSheet(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { defineDeviceState } from '../../../database/deviceState';
+
+/** The id of the category that the next new expense starts with. */
+export const lastUsedCategoryState = defineDeviceState<string | null>('lastUsedCategoryId', null);

@@ -1,0 +1,14 @@
+import type { Region } from '../../../services/Region';
+import { formatNumber } from '../../../utils/numberFormats';
+import { pluralizeNoun } from '../../../utils/text';
+
+/** Returns "1 expense" or "1,204 expenses". */
+export function formatExpenseCount(expenseCount: number, region: Region): string {
+  return `${formatNumber(expenseCount, region)} ${pluralizeNoun(expenseCount, 'expense')}`;
+}
+
+/** Returns "30%", or "<1%" for a share that would round to 0. */
+export function formatShare(partCents: number, totalCents: number): string {
+  const percent = Math.round((partCents * 100) / totalCents);
+  return percent === 0 ? '<1%' : `${percent}%`;
+}
