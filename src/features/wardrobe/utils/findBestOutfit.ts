@@ -55,13 +55,21 @@ function rankItemsOfType(type: ItemType, request: SuggestionRequest): Combinatio
   return rankItems(items, request);
 }
 
-/** Lists the unshown dresses, and each top with its best unshown bottom of each color. */
+/** A top from a shown base has fewer bottoms left than the others, so it cannot replace them. */
+function listCandidateTops(request: SuggestionRequest): Combination[] {
+  const shownIds = new Set(request.history.shownBases.flat());
+  const isShown = ({ items }: Combination) => items.some(item => shownIds.has(item.id));
+  const tops = rankItemsOfType('top', request);
+  return [...selectBestPerColors(tops.filter(top => !isShown(top))), ...tops.filter(isShown)];
+}
+
+/** Lists the unshown dresses, and each candidate top with its best unshown bottom of each color. */
 function listUnshownBases(request: SuggestionRequest): Combination[] {
   const shownKeys = new Set(request.history.shownBases.map(itemIds => itemIds.join()));
   const isUnshown = (items: ClothingItem[]) => !shownKeys.has(items.map(item => item.id).join());
 
   const bottomGroups = groupByColors(rankItemsOfType('bottom', request));
-  const pairs = rankItemsOfType('top', request).flatMap(top =>
+  const pairs = listCandidateTops(request).flatMap(top =>
     bottomGroups.flatMap(bottoms => {
       const bottom = bottoms.find(({ items }) => isUnshown(top.items.concat(items)));
       return bottom ? mergeCombinations(top, bottom) : [];

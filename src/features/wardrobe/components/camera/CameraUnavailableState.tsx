@@ -5,6 +5,7 @@ import { IconCircle } from '../../../../components/IconCircle';
 import { ScreenScrollView } from '../../../../components/screen/ScreenScrollView';
 import { StateMessage } from '../../../../components/states/StateMessage';
 import { useServices } from '../../../../hooks/useServices';
+import { useSystemRequest } from '../../../../hooks/useSystemRequest';
 import { useTheme } from '../../../../hooks/useTheme';
 
 const DENIED_TEXTS = {
@@ -24,6 +25,7 @@ interface CameraUnavailableStateProps {
 
 export function CameraUnavailableState({ isDenied, onOpenLibrary }: CameraUnavailableStateProps) {
   const { systemSettings } = useServices();
+  const settingsRequest = useSystemRequest(() => systemSettings.openAppSettings());
   const { colors } = useTheme();
   return (
     <ScreenScrollView>
@@ -31,9 +33,7 @@ export function CameraUnavailableState({ isDenied, onOpenLibrary }: CameraUnavai
         {...(isDenied ? DENIED_TEXTS : FAILED_TEXTS)}
         illustration={<IconCircle icon={CameraOff} color={colors.warningFill} size={72} />}
       >
-        {isDenied && (
-          <Button label="Open settings" onPress={() => systemSettings.openAppSettings()} />
-        )}
+        {isDenied && <Button label="Open settings" onPress={settingsRequest.runRequest} />}
         <Button
           label="Choose from library"
           icon={Images}

@@ -13,9 +13,9 @@ export function Collage({ tiles, gap }: CollageProps) {
 
   if (tiles.length === 2) {
     return (
-      <View style={[styles.twoTiles, { gap }]}>
-        <View style={styles.large}>{first}</View>
-        <View style={styles.large}>{second}</View>
+      <View style={styles.twoTiles}>
+        <View style={styles.rear}>{first}</View>
+        <View style={styles.front}>{second}</View>
       </View>
     );
   }
@@ -45,8 +45,10 @@ export function Collage({ tiles, gap }: CollageProps) {
 }
 
 const styles = StyleSheet.create({
-  twoTiles: { flexDirection: 'row', aspectRatio: 1.55 },
-  threeTiles: { flexDirection: 'row', aspectRatio: 1.18 },
+  twoTiles: { aspectRatio: 0.95 },
+  rear: { width: '70%', height: '84%' },
+  front: { position: 'absolute', right: 0, bottom: 0, width: '43%', height: '43%' },
+  threeTiles: { flexDirection: 'row', aspectRatio: 1.15 },
   fourTiles: { flexDirection: 'row', aspectRatio: 0.9 },
   large: { flex: 8 },
   medium: { flex: 6.5 },

@@ -11,6 +11,7 @@ import { ThemedText } from '../../../../components/ThemedText';
 import { ACCENT_COLORS } from '../../../../constants/colors';
 import { SPACING } from '../../../../constants/spacing';
 import { useServices } from '../../../../hooks/useServices';
+import { useSystemRequest } from '../../../../hooks/useSystemRequest';
 import { useTheme } from '../../../../hooks/useTheme';
 
 interface PhotoSourceSheetProps {
@@ -33,6 +34,7 @@ export function PhotoSourceSheet({
   onClose,
 }: PhotoSourceSheetProps) {
   const { systemSettings } = useServices();
+  const settingsRequest = useSystemRequest(() => systemSettings.openAppSettings());
   const { colors } = useTheme();
   return (
     <Sheet title={title} onClose={onClose}>
@@ -42,7 +44,7 @@ export function PhotoSourceSheet({
           icon={ImageOff}
           title="Photo access off"
           message="Allow access to your photos in settings. Cloverpace copies only the ones you choose."
-          action={{ label: 'Open settings', onPress: () => systemSettings.openAppSettings() }}
+          action={{ label: 'Open settings', onPress: settingsRequest.runRequest }}
         />
       )}
       {isImporting ? (

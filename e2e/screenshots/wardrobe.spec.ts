@@ -1,0 +1,149 @@
+import { captureScreen, scrollToEnd } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { getGarmentPath, providePhotos } from '../support/photoActions';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  setReadMode,
+} from '../support/previewActions';
+
+test('grid and filters', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
+  await openTab(page, 'Wardrobe');
+  await captureScreen(page, 'wardrobe-grid-full');
+  await scrollToEnd(page);
+  await captureScreen(page, 'wardrobe-grid-end');
+  await pressButton(page, 'Sort');
+  await captureScreen(page, 'wardrobe-grid-sort');
+  await pressControl(page, 'radio', 'Least worn first');
+  await pressButton(page, 'Season');
+  await captureScreen(page, 'wardrobe-grid-filter');
+  await pressControl(page, 'radio', 'All-season');
+  await pressButton(page, 'Type');
+  await pressControl(page, 'radio', 'Accessory');
+  await captureScreen(page, 'wardrobe-grid-no-match');
+});
+
+test('suggestions and saved outfits', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
+  await openTab(page, 'Wardrobe');
+  await pressButton(page, 'Suggest outfit');
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'wardrobe-suggestion-full');
+  await pressControl(page, 'radio', 'Summer');
+  await pressButton(page, 'Save outfit');
+  await pressButton(page, 'Mark worn');
+  await captureScreen(page, 'wardrobe-suggestion-dress');
+  await pressButton(page, 'Another');
+  for (const tile of await page.getByRole('checkbox').all()) await tile.click();
+  await pressButton(page, 'Another');
+  await pressButton(page, 'Save outfit');
+  await captureScreen(page, 'wardrobe-suggestion-restarted');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Chelsea boots/);
+  await pressButton(page, 'Delete item');
+  await captureScreen(page, 'wardrobe-detail-delete');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Saved outfits');
+  await captureScreen(page, 'wardrobe-saved-full');
+});
+
+test('item detail and missing photos', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
+  await openTab(page, 'Wardrobe');
+  await pressButton(page, /^Camel coat/);
+  await captureScreen(page, 'wardrobe-detail-full');
+  await scrollToEnd(page);
+  await captureScreen(page, 'wardrobe-detail-end');
+  await pressButton(page, 'Edit item');
+  await captureScreen(page, 'wardrobe-form-edit');
+
+  await openApp({ scenario: 'sample' });
+  await page.evaluate(() => window.previewServices.fileSystem.removePath('/data/photos'));
+  await openTab(page, 'Wardrobe');
+  await captureScreen(page, 'wardrobe-grid-missing-photos');
+  await pressButton(page, /^Camel coat/);
+  await captureScreen(page, 'wardrobe-detail-missing-photo');
+});
+
+test('adding the first item', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await openTab(page, 'Wardrobe');
+  await captureScreen(page, 'wardrobe-grid-empty');
+  await pressButton(page, 'Add item');
+  await captureScreen(page, 'wardrobe-source-full');
+  await pressButton(page, /^Take a photo/);
+  await captureScreen(page, 'wardrobe-camera-live');
+  await providePhotos(page, 'Take photo', [getGarmentPath('forest-sweater')]);
+  await captureScreen(page, 'wardrobe-camera-review');
+  await pressButton(page, 'Use photo');
+  await pressControl(page, 'checkbox', 'Winter');
+  await pressControl(page, 'radio', 'Green');
+  await scrollToEnd(page);
+  await captureScreen(page, 'wardrobe-form-new');
+  await enterText(page, 'Name', 'A name that is much too long');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'wardrobe-form-invalid');
+  await enterText(page, 'Name', '');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Saved outfits');
+  await captureScreen(page, 'wardrobe-saved-empty');
+  await pressButton(page, 'Suggest outfit');
+  await captureScreen(page, 'wardrobe-suggestion-incomplete');
+});
+
+test('denied access', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty', cameraPermission: 'denied' });
+  await page.evaluate(() => {
+    window.previewServices.photoPicker.photosToPick = 'denied';
+  });
+  await openTab(page, 'Wardrobe');
+  await pressButton(page, 'Add item');
+  await pressButton(page, /^Take a photo/);
+  await captureScreen(page, 'wardrobe-camera-denied');
+  await pressButton(page, 'Choose from library');
+  await captureScreen(page, 'wardrobe-source-denied');
+});
+
+test('extreme values', async ({ page, openApp }) => {
+  await openApp({ scenario: 'extreme' });
+  await openTab(page, 'Wardrobe');
+  await captureScreen(page, 'wardrobe-grid-extreme');
+  await pressButton(page, 'Suggest outfit');
+  await scrollToEnd(page);
+  await captureScreen(page, 'wardrobe-suggestion-extreme');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Saved outfits');
+  await captureScreen(page, 'wardrobe-saved-extreme');
+  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: 'Waterproof' }).first().click();
+  await captureScreen(page, 'wardrobe-detail-extreme');
+});
+
+for (const [readMode, stateName] of [
+  ['pending', 'loading'],
+  ['failing', 'error'],
+] as const) {
+  test(`${stateName} states`, async ({ page, openApp }) => {
+    await openApp({ scenario: 'sample' });
+    await openTab(page, 'Wardrobe');
+    await page.getByText('Camel coat').waitFor();
+    await setReadMode(page, readMode);
+    for (const [buttonName, screenName] of [
+      ['Suggest outfit', 'suggestion'],
+      ['Saved outfits', 'saved'],
+      [/^Camel coat/, 'detail'],
+    ] as const) {
+      await pressButton(page, buttonName);
+      await captureScreen(page, `wardrobe-${screenName}-${stateName}`);
+      await pressButton(page, 'Back');
+    }
+
+    await openApp({ scenario: 'empty' });
+    await setReadMode(page, readMode);
+    await openTab(page, 'Wardrobe');
+    await captureScreen(page, `wardrobe-grid-${stateName}`);
+  });
+}

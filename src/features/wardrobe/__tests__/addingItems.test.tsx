@@ -1,0 +1,162 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeJpeg } from '../../../../dev/fakes/FakeImageProcessor';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  runDeviceEvent,
+} from '../../../../dev/testing/userActions';
+import { listAllItems } from '../service/itemRepository';
+import { chooseFromLibrary, listTileLabels, openWardrobe } from './wardrobeActions';
+import { listFilePaths } from './wardrobeFixtures';
+
+const UNREADABLE_IMAGE = Uint8Array.of(1, 2, 3);
+
+async function openNewItemForm(photos?: Uint8Array[]) {
+  const services = await openWardrobe();
+  await pressButton('Add item');
+  await chooseFromLibrary(services, photos);
+  return services;
+}
+
+async function openCamera() {
+  await pressButton('Add item');
+  await pressButton(/^Take a photo/);
+}
+
+describe('the item form', () => {
+  it('stores every field', async () => {
+    const { database } = await openNewItemForm();
+    await enterText('Name', " Mum's 100% 羊毛 ");
+    await enterText('Notes', 'Dry clean');
+    await pressControl('radio', 'Outer');
+    await pressControl('checkbox', 'Winter');
+    await pressControl('checkbox', 'Autumn');
+    await pressControl('radio', 'Navy');
+    await runDeviceEvent(() => fireEvent(screen.getByLabelText('Warmth'), 'valueChange', 5));
+    await pressControl('radio', 'Formal');
+    await pressButton('Save');
+
+    expect(await listAllItems(database)).toMatchObject([
+      {
+        name: "Mum's 100% 羊毛",
+        notes: 'Dry clean',
+        type: 'outer',
+        seasons: ['autumn', 'winter'],
+        color: 'navy',
+        warmth: 5,
+        formality: 'formal',
+      },
+    ]);
+  });
+
+  it('saves one item for two quick presses', async () => {
+    await openNewItemForm();
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+    await runDeviceEvent(() => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+    expect(listTileLabels()).toEqual(['Black top, not worn yet']);
+  });
+
+  it('keeps its values and photo for another attempt after a failed write', async () => {
+    const services = await openNewItemForm();
+    await enterText('Name', 'Sweater');
+    services.database.failNextWrite(1);
+    await pressButton('Save');
+    expect(screen.getByText("Couldn't save. Please try again.")).toBeOnTheScreen();
+
+    await pressButton('Save');
+    expect(listTileLabels()).toEqual(['Sweater, not worn yet']);
+    expect(listFilePaths(services)).toEqual([expect.stringMatching(/^\/data\/photos\//)]);
+  });
+
+  it('leaves no file when it is discarded', async () => {
+    const services = await openNewItemForm([createFakeJpeg(1), createFakeJpeg(2)]);
+    await pressButton('Close');
+    await pressButton('Discard');
+    expect(screen.getByText('Add clothes to get suggestions')).toBeOnTheScreen();
+    expect(listFilePaths(services)).toEqual([]);
+  });
+
+  it('keeps type, seasons and formality after "Save & add another"', async () => {
+    await openNewItemForm();
+    await enterText('Name', 'Loafers');
+    await pressControl('radio', 'Shoes');
+    await pressControl('checkbox', 'Summer');
+    await pressControl('radio', 'Smart');
+    await pressButton('Save & add another');
+    await pressButton('Take photo');
+    await pressButton('Use photo');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+    expect(screen.getByRole('radio', { name: 'Shoes' })).toBeChecked();
+    expect(screen.getByRole('checkbox', { name: 'Summer' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Smart' })).toBeChecked();
+  });
+});
+
+describe('the library', () => {
+  it('shows a form for each photo, and stores all but the skipped one', async () => {
+    const { fileSystem } = await openNewItemForm([1, 2, 3].map(id => createFakeJpeg(id)));
+    await pressButton('Save');
+    expect(screen.getByText('New item 2 of 3')).toBeOnTheScreen();
+    await pressButton('Skip photo');
+    await pressButton('Save');
+
+    expect([...fileSystem.files.values()]).toEqual([createFakeJpeg(1), createFakeJpeg(3)]);
+  });
+
+  it('reports an unreadable image before the form opens', async () => {
+    await openNewItemForm([UNREADABLE_IMAGE]);
+    expect(screen.getByText("Couldn't read that photo. Try a different one.")).toBeOnTheScreen();
+    expect(screen.queryByText('New item')).toBeNull();
+  });
+
+  it('reports a full disk', async () => {
+    const services = await openWardrobe();
+    services.fileSystem.freeSpaceBytes = 0;
+    await pressButton('Add item');
+    await chooseFromLibrary(services);
+    expect(screen.getByText(/^Your phone's storage is full/)).toBeOnTheScreen();
+  });
+
+  it('explains denied access and offers settings', async () => {
+    const services = await openWardrobe();
+    services.photoPicker.photosToPick = 'denied';
+    await pressButton('Add item');
+    await pressButton(/^Choose from library/);
+    expect(screen.getByText('Photo access off')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+});
+
+describe('the camera', () => {
+  it('leaves no file after a retake and a close', async () => {
+    const services = await openWardrobe();
+    await openCamera();
+    await pressButton('Take photo');
+    await pressButton('Retake');
+    await pressButton('Take photo');
+    await pressButton('Close');
+    expect(listFilePaths(services)).toEqual([]);
+  });
+
+  it('links to settings after the user refuses the permission prompt', async () => {
+    const { camera, systemSettings } = await openWardrobe([], { cameraPermission: 'denied' });
+    camera.permissionStatus = 'undetermined';
+    const openAppSettings = jest.spyOn(systemSettings, 'openAppSettings');
+    await openCamera();
+    await pressButton('Open settings');
+    expect(openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('explains a session error', async () => {
+    const { camera } = await openWardrobe();
+    await openCamera();
+    const cameraView = screen.UNSAFE_getByType(camera.View);
+    await runDeviceEvent(() => fireEvent(cameraView, 'error', new Error('Camera is in use')));
+    expect(screen.getByText('Camera not available')).toBeOnTheScreen();
+  });
+});

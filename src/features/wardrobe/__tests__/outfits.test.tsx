@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+import { US_REGION } from '../../../../dev/testing/regions';
+import { pressButton, pressControl } from '../../../../dev/testing/userActions';
+import { chooseFromLibrary, listSuggestedNames, openWardrobe } from './wardrobeActions';
+import { BOOTS, createItem, JEANS, SHIRT } from './wardrobeFixtures';
+
+const TEE = createItem('Tee', 'top', { warmth: 3 });
+const SHORTS = createItem('Shorts', 'bottom', { warmth: 1 });
+
+async function openSuggestion(...parameters: Parameters<typeof openWardrobe>) {
+  const services = await openWardrobe(...parameters);
+  await pressButton('Suggest outfit');
+  return services;
+}
+
+describe('the suggestion', () => {
+  it('defaults to summer in January in Australia', async () => {
+    await openSuggestion([SHIRT], { region: { ...US_REGION, countryCode: 'AU' } });
+    expect(screen.getByRole('radio', { name: 'Summer' })).toBeChecked();
+  });
+
+  it('says that it starts over once the session has shown every pair', async () => {
+    await openSuggestion([SHIRT, TEE, JEANS, BOOTS]);
+    await pressButton('Back');
+    await pressButton('Suggest outfit');
+    expect(listSuggestedNames()).toEqual(['Tee', 'Jeans', 'Boots']);
+
+    await pressButton('Another');
+    expect(screen.getByText("You've seen them all. Starting over.")).toBeOnTheScreen();
+  });
+
+  it('keeps a pinned item on Another', async () => {
+    await openSuggestion([SHIRT, TEE, JEANS, SHORTS, BOOTS]);
+    await pressControl('checkbox', 'Pin Shirt');
+    await pressButton('Another');
+    expect(listSuggestedNames()).toEqual(['Shirt', 'Shorts', 'Boots']);
+  });
+
+  it("starts from an item's detail, in that item's season", async () => {
+    await openWardrobe([SHIRT, JEANS, BOOTS, createItem('Vest', 'top', { seasons: ['summer'] })]);
+    await pressButton(/^Vest/);
+    await pressButton(/^Style it/);
+    expect(screen.getByRole('checkbox', { name: 'Pin Vest' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Summer' })).toBeChecked();
+  });
+
+  it('stays on screen after Mark worn', async () => {
+    await openSuggestion([SHIRT, TEE, JEANS, BOOTS]);
+    await pressButton('Mark worn');
+    expect(screen.getByRole('button', { name: 'Worn today' })).toBeOnTheScreen();
+    expect(listSuggestedNames()).toEqual(['Shirt', 'Jeans', 'Boots']);
+  });
+
+  it('appears as soon as the missing type is added', async () => {
+    const services = await openSuggestion([SHIRT, BOOTS]);
+    await pressButton('Add item');
+    await chooseFromLibrary(services);
+    await pressButton('Save');
+    expect(listSuggestedNames()).toEqual(['Shirt', 'Black bottom', 'Boots']);
+  });
+
+  it('explains a formality clash', async () => {
+    await openSuggestion([createItem('Tuxedo', 'top', { formality: 'formal' }), JEANS, BOOTS]);
+    expect(screen.getByText("Casual and formal don't mix")).toBeOnTheScreen();
+  });
+});
+
+describe('a saved outfit', () => {
+  beforeEach(async () => {
+    await openSuggestion([SHIRT, JEANS, BOOTS]);
+    await pressButton('Save outfit');
+    await pressButton('Back');
+  });
+
+  it('can be marked worn, and the mark undone', async () => {
+    await pressButton('Saved outfits');
+    await pressButton('Mark worn');
+    expect(screen.getByText('Last worn today')).toBeOnTheScreen();
+
+    await pressButton('Undo');
+    expect(screen.getByText('Not worn yet')).toBeOnTheScreen();
+  });
+
+  it('marks the slot of a deleted item as removed', async () => {
+    await pressButton(/^Jeans/);
+    await pressButton('Delete item');
+    await pressButton('Delete');
+    await pressButton('Saved outfits');
+    expect(screen.getByText('Shirt, Boots')).toBeOnTheScreen();
+    expect(screen.getByText('Removed')).toBeOnTheScreen();
+  });
+
+  it('is deleted after a confirmation', async () => {
+    await pressButton('Saved outfits');
+    await pressButton('Delete outfit');
+    await pressButton('Delete');
+    expect(screen.getByText('No saved outfits yet')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,107 @@
+import { BOOTS, createItem, createRequest, JEANS, SHIRT } from '../../__tests__/wardrobeFixtures';
+import type { ClothingItem, SuggestedOutfit, SuggestionRequest } from '../../types';
+import { suggestOutfit } from '../suggestOutfit';
+
+function getOutfit(items: ClothingItem[], overrides?: Partial<SuggestionRequest>): SuggestedOutfit {
+  const suggestion = suggestOutfit(createRequest(items, overrides));
+  if (suggestion.status !== 'found') {
+    throw new Error(`Expected status "found", received "${suggestion.status}"`);
+  }
+  return suggestion;
+}
+
+function suggestNames(items: ClothingItem[], overrides?: Partial<SuggestionRequest>): string[] {
+  return getOutfit(items, overrides).items.map(item => item.name);
+}
+
+function suggestSecondNames(items: ClothingItem[]): string[] {
+  return suggestNames(items, { history: getOutfit(items).nextHistory });
+}
+
+describe('an incomplete wardrobe', () => {
+  it.each([
+    ['top', []],
+    ['top', [JEANS, BOOTS]],
+    ['bottom', [SHIRT]],
+    ['bottom', [SHIRT, BOOTS, createItem('Shorts', 'bottom', { seasons: ['summer'] })]],
+    ['shoes', [SHIRT, JEANS]],
+    ['shoes', [createItem('Dress', 'dress')]],
+  ])('names %s as the first missing type (case %#)', (missingType, items) => {
+    expect(suggestOutfit(createRequest(items))).toEqual({ status: 'missingType', missingType });
+  });
+
+  it('reports a clash between a formal top and casual shoes, despite a smart bottom', () => {
+    const top = createItem('Tuxedo', 'top', { formality: 'formal' });
+    const bottom = createItem('Chinos', 'bottom', { formality: 'smart' });
+    expect(suggestOutfit(createRequest([top, bottom, BOOTS])).status).toBe('formalityClash');
+  });
+});
+
+describe('the hard rules', () => {
+  it.each([
+    ['spring', ['Coat', 'Shirt', 'Jeans', 'Boots']],
+    ['summer', ['Shirt', 'Jeans', 'Boots']],
+  ] as const)('with an all-season coat, %s gives %j', (season, expectedNames) => {
+    const items = [SHIRT, JEANS, BOOTS, createItem('Coat', 'outer')];
+    expect(suggestNames(items, { season })).toEqual(expectedNames);
+  });
+
+  it('leaves out a formal coat over casual clothes', () => {
+    const coat = createItem('Coat', 'outer', { formality: 'formal' });
+    expect(suggestNames([SHIRT, JEANS, BOOTS, coat])).toEqual(['Shirt', 'Jeans', 'Boots']);
+  });
+
+  it('finds the casual outfit when the best-ranked top is formal and has no match', () => {
+    const formalTop = createItem('Tuxedo', 'top', { formality: 'formal' });
+    const tee = createItem('Tee', 'top', { warmth: 1 });
+    expect(suggestNames([formalTop, tee, JEANS, BOOTS])).toEqual(['Tee', 'Jeans', 'Boots']);
+  });
+
+  it('uses a dress in place of a top and a bottom', () => {
+    expect(suggestNames([createItem('Dress', 'dress'), SHIRT, BOOTS])).toEqual(['Dress', 'Boots']);
+  });
+
+  it("keeps another season's shown bases when it starts over", () => {
+    const history = {
+      shownBases: [['Sundress'], ['Shirt', 'Jeans']],
+      shownCountsByItemId: new Map(),
+    };
+    const sundress = createItem('Sundress', 'dress', { seasons: ['summer'] });
+    const { nextHistory } = getOutfit([sundress, SHIRT, JEANS, BOOTS], { history });
+    expect(nextHistory.shownBases).toEqual([['Sundress'], ['Shirt', 'Jeans']]);
+  });
+});
+
+describe('the ranking', () => {
+  it.each<[string, Partial<ClothingItem>, Partial<ClothingItem>]>([
+    ['nearer warmth to an older wear', { warmth: 4, lastWornAt: '2027-01-19' }, { warmth: 3 }],
+    ['the older wear', { lastWornAt: '2026-12-01' }, { lastWornAt: '2026-12-02' }],
+    ['a top that was never worn', { lastWornAt: null }, { lastWornAt: '2017-01-01' }],
+    ['an older wear to a better color', { color: 'red' }, { lastWornAt: '2026-12-01' }],
+    ['a color that goes with green', { color: 'yellow' }, { color: 'red' }],
+    ['any top to one worn yesterday', { warmth: 1 }, { lastWornAt: '2027-01-20' }],
+    ['any top to one worn today', { warmth: 1 }, { lastWornAt: '2027-01-21' }],
+  ])('prefers %s', (_title, betterValues, worseValues) => {
+    const tops = [
+      createItem('Worse', 'top', worseValues),
+      createItem('Better', 'top', betterValues),
+    ];
+    const skirt = createItem('Skirt', 'bottom', { color: 'green' });
+    expect(suggestNames([...tops, skirt, BOOTS])).toEqual(['Better', 'Skirt', 'Boots']);
+  });
+
+  it('changes both the top and the bottom when all of them tie', () => {
+    const items = [SHIRT, JEANS, BOOTS, createItem('Tee', 'top'), createItem('Skirt', 'bottom')];
+    expect(suggestSecondNames(items)).toEqual(['Tee', 'Skirt', 'Boots']);
+  });
+
+  it('rotates shoes of equal warmth', () => {
+    const loafers = createItem('Loafers', 'shoes', { lastWornAt: '2027-01-10' });
+    expect(suggestSecondNames([SHIRT, JEANS, loafers, BOOTS])).toContain('Loafers');
+  });
+
+  it('does not rotate to shoes of a worse warmth', () => {
+    const sandals = createItem('Sandals', 'shoes', { warmth: 1 });
+    expect(suggestSecondNames([SHIRT, JEANS, sandals, BOOTS])).toContain('Boots');
+  });
+});
