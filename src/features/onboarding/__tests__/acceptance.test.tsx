@@ -139,7 +139,7 @@ describe('goal and weight', () => {
     await enterText('Daily step goal', '999');
     await pressButton('Start walking');
 
-    expect(screen.getByText('Enter 1,000 to 50,000 steps')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a number from 1,000 to 50,000')).toBeOnTheScreen();
   });
 
   it('keeps the form and shows a toast when the write fails', async () => {

@@ -3,7 +3,14 @@ import type { SqlExecutor } from '../../../services/Database';
 import { readSettings } from '../../preferences/service/settingsRepository';
 import { healthAccessRequestedState } from '../../steps/service/healthSyncState';
 
-const USER_RECORD_TABLES = ['goals', 'readings', 'expenses', 'clothingItems', 'workouts'];
+const USER_RECORD_TABLES = [
+  'goals',
+  'readings',
+  'expenses',
+  'budgets',
+  'clothingItems',
+  'workouts',
+];
 
 /** Valid until first launch completes: before that, only a restore can have stored this data. */
 export async function hasRestoredData(executor: SqlExecutor): Promise<boolean> {

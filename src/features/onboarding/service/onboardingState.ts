@@ -1,3 +1,3 @@
-import { defineDeviceState } from '../../../database/deviceState';
+import { defineInstallationState } from '../../../database/deviceState';
 
-export const onboardingCompletedState = defineDeviceState('onboardingCompleted', false);
+export const onboardingCompletedState = defineInstallationState('onboardingCompleted', false);

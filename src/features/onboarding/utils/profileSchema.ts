@@ -1,19 +1,11 @@
 import { z } from 'zod/v3';
 import type { Region } from '../../../services/Region';
-import { createNumberSchema } from '../../../utils/fieldSchemas';
-import { formatNumber } from '../../../utils/numberFormats';
-import { GOAL_RULES } from '../../goals/utils/goalRules';
+import { createGoalSchema } from '../../health/utils/goalSchema';
 import { optionalWeightSchema } from '../../preferences/utils/settingsSchemas';
 
 export function createProfileSchema(region: Region) {
-  const { minimum, maximum } = GOAL_RULES.daily_steps;
   return z.object({
-    goalSteps: createNumberSchema({
-      minimum,
-      maximum,
-      maxDecimalCount: 0,
-      rangeMessage: `Enter ${formatNumber(minimum, region)} to ${formatNumber(maximum, region)} steps`,
-    }),
+    goalSteps: createGoalSchema('daily_steps', region).shape.target,
     weightKg: optionalWeightSchema,
   });
 }

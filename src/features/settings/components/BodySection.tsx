@@ -1,15 +1,15 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import Weight from 'lucide-react-native/icons/weight';
 import { useState } from 'react';
+import { DisclosureRow } from '../../../components/lists/DisclosureRow';
 import { ListGroup } from '../../../components/lists/ListGroup';
+import { TitledSection } from '../../../components/lists/TitledSection';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { useServices } from '../../../hooks/useServices';
 import { formatDecimalInput } from '../../../utils/numberFormats';
 import { StrideSheet } from '../../preferences/components/StrideSheet';
 import { WeightSheet } from '../../preferences/components/WeightSheet';
 import { useSettings } from '../../preferences/hooks/useSettings';
-import { DisclosureRow } from './DisclosureRow';
-import { TitledSection } from './TitledSection';
 
 export function BodySection() {
   const { region } = useServices();

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { DisclosureRow } from '../../../components/lists/DisclosureRow';
 import { ListGroup } from '../../../components/lists/ListGroup';
+import { TitledSection } from '../../../components/lists/TitledSection';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { AdvicePromptsRow } from '../../health/components/AdvicePromptsRow';
-import { DisclosureRow } from './DisclosureRow';
-import { TitledSection } from './TitledSection';
 
 export function GeneralSection() {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../../components/lists/ListGroup';
+import { TitledSection } from '../../../components/lists/TitledSection';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
-import { TitledSection } from './TitledSection';
 
 interface ParagraphSectionProps {
   title: string;

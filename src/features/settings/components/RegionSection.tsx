@@ -1,13 +1,13 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Earth from 'lucide-react-native/icons/earth';
 import { useState } from 'react';
+import { DisclosureRow } from '../../../components/lists/DisclosureRow';
 import { ListGroup } from '../../../components/lists/ListGroup';
+import { TitledSection } from '../../../components/lists/TitledSection';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { useSettings } from '../../preferences/hooks/useSettings';
 import { CurrencySheet } from './CurrencySheet';
-import { DisclosureRow } from './DisclosureRow';
 import { HEMISPHERE_OPTIONS, HemisphereSheet } from './HemisphereSheet';
-import { TitledSection } from './TitledSection';
 
 export function RegionSection() {
   const { currency, hemisphere } = useSettings();

@@ -1,7 +1,7 @@
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
+import { TitledSection } from '../../../components/lists/TitledSection';
 import { useSettings } from '../../preferences/hooks/useSettings';
 import { useUpdateSettings } from '../../preferences/hooks/useUpdateSettings';
-import { TitledSection } from './TitledSection';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
