@@ -68,7 +68,7 @@ export function FittedText({
             weight="medium"
             color="secondaryText"
             allowFontScaling={false}
-            style={{ fontSize: unitFontSize, lineHeight }}
+            style={{ fontSize: unitFontSize, lineHeight: undefined }}
           >
             {` ${unit}`}
           </ThemedText>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/spacing';
+import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
 import type { IconComponent } from '../types/icon';
 import { ThemedText } from './ThemedText';
 import { Card } from './Card';
@@ -23,6 +24,7 @@ export function MetricTile({
   iconColor,
   size = 'regular',
 }: MetricTileProps) {
+  const { isLargeText, isNarrow } = useResponsiveLayout();
   return (
     <Card
       accessible
@@ -30,9 +32,14 @@ export function MetricTile({
       aria-label={`${label}: ${value}${unit ? ` ${unit}` : ''}`}
       style={styles.card}
     >
-      <View style={styles.header}>
+      <View style={isLargeText || isNarrow ? styles.stackedHeader : styles.inlineHeader}>
         <IconCircle icon={icon} color={iconColor} size={30} />
-        <ThemedText variant="secondary" color="secondaryText" style={styles.label}>
+        <ThemedText
+          variant="secondary"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {label}
         </ThemedText>
       </View>
@@ -48,6 +55,7 @@ export function MetricTile({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm, padding: 14 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  stackedHeader: { gap: SPACING.xs },
+  inlineHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flexShrink: 1 },
 });
