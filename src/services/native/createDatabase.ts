@@ -1,7 +1,7 @@
 import { NitroSQLite, type NitroSQLiteConnection } from 'react-native-nitro-sqlite';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { logError } from '../../utils/logError';
 import type { Database, SqlExecutor, SqlValue } from '../Database';
-import { createTaskQueue } from './createTaskQueue';
 import { DATA_DIRECTORY_NAME, prepareDataDirectory } from './fileSystem';
 
 const DATABASE_NAME = 'cloverpace.db';

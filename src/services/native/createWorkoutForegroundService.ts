@@ -1,11 +1,11 @@
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import type { PermissionControl } from '../Permission';
 import type {
   WorkoutForegroundService,
   WorkoutNotificationContent,
 } from '../WorkoutForegroundService';
-import { createTaskQueue } from './createTaskQueue';
 import { prepareNotification } from './prepareNotification';
 
 /** The running service refuses a notification with any other ID. */
