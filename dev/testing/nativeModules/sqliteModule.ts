@@ -2,10 +2,17 @@ import initSqlJs, { type Database, type SqlValue } from 'sql.js';
 import { createMethodStub, installHybridObject } from './installNativeModule';
 
 let connection: Promise<Database> | null = null;
+let databaseFile: Uint8Array | null = null;
 
 beforeEach(() => {
   connection = null;
+  databaseFile = null;
 });
+
+/** Sets the file that the next `open` finds. By default there is none. */
+export function setDatabaseFile(bytes: Uint8Array): void {
+  databaseFile = bytes;
+}
 
 /** Runs `sql` on real SQLite and replies like the native module. */
 export async function executeNativeSql(name: string, sql: string, parameters: SqlValue[] = []) {
@@ -31,7 +38,7 @@ export const sqliteModule = installHybridObject('NitroSQLite', {
     if (connection) {
       throw new Error(`Database ${name} is already open`);
     }
-    connection = initSqlJs().then(sqlJs => new sqlJs.Database());
+    connection = initSqlJs().then(sqlJs => new sqlJs.Database(databaseFile));
   }),
   close(name: string) {
     if (!connection) {

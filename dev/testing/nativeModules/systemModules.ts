@@ -17,3 +17,12 @@ export const hapticsModule = installExpoModule('ExpoHaptics', {
 export const splashModule = installNativeModule('RNBootSplash', {
   hide: createMethodStub(async () => true),
 });
+
+installNativeModule('RNCSafeAreaContext', {
+  getConstants: () => ({
+    initialWindowMetrics: {
+      frame: { x: 0, y: 0, width: 390, height: 844 },
+      insets: { top: 47, right: 0, bottom: 34, left: 0 },
+    },
+  }),
+});
