@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/app/App';
 import { applyFontScale } from './browser/applyFontScale';
+import { cancelClickAfterDrag } from './browser/cancelClickAfterDrag';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { loadFonts } from './browser/loadFonts';
 import { consumeUrlParameters } from './browser/urlParameters';
@@ -17,6 +18,7 @@ const root = createRoot(document.body.appendChild(document.createElement('main')
 async function renderPhoneApp(): Promise<void> {
   const parameters = consumeUrlParameters();
   applyFontScale(parameters.fontScale);
+  cancelClickAfterDrag();
   const services = await createBrowserServices(parameters);
   const insets =
     window.innerHeight >= MIN_NOTCHED_PHONE_HEIGHT ? NOTCHED_PHONE_INSETS : SMALL_PHONE_INSETS;
