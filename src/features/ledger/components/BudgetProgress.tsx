@@ -35,7 +35,11 @@ export function BudgetProgress({ overview }: { overview: LedgerOverview }) {
 
   const { budget, totalCents, upcomingCents } = overview;
   const alertLevel = calculateAlertLevel(totalCents, budget);
-  const barColors = { none: undefined, warn: colors.warningFill, over: colors.danger };
+  const barColors = {
+    none: undefined,
+    warn: pace ? colors.warningFill : undefined,
+    over: colors.danger,
+  };
   const isOver = alertLevel === 'over';
 
   return (
@@ -65,7 +69,7 @@ export function BudgetProgress({ overview }: { overview: LedgerOverview }) {
         )}
         {upcomingCents > 0 && (
           <View style={styles.upcomingRow}>
-            <LabeledAmount amountCents={upcomingCents} label="in recurring expenses still due" />
+            <LabeledAmount amountCents={upcomingCents} label="recurring, still due" />
           </View>
         )}
       </View>

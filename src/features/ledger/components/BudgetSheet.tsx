@@ -92,7 +92,7 @@ export function BudgetSheet({ overview: { month, budget }, onClose }: BudgetShee
         placeholder="0"
         prefix={currency}
       />
-      <FormHint text={`Monthly limit ${periodText}`} />
+      <FormHint text={`Your limit ${periodText}`} />
       {!isFinishedMonth && (
         <SegmentedControl
           label="Applies to"

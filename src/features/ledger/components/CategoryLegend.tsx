@@ -1,4 +1,4 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../../components/ThemedText';
 import { Touchable } from '../../../components/Touchable';
@@ -26,7 +26,7 @@ function LegendRow({ label, totalCents, color }: LegendRowProps) {
       {color ? (
         <View style={[styles.marker, { backgroundColor: color }]} />
       ) : (
-        <Ellipsis size={MARKER_SIZE} color={colors.action} strokeWidth={4} />
+        <Plus size={MARKER_SIZE} color={colors.action} strokeWidth={4} />
       )}
       <ThemedText variant="secondary" color={color ? 'text' : 'action'} style={styles.label}>
         {label}

@@ -40,13 +40,10 @@ export function CategoryPie({ overview }: { overview: LedgerOverview }) {
         variant="heading"
         align="center"
       />
-      <ThemedText
-        variant="caption"
-        color="secondaryText"
-        allowFontScaling={false}
-        numberOfLines={1}
-      >
-        {selection ? selection.category.name : pluralizeNoun(expenseCount, 'expense')}
+      <ThemedText variant="caption" color="secondaryText" allowFontScaling={false}>
+        {selection
+          ? formatShare(selection.totalCents, overview.totalCents)
+          : pluralizeNoun(expenseCount, 'expense')}
       </ThemedText>
     </PieChart>
   );

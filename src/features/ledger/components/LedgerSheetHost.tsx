@@ -17,8 +17,7 @@ export function LedgerSheetHost({ overview }: { overview: LedgerOverview }) {
     case 'newExpense':
       return (
         <NewExpenseSheet
-          overview={overview}
-          initialFrequency={sheet.frequency}
+          entryOptions={overview}
           onSaved={revealExpense}
           onClose={closeLedgerSheet}
         />

@@ -1,13 +1,14 @@
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { SPACING } from '../../../constants/spacing';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useServices } from '../../../hooks/useServices';
 import { useExpenseForm } from '../hooks/useExpenseForm';
 import { addExpense } from '../service/expenseOperations';
-import type { LedgerOverview } from '../service/readLedgerOverview';
+import type { EntryOptions } from '../service/readEntryOptions';
 import type { ExpenseDraft, Frequency, FrequentExpense } from '../types';
 import { formatAmountInput, type ExpenseInput } from '../utils/formSchemas';
 import { createSchedule } from '../utils/recurrence';
@@ -22,14 +23,14 @@ interface Submission {
 }
 
 interface NewExpenseSheetProps {
-  overview: LedgerOverview;
+  entryOptions: EntryOptions;
   initialFrequency?: Frequency;
-  onSaved: (expense: ExpenseDraft) => void;
+  onSaved?: (expense: ExpenseDraft) => void;
   onClose: () => void;
 }
 
 export function NewExpenseSheet({
-  overview,
+  entryOptions,
   initialFrequency,
   onSaved,
   onClose,
@@ -37,7 +38,7 @@ export function NewExpenseSheet({
   const { region } = useServices();
   const today = useCurrentDate();
   const { control, formState, handleSubmit, reset, setFocus, setValue } = useExpenseForm({
-    categoryId: overview.defaultCategoryId,
+    categoryId: entryOptions.defaultCategoryId,
     frequency: initialFrequency,
   });
   const [date, frequency] = useWatch({ control, name: ['date', 'frequency'] });
@@ -47,7 +48,7 @@ export function NewExpenseSheet({
     {
       successMessage: 'Expense saved',
       onSuccess: ({ expense }, { input, addsAnother }) => {
-        onSaved(expense);
+        onSaved?.(expense);
         if (addsAnother) startNextExpense(input);
         else onClose();
       },
@@ -79,22 +80,24 @@ export function NewExpenseSheet({
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
-        <ButtonRow>
+        <View style={styles.buttons}>
           <Button
             label="Save & add another"
             variant="tinted"
+            style={styles.addAnotherButton}
             onPress={handleSubmit(input => runMutation({ input, addsAnother: true }))}
           />
           <Button
             label="Save"
+            style={styles.saveButton}
             onPress={handleSubmit(input => runMutation({ input, addsAnother: false }))}
           />
-        </ButtonRow>
+        </View>
       }
     >
       <ExpenseFields
         control={control}
-        categories={overview.categories}
+        categories={entryOptions.categories}
         maximumDate={today}
         accessory={<RepeatField control={control} />}
       />
@@ -102,10 +105,17 @@ export function NewExpenseSheet({
         <ScheduleHint schedule={createSchedule(frequency, date ?? today)} />
       ) : (
         <FrequentExpenseChips
-          frequentExpenses={overview.frequentExpenses}
+          frequentExpenses={entryOptions.frequentExpenses}
           onSelect={applyFrequentExpense}
         />
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Unlike ButtonRow, this never wraps: above the keyboard, a second row would cover the categories.
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  addAnotherButton: { flexShrink: 1 },
+  saveButton: { flexGrow: 1 },
+});

@@ -1,5 +1,6 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListGroupItem } from '../../../components/lists/ListGroupItem';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
@@ -11,7 +12,7 @@ import { useServices } from '../../../hooks/useServices';
 import { formatDate } from '../../../utils/dateFormats';
 import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
 import { useExpenseSearch } from '../hooks/useExpenseSearch';
-import type { Category, Expense } from '../types';
+import type { Category, Expense, ListedExpense } from '../types';
 import { parseSearchTerms } from '../utils/parseSearchTerms';
 import { formatExpenseCount } from '../utils/spendingFormats';
 import { ILLUSTRATION_ICONS } from './categoryIcons';
@@ -32,13 +33,17 @@ export const SearchResults = memo(function SearchResults({
   const { region } = useServices();
   const formatMoney = useMoneyFormatter();
   const { query, loadNextPage } = useExpenseSearch(parseSearchTerms(searchText, categories));
+  const listRef = useRef<FlashListRef<ListedExpense>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
 
   return (
     <QueryContent query={query} skeletonHeights={[24, 360]}>
       {([total, expenses]) => (
         <ScreenList
-          // A new search starts at the top of its results.
-          key={searchText}
+          ref={listRef}
           data={expenses}
           keyExtractor={expense => expense.id}
           onEndReached={loadNextPage}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { SPACING } from '../../../constants/spacing';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import type { LedgerOverview } from '../service/readLedgerOverview';
 import { CategoryLegend } from './CategoryLegend';
 import { CategoryPie } from './CategoryPie';
@@ -12,8 +13,9 @@ interface SpendingChartsCardProps {
 }
 
 export function SpendingChartsCard({ overview, onLegendPress }: SpendingChartsCardProps) {
+  const { isLargeText } = useResponsiveLayout();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isLargeText && styles.largeTextCard]}>
       <View style={styles.pieRow}>
         <CategoryPie overview={overview} />
         <CategoryLegend categorySpending={overview.categorySpending} onPress={onLegendPress} />
@@ -26,7 +28,9 @@ export function SpendingChartsCard({ overview, onLegendPress }: SpendingChartsCa
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg, paddingBottom: SPACING.md },
+  // The gap holds the tooltip of a selected bar.
+  card: { gap: SPACING.xl, paddingBottom: SPACING.md },
+  largeTextCard: { gap: SPACING.xxl },
   // The legend moves under the pie when its longest row does not fit beside it.
   pieRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.lg },
   bars: { paddingHorizontal: SPACING.xs },

@@ -12,8 +12,8 @@ const TOOLTIP_CLEARANCE = 38;
 
 interface SpendingTrendChartProps {
   trend: SpendingTrend;
-  selectedMonth: LocalMonth;
-  onSelect: (month: LocalMonth) => void;
+  selectedMonth: LocalMonth | null;
+  onSelect: (month: LocalMonth | null) => void;
 }
 
 export function SpendingTrendChart({ trend, selectedMonth, onSelect }: SpendingTrendChartProps) {
@@ -43,7 +43,7 @@ export function SpendingTrendChart({ trend, selectedMonth, onSelect }: SpendingT
           isCurrent: month === currentMonth,
         }))}
         selectedKey={selectedMonth}
-        onSelect={month => onSelect(month ?? selectedMonth)}
+        onSelect={onSelect}
       />
     </View>
   );

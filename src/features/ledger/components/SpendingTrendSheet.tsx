@@ -16,8 +16,14 @@ import { SpendingTrendChart } from './SpendingTrendChart';
 /** The twelve-month chart. A bar selects its month, and a tile or the footer opens one. */
 export function SpendingTrendSheet({ onClose }: { onClose: () => void }) {
   const { month, currentMonth, showMonth } = useLedgerView();
-  const [selectedMonth, setSelectedMonth] = useState(month);
-  const query = useSpendingTrend(selectedMonth, currentMonth);
+  const [targetMonth, setTargetMonth] = useState(month);
+  const [isBarSelected, setIsBarSelected] = useState(false);
+  const query = useSpendingTrend(targetMonth, currentMonth);
+
+  function selectBar(barMonth: LocalMonth | null) {
+    setIsBarSelected(barMonth !== null);
+    if (barMonth) setTargetMonth(barMonth);
+  }
 
   function openMonth(nextMonth: LocalMonth) {
     showMonth(nextMonth);
@@ -30,8 +36,8 @@ export function SpendingTrendSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
       footer={
         <Button
-          label={`Go to ${formatMonth(selectedMonth)}`}
-          onPress={() => openMonth(selectedMonth)}
+          label={`Go to ${formatMonth(targetMonth)}`}
+          onPress={() => openMonth(targetMonth)}
         />
       }
     >
@@ -42,7 +48,7 @@ export function SpendingTrendSheet({ onClose }: { onClose: () => void }) {
               periodName="year"
               hasNext={trend.endMonth < currentMonth}
               onShift={yearOffset =>
-                setSelectedMonth(shiftMonth(selectedMonth, yearOffset * TREND_MONTH_COUNT))
+                setTargetMonth(shiftMonth(targetMonth, yearOffset * TREND_MONTH_COUNT))
               }
             >
               <ThemedText weight="semibold" align="center" maxFontSizeMultiplier={1.4}>
@@ -51,10 +57,10 @@ export function SpendingTrendSheet({ onClose }: { onClose: () => void }) {
             </PeriodSwitcher>
             <SpendingTrendChart
               trend={trend}
-              selectedMonth={selectedMonth}
-              onSelect={setSelectedMonth}
+              selectedMonth={isBarSelected ? targetMonth : null}
+              onSelect={selectBar}
             />
-            <MonthGrid trend={trend} selectedMonth={selectedMonth} onPress={openMonth} />
+            <MonthGrid trend={trend} selectedMonth={targetMonth} onPress={openMonth} />
           </>
         )}
       </QueryContent>

@@ -1,10 +1,10 @@
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
-import { listCategories } from '../service/categoryRepository';
+import { readEntryOptions } from '../service/readEntryOptions';
 import { listRecurringExpenses } from '../service/recurringExpenseRepository';
 
 export function useRecurringExpenses() {
   return useDatabaseQuery(['recurringExpenses'], async database => ({
     recurringExpenses: await listRecurringExpenses(database),
-    categories: await listCategories(database),
+    entryOptions: await readEntryOptions(database),
   }));
 }

@@ -1,40 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { ListGroup } from '../../../components/lists/ListGroup';
-import { SectionTitle } from '../../../components/lists/SectionTitle';
-import { MetricTile } from '../../../components/MetricTile';
+import { FloatingAddButton } from '../../../components/FloatingAddButton';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { StackHeader } from '../../../components/screen/StackHeader';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryContent } from '../../../components/states/QueryContent';
-import { ACCENT_COLORS } from '../../../constants/colors';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
-import { formatDate } from '../../../utils/dateFormats';
-import { getMonthRange, toLocalMonth } from '../../../utils/dates';
-import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
 import { ILLUSTRATION_ICONS } from '../components/categoryIcons';
-import { ExpenseRow } from '../components/ExpenseRow';
+import { NewExpenseSheet } from '../components/NewExpenseSheet';
+import { RecurringExpenseList } from '../components/RecurringExpenseList';
 import { RecurringExpenseSheet } from '../components/RecurringExpenseSheet';
 import { useRecurringExpenses } from '../hooks/useRecurringExpenses';
-import { openLedgerSheet } from '../store/ledgerSheetStore';
 import type { RecurringExpense } from '../types';
-import { FREQUENCY_LABELS, sumUpcomingCents } from '../utils/recurrence';
 
 export function RecurringExpensesScreen() {
-  const navigation = useNavigation();
-  const formatMoney = useMoneyFormatter();
-  const month = toLocalMonth(useCurrentDate());
   const query = useRecurringExpenses();
   const [editedExpense, setEditedExpense] = useState<RecurringExpense | null>(null);
-
-  function openEntryForm() {
-    navigation.navigate('Tabs', { screen: 'Ledger' }, { pop: true });
-    openLedgerSheet({ name: 'newExpense', frequency: 'monthly' });
-  }
+  const [isAdding, setIsAdding] = useState(false);
+  const openEntryForm = () => setIsAdding(true);
 
   return (
     <Screen header={<StackHeader title="Recurring expenses" />}>
@@ -52,34 +37,27 @@ export function RecurringExpensesScreen() {
               </EmptyState>
             </ScreenScrollView>
           ) : (
-            <ScreenScrollView>
-              <MetricTile
-                size="large"
-                label={`Still due in ${formatDate(month, 'MMMM')}`}
-                value={formatMoney(sumUpcomingCents(recurringExpenses, getMonthRange(month)))}
-                icon={Repeat}
-                iconColor={ACCENT_COLORS.blue}
+            <>
+              <RecurringExpenseList
+                recurringExpenses={recurringExpenses}
+                onPress={setEditedExpense}
               />
-              <SectionTitle size="small" title="Coming up" />
-              <ListGroup>
-                {recurringExpenses.map(recurringExpense => (
-                  <ExpenseRow
-                    key={recurringExpense.id}
-                    expense={recurringExpense}
-                    detail={FREQUENCY_LABELS[recurringExpense.frequency]}
-                    caption={`Due ${formatDate(recurringExpense.nextDueDate, 'd MMM')}`}
-                    onPress={() => setEditedExpense(recurringExpense)}
-                  />
-                ))}
-              </ListGroup>
-            </ScreenScrollView>
+              <FloatingAddButton label="Add a recurring expense" onPress={openEntryForm} />
+            </>
           )
         }
       </QueryContent>
+      {isAdding && query.data && (
+        <NewExpenseSheet
+          entryOptions={query.data.entryOptions}
+          initialFrequency="monthly"
+          onClose={() => setIsAdding(false)}
+        />
+      )}
       {editedExpense && query.data && (
         <RecurringExpenseSheet
           recurringExpense={editedExpense}
-          categories={query.data.categories}
+          categories={query.data.entryOptions.categories}
           onClose={() => setEditedExpense(null)}
         />
       )}

@@ -22,9 +22,11 @@ export function findRecurringExpense(
 
 export function insertRecurringExpense(
   executor: SqlExecutor,
-  recurringExpense: RecurringExpense,
+  { id, amountCents, categoryId, note, frequency, anchorDate, nextDueDate }: RecurringExpense,
 ): Promise<void> {
-  return insertRows(executor, 'recurringExpenses', [recurringExpense]);
+  return insertRows(executor, 'recurringExpenses', [
+    { id, amountCents, categoryId, note, frequency, anchorDate, nextDueDate },
+  ]);
 }
 
 export function updateRecurringExpense(

@@ -1,9 +1,8 @@
 import { createUiStore } from '../../../utils/uiStores';
-import type { Expense, Frequency } from '../types';
+import type { Expense } from '../types';
 
 type LedgerSheet =
-  | { name: 'newExpense'; frequency?: Frequency }
-  | { name: 'budget' | 'categoryBreakdown' | 'spendingTrend' }
+  | { name: 'newExpense' | 'budget' | 'categoryBreakdown' | 'spendingTrend' }
   | { name: 'editExpense'; expense: Expense };
 
 /** Kept outside the screen, so that opening a sheet does not render the charts and the list again. */
