@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+import { scrollToEnd } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  reloadPreview,
+} from '../support/previewActions';
+
+test('an expense takes three taps, and its budget warning survives a reload', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ scenario: 'empty' });
+  await openTab(page, 'Ledger');
+  await pressButton(page, 'Budget');
+  await enterText(page, 'Monthly limit', '1000');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, 'Add expense');
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
+  await page.keyboard.type('850');
+  await pressControl(page, 'radio', 'Housing');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('$150.00 remaining')).toBeVisible();
+  await reloadPreview(page);
+  await openTab(page, 'Ledger');
+
+  await expect(page.getByText("You've used 85% of January's budget")).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Housing, $850.00' })).toBeVisible();
+});
+
+test('tapping a pie slice filters the list', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
+  await openTab(page, 'Ledger');
+
+  const pie = page.getByRole('img', { name: /^Spending by category: Housing/ });
+  await pie.click({ position: { x: 100, y: 25 } });
+
+  await expect(page.getByRole('button', { name: 'Remove filter: Housing' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /, Food, / })).toHaveCount(0);
+});
+
+test('scrolling loads a long month down to its first day', async ({ page, openApp }) => {
+  await openApp({ scenario: 'baseline' });
+  await openTab(page, 'Ledger');
+
+  await expect(async () => {
+    await scrollToEnd(page);
+    await expect(page.getByRole('heading', { name: '1 January', exact: true })).toBeAttached({
+      timeout: 500,
+    });
+  }).toPass({ timeout: 90_000 });
+});

@@ -1,0 +1,122 @@
+import { screen } from '@testing-library/react-native';
+import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
+import { restartApp } from '../../../../dev/testing/renderApp';
+import {
+  advanceClock,
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../../../../dev/testing/userActions';
+import { SEARCH_DEBOUNCE_MS } from '../hooks/useDebouncedSearchText';
+import { launchLedger, startExpense } from './ledgerActions';
+import { createBudget, createExpense, createLedgerServices } from './ledgerFixtures';
+
+let services: FakeServices;
+
+beforeEach(async () => {
+  services = await createLedgerServices();
+});
+
+describe('an empty month', () => {
+  test('offers the CSV import when the ledger has no expenses', async () => {
+    await launchLedger(services);
+
+    expect(screen.getByRole('button', { name: 'Import from a CSV file' })).toBeOnTheScreen();
+  });
+
+  test('omits the CSV import when another month has an expense', async () => {
+    await createExpense(services, { date: '2026-12-01' });
+    await launchLedger(services);
+
+    expect(screen.getByText('No expenses this month')).toBeOnTheScreen();
+    expect(screen.queryByText('Import from a CSV file')).toBeNull();
+  });
+});
+
+describe('a ledger with history', () => {
+  beforeEach(async () => {
+    await createExpense(services, { note: 'Café', amountCents: 450, date: '2026-10-05' });
+    await createExpense(services, { note: 'Cafe latte', amountCents: 420, date: '2027-01-20' });
+    await createExpense(services, { note: 'Bus', categoryName: 'Transport', date: '2027-01-21' });
+    await launchLedger(services);
+  });
+
+  test('filters the list by the pressed bar', async () => {
+    await pressButton('20 January: $4.20');
+
+    expect(screen.getByText('Cafe latte')).toBeOnTheScreen();
+    expect(screen.queryByText('Bus')).toBeNull();
+  });
+
+  test('filters the list by a category until the filter is removed', async () => {
+    await pressButton('Show spending by category');
+    await pressButton(/^Transport, 1 expense/);
+    expect(screen.queryByText('Cafe latte')).toBeNull();
+
+    await pressButton('Remove filter: Transport');
+
+    expect(screen.getByText('Cafe latte')).toBeOnTheScreen();
+  });
+
+  test('jumps to a month from the twelve-month chart', async () => {
+    await pressButton('January 2027');
+    await pressButton('October 2026: $4.50');
+    await pressButton('Go to October 2026');
+
+    expect(screen.getByRole('heading', { name: '5 October 2026' })).toBeOnTheScreen();
+  });
+
+  test('totals the search results of all months', async () => {
+    await pressButton('Search');
+    await enterText('Search expenses', 'CAFE');
+    await advanceClock(SEARCH_DEBOUNCE_MS);
+
+    expect(screen.getByText('Total $8.70')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Café, Food, $4.50, 5 Oct 2026' })).toBeOnTheScreen();
+  });
+});
+
+describe('a recurring expense', () => {
+  test('posts at the first launch after its due date', async () => {
+    await launchLedger(services);
+    await startExpense('30');
+    await pressButton('Repeat: never');
+    await pressControl('radio', 'Weekly');
+    await pressButton('Save');
+
+    await restartApp(services, 7 * 24 * 3_600_000);
+    await openTab('Ledger');
+
+    expect(screen.getAllByRole('button', { name: 'Food, Recurring, $30.00' })).toHaveLength(2);
+  });
+
+  test('lowers the amount left per day until it is stopped', async () => {
+    await createBudget(services, 132_000);
+    await createExpense(services, { note: 'Rent', amountCents: 22_000, frequency: 'weekly' });
+    await launchLedger(services);
+    expect(screen.getByText('$80.00 a day for 11 days')).toBeOnTheScreen();
+
+    await pressButton('Recurring expenses');
+    await pressButton(/^Rent, Food · Weekly/);
+    await pressButton('Stop repeating');
+    await pressButton('Stop');
+    await pressButton('Back');
+
+    expect(screen.getByText('$100.00 a day for 11 days')).toBeOnTheScreen();
+  });
+
+  test('can be added from the recurring list', async () => {
+    await createExpense(services, { frequency: 'weekly' });
+    await launchLedger(services);
+    await pressButton('Recurring expenses');
+
+    await pressButton('Add a recurring expense');
+    await enterText('Amount', '9.99');
+    await pressButton('Save');
+
+    expect(
+      screen.getByRole('button', { name: 'Food, Monthly, $9.99, 21 Feb 2027' }),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,69 @@
+import { GERMAN_REGION, US_REGION } from '../../../../../dev/testing/regions';
+import type { Category } from '../../types';
+import {
+  createBudgetSchema,
+  createCategorySchema,
+  createExpenseSchema,
+  formatAmountInput,
+} from '../formSchemas';
+
+describe('createExpenseSchema', () => {
+  const schema = createExpenseSchema(US_REGION);
+  const values = { amount: '1', categoryId: 'food', date: null, note: '', frequency: null };
+
+  test.each([
+    ['', 'Enter an amount'],
+    ['0.00', 'Enter an amount above 0'],
+    ['ten', 'Enter a number, like 12.50'],
+    ['12,345', 'Max 2 decimals'],
+    ['10000000', 'Max 9,999,999.99'],
+  ])('rejects the amount "%s" with "%s"', (amount, message) => {
+    expect(schema.safeParse({ ...values, amount }).error?.issues).toMatchObject([{ message }]);
+  });
+
+  test('accepts a note of 100 emoji', () => {
+    expect(schema.safeParse({ ...values, note: '🍣'.repeat(100) }).success).toBe(true);
+  });
+
+  test('rejects a note of 101 characters', () => {
+    expect(schema.safeParse({ ...values, note: 'a'.repeat(101) }).success).toBe(false);
+  });
+
+  test.each([US_REGION, GERMAN_REGION])('keeps an unchanged amount in $countryCode', region => {
+    const amount = formatAmountInput(123_405, region);
+
+    expect(createExpenseSchema(region).parse({ ...values, amount }).amountCents).toBe(123_405);
+  });
+});
+
+describe('createBudgetSchema', () => {
+  const schema = createBudgetSchema(US_REGION);
+
+  test('accepts a limit of 0', () => {
+    expect(schema.parse({ limit: '0', alertPercent: '80', scope: 'month' }).limitCents).toBe(0);
+  });
+
+  test.each(['49', '101', ''])('rejects an alertPercent of "%s"', alertPercent => {
+    const { error } = schema.safeParse({ limit: '1', alertPercent, scope: 'month' });
+
+    expect(error?.issues).toMatchObject([{ message: 'Enter 50 to 100' }]);
+  });
+});
+
+describe('createCategorySchema', () => {
+  const food: Category = { id: '1', name: 'Food', color: '', icon: '', sortOrder: 0, archived: 0 };
+
+  test.each([
+    [' ', 'Enter a name'],
+    ['Subscriptions', 'Max 12 characters'],
+    [' FOOD ', 'You already have this category'],
+  ])('rejects the name "%s" with "%s"', (name, message) => {
+    const { error } = createCategorySchema([food]).safeParse({ ...food, name });
+
+    expect(error?.issues).toMatchObject([{ message }]);
+  });
+
+  test('accepts the name of an archived category', () => {
+    expect(createCategorySchema([{ ...food, archived: 1 }]).safeParse(food).success).toBe(true);
+  });
+});
