@@ -22,6 +22,7 @@ export function GoalHitRateCard({ metrics, period }: GoalHitRateCardProps) {
   const { isLargeText } = useResponsiveLayout();
   const { bestDay, goalDayCount, goalHitRate, stepDayCount } = metrics;
   const bestDayName = formatDate(bestDay.date, period === 'week' ? 'EEEE' : 'd MMM');
+  const textAlign = isLargeText ? 'center' : 'left';
 
   return (
     <Card style={[styles.card, !isLargeText && styles.row]}>
@@ -37,10 +38,10 @@ export function GoalHitRateCard({ metrics, period }: GoalHitRateCardProps) {
         </ThemedText>
       </ProgressRing>
       <View accessible style={styles.texts}>
-        <ThemedText variant="headline">
+        <ThemedText variant="headline" align={textAlign}>
           Goal met on {goalDayCount} of {stepDayCount} {pluralizeNoun(stepDayCount, 'day')}
         </ThemedText>
-        <ThemedText variant="secondary" color="secondaryText">
+        <ThemedText variant="secondary" color="secondaryText" align={textAlign}>
           Best day: {bestDayName}, {formatStepCount(bestDay.steps, region)}
         </ThemedText>
       </View>

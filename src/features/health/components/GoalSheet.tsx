@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.xs,
   },
 });

@@ -5,6 +5,7 @@ import type { Services } from '../../../services/Services';
 import { getTrailingRange, toLocalDate } from '../../../utils/dates';
 import { listReadingsSince } from '../../readings/service/readingRepository';
 import { listStepDays, readCurrentStreak } from '../../steps/service/stepDays';
+import { getWorkoutRecorder } from '../../workout/service/workoutRecorder';
 import { readLatestWorkoutDate } from '../../workout/service/workoutRepository';
 import type { AdviceInput } from '../types';
 import { ADVICE_DAY_COUNT, listAdviceMatches, REST_DURATION_HOURS } from '../utils/adviceRules';
@@ -13,14 +14,17 @@ import { listAdvice, replaceAdvice } from './adviceRepository';
 
 export async function readAdviceInput(
   executor: SqlExecutor,
-  currentTime: Date,
+  services: Services,
 ): Promise<AdviceInput> {
+  const currentTime = services.clock.getCurrentTime();
   const today = toLocalDate(currentTime);
   const restStartTime = subHours(currentTime, REST_DURATION_HOURS);
+  // An unsaved workout counts, so that no workout prompt arrives in the middle of it.
+  const { session } = getWorkoutRecorder(services).getState();
   return {
     today,
     stepDays: await listStepDays(executor, getTrailingRange(today, ADVICE_DAY_COUNT + 1)),
-    latestWorkoutDate: await readLatestWorkoutDate(executor),
+    latestWorkoutDate: session?.date ?? (await readLatestWorkoutDate(executor)),
     recentReadings: await listReadingsSince(executor, restStartTime.toISOString()),
   };
 }

@@ -24,7 +24,7 @@ export function updateHealthData(services: Services): Promise<boolean> {
   const enqueueTask = getTaskQueue(services);
   return enqueueTask(async () => {
     const { input, hasChanges } = await services.database.runTransaction(async transaction => {
-      const input = await readAdviceInput(transaction, services.clock.getCurrentTime());
+      const input = await readAdviceInput(transaction, services);
       const hasAdviceChanged = await updateAdvice(transaction, services, input);
       const haveReportsChanged = await generateReports(transaction, services);
       return { input, hasChanges: hasAdviceChanged || haveReportsChanged };
