@@ -9,7 +9,7 @@ import {
   runDeviceEvent,
 } from '../../../../dev/testing/userActions';
 import { storeWorkout } from './healthFixtures';
-import { setSwitchValue } from './setSwitchValue';
+import { getSwitchValue, setSwitchValue } from './switchActions';
 
 async function enablePrompts() {
   await pressButton('Settings');
@@ -76,7 +76,7 @@ test('switching prompts on requests the notification permission', async () => {
   await enablePrompts();
 
   expect(notifications.permissionStatus).toBe('granted');
-  expect(screen.getByRole('switch', { name: 'Advice prompts' })).toBeChecked();
+  expect(getSwitchValue('Advice prompts')).toBe(true);
 });
 
 test('a refused permission is explained and leaves the switch off', async () => {
@@ -86,7 +86,7 @@ test('a refused permission is explained and leaves the switch off', async () => 
   expect(screen.getByText(/^Allow them in your phone's settings/)).toBeOnTheScreen();
   await pressButton('Not now');
 
-  expect(screen.getByRole('switch', { name: 'Advice prompts' })).not.toBeChecked();
+  expect(getSwitchValue('Advice prompts')).toBe(false);
 });
 
 test('prompts start after the user grants the permission in system settings', async () => {

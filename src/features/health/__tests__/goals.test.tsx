@@ -4,7 +4,7 @@ import { launchApp } from '../../../../dev/testing/renderApp';
 import { enterText, openTab, pressButton, pressControl } from '../../../../dev/testing/userActions';
 import { listGoalHistory } from '../../goals/service/goalRepository';
 import { storeSteps, storeWorkout } from './healthFixtures';
-import { setSwitchValue } from './setSwitchValue';
+import { setSwitchValue } from './switchActions';
 
 async function openHealth() {
   const services = await createTestServices({ stepCount: 8_432 });
