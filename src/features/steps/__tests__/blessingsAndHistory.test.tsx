@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { createTestServices } from '../../../../dev/testing/createTestServices';
+import { launchApp, renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton, pressControl } from '../../../../dev/testing/userActions';
+import { storeFeverishReading, storeSteps, storeWorkout, YESTERDAY } from './stepFixtures';
+
+async function launchAppWithHistory() {
+  const services = await createTestServices({ stepCount: 8_000 });
+  await storeSteps(services, {
+    '2026-12-31': 5_000,
+    '2027-01-18': 12_000,
+    '2027-01-19': 2_000,
+    [YESTERDAY]: 10_000,
+  });
+  await storeFeverishReading(services, '2027-01-19');
+  await storeWorkout(services, { date: YESTERDAY, activeSeconds: 1_800 });
+  await launchApp(services);
+}
+
+describe('Blessings', () => {
+  beforeEach(async () => {
+    await launchAppWithHistory();
+    await pressButton('Blessings: 49');
+  });
+
+  test('shows the level and the points to the next', () => {
+    expect(
+      screen.getByRole('progressbar', { name: 'Level Seed', value: { now: 49 } }),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('51 to Sprout')).toBeOnTheScreen();
+  });
+
+  test('shows what the selected day earned and why', async () => {
+    await pressControl('radio', 'Wednesday 20 January: 10,000 steps, goal met, 17 blessings');
+    expect(screen.getByText('17 earned')).toBeOnTheScreen();
+    expect(screen.getByText('+10')).toBeOnTheScreen();
+    expect(screen.getByText('Daily goal met')).toBeOnTheScreen();
+    expect(screen.getByText('Running, 30 min')).toBeOnTheScreen();
+  });
+
+  test('marks a missed sick day', async () => {
+    await pressControl('radio', /^Tuesday 19 January/);
+    expect(screen.getByText('Sick day')).toBeOnTheScreen();
+  });
+
+  test('pages between the first month with data and the current month', async () => {
+    expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+    await pressButton('Previous month');
+    expect(screen.getByRole('radio', { name: /^Thursday 31 December 2026: 5,000/ })).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
+  });
+});
+
+describe('Step history', () => {
+  beforeEach(async () => {
+    await launchAppWithHistory();
+    await pressButton(/^Step history/);
+  });
+
+  test('summarizes the current week over the days that have steps', () => {
+    expect(screen.getByText('18–24 January')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Daily average: 8,000 steps')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Best day: 12,000 .*Mon/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Longest streak: 2 days')).toBeOnTheScreen();
+  });
+
+  test('says that a period has no steps', async () => {
+    await pressButton('Previous week');
+    expect(screen.getByText('No steps recorded in this week')).toBeOnTheScreen();
+  });
+
+  test('opens a month from its year', async () => {
+    await pressControl('radio', 'Year');
+    await pressButton('Previous year');
+    await pressButton('December, 5,000 a day, 5,000');
+    expect(screen.getByText('December 2026')).toBeOnTheScreen();
+  });
+});
+
+test('Step history without data leads to the Workout tab', async () => {
+  await renderApp({ healthPermission: 'denied' });
+  await pressButton(/^Step history/);
+  expect(screen.getByText('No steps yet')).toBeOnTheScreen();
+  await pressButton('Start a workout');
+  expect(screen.getByRole('tab', { name: 'Workout' })).toBeSelected();
+});
