@@ -6,7 +6,7 @@ import { createRandomSource, type RandomSource } from './createRandomSource';
 import type { SampleProfile } from './sampleProfiles';
 
 const HEALTH_STORE_DAY_COUNT = 30;
-/** Yesterday first. Every scenario ends on the same week, with a streak of three days. */
+/** Yesterday first. Every scenario ends on the same week, with an unbroken streak. */
 const RECENT_STEP_COUNTS = [10_610, 11_204, 10_187, 4_893, 12_486, 7_120];
 
 function generateStepCount(random: RandomSource): number {

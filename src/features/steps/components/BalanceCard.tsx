@@ -36,12 +36,12 @@ export function BalanceCard({ balance }: { balance: number }) {
         </View>
       </View>
       <ProgressBar
-        label={`Level ${levelName}: ${nextLevelText}`}
+        label={`Level ${levelName}`}
         fraction={fraction}
         color={colors.goldFill}
         trackColor={applyOpacity(colors.onFeatureCard, 0.16)}
       />
-      <View aria-hidden style={styles.levelRow}>
+      <View accessible style={styles.levelRow}>
         <ThemedText variant="secondary" weight="semibold" color="onFeatureCard">
           {levelName}
         </ThemedText>

@@ -26,15 +26,19 @@ function Particle({ index, ringRadius, progress }: ParticleProps) {
   const colorName = PARTICLE_COLOR_NAMES[index % PARTICLE_COLOR_NAMES.length] ?? 'goldFill';
   const isLarge = index % 2 === 0;
   const angleRadians = (2 * Math.PI * index) / PARTICLE_COUNT;
-  const endRadius = ringRadius * (isLarge ? 1.6 : 1.3);
+  const startRadius = ringRadius * 0.85;
+  // The card has room beside the ring, but not above or below it.
+  const endRadiusX = ringRadius * (isLarge ? 1.6 : 1.3);
+  const endRadiusY = ringRadius * 1.05;
 
   const burstStyle = useAnimatedStyle(() => {
-    const radius = interpolate(progress.get(), [0, 1], [ringRadius * 0.85, endRadius]);
+    const radiusX = interpolate(progress.get(), [0, 1], [startRadius, endRadiusX]);
+    const radiusY = interpolate(progress.get(), [0, 1], [startRadius, endRadiusY]);
     return {
       opacity: interpolate(progress.get(), [0, 0.15, 0.85, 1], [0, 1, 1, 0]),
       transform: [
-        { translateX: radius * Math.cos(angleRadians) },
-        { translateY: radius * Math.sin(angleRadians) },
+        { translateX: radiusX * Math.cos(angleRadians) },
+        { translateY: radiusY * Math.sin(angleRadians) },
         { rotate: `${progress.get() * (isLarge ? 200 : -160)}deg` },
       ],
     };

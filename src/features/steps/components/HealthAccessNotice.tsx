@@ -13,7 +13,7 @@ import { HEALTH_STORE_NAME } from '../utils/healthStoreName';
 const DENIED_MESSAGE =
   Platform.OS === 'android'
     ? 'Only workout steps count for now. Allow Steps in Health Connect to count your whole day.'
-    : 'No steps could be read, so only workouts count. In Health, check Profile › Apps › Cloverpace.';
+    : 'No steps could be read, so only workout steps count for now. In the Health app, check Profile › Apps › Cloverpace.';
 
 const NOTICES: Record<Exclude<HealthAccessStatus, 'granted'>, ComponentProps<typeof Notice>> = {
   'not-requested': {

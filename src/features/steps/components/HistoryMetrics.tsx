@@ -40,7 +40,7 @@ export function HistoryMetrics({ unit, days, longestStreakDayCount }: HistoryMet
       <MetricTile
         label="Best day"
         value={formatNumber(bestDay.steps, region)}
-        unit={formatDate(bestDay.date, unit === 'week' ? '(EEE)' : '(d MMM)')}
+        unit={formatDate(bestDay.date, unit === 'week' ? 'EEE' : 'd MMM')}
         icon={Trophy}
         iconColor={ACCENT_COLORS.amber}
       />

@@ -33,20 +33,19 @@ export function TodayCard({ day, streakDayCount }: TodayCardProps) {
   const isCelebrating = useGoalCelebration(day);
 
   const ringSize = isLargeText ? LARGE_TEXT_RING_SIZE : RING_SIZE;
-  const stepsText = formatNumber(steps, region);
   const goalText = `of ${formatStepCount(day.goalSteps, region)}`;
   return (
     <Card style={styles.card}>
       <View>
         <ProgressRing
-          label={`${stepsText} ${goalText} today`}
+          label="Step goal"
           fraction={steps / day.goalSteps}
           size={ringSize}
           strokeWidth={18}
           color={day.isGoalMet ? colors.successFill : undefined}
         >
-          <View aria-hidden style={styles.count}>
-            <FittedText text={stepsText} align="center" isTabular />
+          <View accessible style={styles.count}>
+            <FittedText text={formatNumber(steps, region)} align="center" isTabular />
             <ThemedText
               variant="secondary"
               weight={isCelebrating ? 'semibold' : 'regular'}
