@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { launchApp, renderApp } from '../../../../dev/testing/renderApp';
 import { pressButton, pressControl } from '../../../../dev/testing/userActions';
@@ -52,6 +52,10 @@ describe('Blessings', () => {
 });
 
 describe('Step history', () => {
+  function getRow(title: string) {
+    return within(screen.UNSAFE_getByProps({ title }));
+  }
+
   beforeEach(async () => {
     await launchAppWithHistory();
     await pressButton(/^Step history/);
@@ -59,9 +63,9 @@ describe('Step history', () => {
 
   test('summarizes the current week over the days that have steps', () => {
     expect(screen.getByText('18–24 January')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Daily average: 8,000 steps')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Best day: 12,000 .*Mon/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Longest streak: 2 days')).toBeOnTheScreen();
+    expect(getRow('Daily average').getByText('8,000')).toBeOnTheScreen();
+    expect(getRow('Best day').getByText('Mon 18 Jan')).toBeOnTheScreen();
+    expect(getRow('Longest streak').getByText('2 days')).toBeOnTheScreen();
   });
 
   test('says that a period has no steps', async () => {

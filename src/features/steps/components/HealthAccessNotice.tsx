@@ -5,7 +5,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ComponentProps } from 'react';
 import { Platform } from 'react-native';
 import { Notice } from '../../../components/Notice';
-import type { HealthAccess } from '../hooks/useHealthAccess';
+import { useHealthAccess } from '../hooks/useHealthAccess';
 import type { HealthAccessStatus } from '../types';
 import { HEALTH_STORE_NAME } from '../utils/healthStoreName';
 
@@ -44,7 +44,8 @@ const NOTICES: Record<Exclude<HealthAccessStatus, 'granted'>, ComponentProps<typ
   },
 };
 
-export function HealthAccessNotice({ status, action }: HealthAccess) {
+export function HealthAccessNotice() {
+  const { status, action } = useHealthAccess();
   if (status === undefined || status === 'granted') return null;
   return <Notice {...NOTICES[status]} action={action} />;
 }

@@ -16,7 +16,7 @@ const ACTION_LABELS: Partial<Record<HealthAccessStatus, string>> = {
   denied: 'Open settings',
 };
 
-export interface HealthAccess {
+interface HealthAccess {
   /** `undefined` while it loads. */
   status: HealthAccessStatus | undefined;
   /** Connects, installs or opens settings. `undefined` if `status` leaves the user nothing to do. */

@@ -25,10 +25,9 @@ export function StepsScreen() {
   const today = useCurrentDate();
   const { colors } = useTheme();
   const { isLargeText, isNarrow } = useResponsiveLayout();
-  const healthAccess = useHealthAccess();
   const overviewQuery = useStepsOverview();
   const { isStale, isRefreshing, refreshSteps } = useStepRefresh();
-  const isConnected = hasHealthAccess(healthAccess.status);
+  const isConnected = hasHealthAccess(useHealthAccess().status);
 
   return (
     <Screen
@@ -56,7 +55,7 @@ export function StepsScreen() {
         <QueryContent query={overviewQuery} skeletonHeights={[286, 172, 120]} isInline>
           {({ currentDay, recentDays, streakDayCount }) => (
             <>
-              <HealthAccessNotice {...healthAccess} />
+              <HealthAccessNotice />
               <TodayCard day={currentDay} streakDayCount={streakDayCount} />
               {isConnected && isStale && (
                 <Notice
