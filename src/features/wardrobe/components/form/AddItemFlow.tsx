@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { Button } from '../../../../components/Button';
-import { ButtonRow } from '../../../../components/ButtonRow';
 import { useDatabaseMutation } from '../../../../hooks/useDatabaseMutation';
 import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { addItem, type NewItem } from '../../service/itemOperations';
@@ -8,6 +6,7 @@ import type { ItemAttributes } from '../../types';
 import { NEW_ITEM_ATTRIBUTES } from '../../utils/itemSchema';
 import { PhotoChooser } from '../photos/PhotoChooser';
 import { PhotoImage } from '../photos/PhotoImage';
+import { AddItemActions } from './AddItemActions';
 import { ItemFormSheet } from './ItemFormSheet';
 
 const LIBRARY_SELECTION_LIMIT = 40;
@@ -80,22 +79,12 @@ export function AddItemFlow({ initialAttributes, onClose }: AddItemFlowProps) {
       focusesName={batchSize === 1 && finishedFormCount === 0}
       hasUnsavedPhotos={queuedPaths.length > 0}
       renderFooter={handleSubmit => (
-        <ButtonRow>
-          {queuedPaths.length > 0 ? (
-            <Button
-              label="Skip photo"
-              variant="neutral"
-              onPress={() => finishForm({ addsAnother: false })}
-            />
-          ) : (
-            <Button
-              label="Save & add another"
-              variant="tinted"
-              onPress={handleSubmit(saveItemAndAddAnother)}
-            />
-          )}
-          <Button label="Save" onPress={handleSubmit(saveItem)} />
-        </ButtonRow>
+        <AddItemActions
+          hasQueuedPhotos={queuedPaths.length > 0}
+          onSave={handleSubmit(saveItem)}
+          onSaveAndAddAnother={handleSubmit(saveItemAndAddAnother)}
+          onSkip={() => finishForm({ addsAnother: false })}
+        />
       )}
       onReplacePhoto={replacementPath => replaceDrafts([replacementPath, ...queuedPaths])}
       onClose={cancelFlow}

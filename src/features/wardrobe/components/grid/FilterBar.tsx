@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { ChipRow } from '../../../../components/ChipRow';
 import { SPACING } from '../../../../constants/spacing';
+import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
 import { updateItemFilter } from '../../store/itemFilterStore';
 import { ITEM_TYPES, SEASON_TAGS, type ItemFilter } from '../../types';
 import { FilterChip } from './FilterChip';
 
 export function FilterBar({ filter }: { filter: ItemFilter }) {
   const navigation = useNavigation();
+  const { isNarrow } = useResponsiveLayout();
   return (
     <View style={styles.bar}>
       <ChipRow>
@@ -27,7 +29,7 @@ export function FilterBar({ filter }: { filter: ItemFilter }) {
         />
         <Button
           label="Saved outfits"
-          icon={Bookmark}
+          icon={isNarrow ? undefined : Bookmark}
           variant="text"
           size="small"
           onPress={() => navigation.navigate('SavedOutfits')}

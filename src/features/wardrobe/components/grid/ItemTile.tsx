@@ -5,6 +5,7 @@ import { ThemedText } from '../../../../components/ThemedText';
 import { Touchable } from '../../../../components/Touchable';
 import { RADIUS, SPACING } from '../../../../constants/spacing';
 import { useCurrentDate } from '../../../../hooks/useCurrentDate';
+import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
 import { pluralizeNoun } from '../../../../utils/text';
 import type { ClothingItem } from '../../types';
 import { capitalizeText, formatWearAge } from '../../utils/itemLabels';
@@ -14,11 +15,13 @@ import { PHOTO_ASPECT_RATIO } from '../photos/PhotoFrame';
 export const ItemTile = memo(function ItemTile({ item }: { item: ClothingItem }) {
   const navigation = useNavigation();
   const today = useCurrentDate();
+  const { isNarrow } = useResponsiveLayout();
   const { id, name, photoPath, lastWornAt, wearCount } = item;
   const wearAge = lastWornAt === null ? null : formatWearAge(lastWornAt, today);
   const spokenWears = wearAge
     ? `worn ${wearCount} ${pluralizeNoun(wearCount, 'time')}, last ${wearAge}`
     : 'not worn yet';
+  const countSuffix = isNarrow ? `\nWorn ${wearCount}×` : ` · ${wearCount}×`;
 
   return (
     <Touchable
@@ -37,7 +40,7 @@ export const ItemTile = memo(function ItemTile({ item }: { item: ClothingItem })
           {name}
         </ThemedText>
         <ThemedText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.6}>
-          {wearAge ? `${capitalizeText(wearAge)} · ${wearCount}×` : 'Not worn yet'}
+          {wearAge ? capitalizeText(wearAge) + countSuffix : 'Not worn yet'}
         </ThemedText>
       </View>
     </Touchable>

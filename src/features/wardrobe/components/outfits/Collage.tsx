@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { RADIUS } from '../../../../constants/spacing';
+import { createStylesHook } from '../../../../hooks/createStylesHook';
 
 interface CollageProps {
   /** Two to four tiles that fill their parents, in the order of `sortOutfitItems`. */
@@ -9,6 +11,7 @@ interface CollageProps {
 
 /** Each arrangement has the aspect ratio that keeps its tiles close to the shape of a photo. */
 export function Collage({ tiles, gap }: CollageProps) {
+  const styles = useStyles();
   const [first, second, third, fourth] = tiles;
 
   if (tiles.length === 2) {
@@ -44,13 +47,21 @@ export function Collage({ tiles, gap }: CollageProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   twoTiles: { aspectRatio: 0.95 },
   rear: { width: '70%', height: '84%' },
-  front: { position: 'absolute', right: 0, bottom: 0, width: '43%', height: '43%' },
+  front: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: '43%',
+    height: '43%',
+    borderRadius: RADIUS.photo,
+    boxShadow: `-2px -2px 12px ${colors.shadow}`,
+  },
   threeTiles: { flexDirection: 'row', aspectRatio: 1.15 },
   fourTiles: { flexDirection: 'row', aspectRatio: 0.9 },
   large: { flex: 8 },
   medium: { flex: 6.5 },
   small: { flex: 5 },
-});
+}));

@@ -48,6 +48,12 @@ it.each(['../other.jpg', '/data/photos/a.jpg', '..', ''])(
   },
 );
 
+it('rejects seasons that are JSON5 but not JSON', async () => {
+  const { database } = await createServicesWithItems(ITEMS);
+  const update = database.executeStatement('UPDATE clothingItems SET seasons = ?', ["['winter',]"]);
+  await expect(update).rejects.toThrow('CHECK constraint failed');
+});
+
 it('drops unknown elements of a stored seasons array', async () => {
   const { database } = await createServicesWithItems(ITEMS);
   await database.executeStatement('UPDATE clothingItems SET seasons = ?', ['[7, "winter"]']);
