@@ -77,6 +77,7 @@ test('adding the first item', async ({ page, openApp }) => {
   await pressButton(page, /^Take a photo/);
   await captureScreen(page, 'wardrobe-camera-live');
   await providePhotos(page, 'Take photo', [getGarmentPath('forest-sweater')]);
+  await page.getByText('Use this photo?').waitFor();
   await captureScreen(page, 'wardrobe-camera-review');
   await pressButton(page, 'Use photo');
   await pressControl(page, 'checkbox', 'Winter');
