@@ -13,7 +13,7 @@ class HealthSync {
   /** `isStale`: the latest sync failed or is still pending after `SYNC_TIMEOUT_MS`. */
   readonly store = createStore(() => ({ isStale: false }));
   private latestSyncId = 0;
-  /** A sync with a lower ID is discarded: a later one was saved, or the data was replaced. */
+  /** A sync with a lower ID is discarded: its result is out of date. */
   private minValidSyncId = 0;
 
   constructor(private readonly runtime: Runtime) {}
@@ -46,6 +46,10 @@ class HealthSync {
     this.minValidSyncId = this.latestSyncId + 1;
   }
 
+  discardSyncsInFlight(): void {
+    this.minValidSyncId = Math.max(this.minValidSyncId, this.latestSyncId + 1);
+  }
+
   private async runSync(syncId: number): Promise<void> {
     const { services } = this.runtime;
     try {
@@ -76,12 +80,15 @@ export async function connectHealthData(runtime: Runtime): Promise<'granted' | '
   // Without a health store there is no prompt, so the request stays open until one is installed.
   if ((await healthStore.getAvailability()) !== 'available') return 'denied';
 
+  const healthSync = getHealthSync(runtime);
   const answer = await healthStore.requestRead();
   await database.runTransaction(async transaction => {
     await healthAccessRequestedState.writeValue(transaction, true);
     await lastAccessStatusState.writeValue(transaction, answer);
+    // Closing Android's prompt starts a foreground sync, which would save `not-requested`.
+    healthSync.discardSyncsInFlight();
   });
-  await getHealthSync(runtime).syncSteps();
+  await healthSync.syncSteps();
   await runtime.notifyCommit();
   return hasHealthAccess(await lastAccessStatusState.readValue(database)) ? 'granted' : 'denied';
 }

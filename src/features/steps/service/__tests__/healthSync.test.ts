@@ -145,6 +145,16 @@ describe('connectHealthData', () => {
     expect(await connectHealthData(runtime)).toBe('denied');
   });
 
+  test('keeps the grant when a sync from before it finishes and its own sync fails', async () => {
+    const { healthStore } = services;
+    healthStore.waitBeforeReply = () => Promise.reject(new Error('IO_EXCEPTION'));
+    jest.spyOn(healthStore, 'requestRead').mockImplementation(async () => {
+      void syncSteps();
+      return 'granted';
+    });
+    expect(await connectHealthData(runtime)).toBe('granted');
+  });
+
   test('leaves access unrequested until Health Connect is installed', async () => {
     services.healthStore.availability = 'install-required';
     await connectHealthData(runtime);
