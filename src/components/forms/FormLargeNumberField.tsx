@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/spacing';
+import { SPACING } from '../../constants/spacing';
 import { FONT_FAMILIES } from '../../constants/typography';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useTheme } from '../../hooks/useTheme';
@@ -14,6 +14,8 @@ import { useTextController, type TextControllerProps } from './useTextController
 
 const MAX_FONT_SIZE = 56;
 const FIELD_HEIGHT = 68;
+/** Holds a new digit until the next layout, which prevents horizontal scrolling. */
+const INPUT_OVERHANG = 38;
 
 interface LargeNumberFieldProps {
   /** The accessible name. The sheet's title and the affixes name the field on screen. */
@@ -40,11 +42,15 @@ export function FormLargeNumberField<Values extends FieldValues, Output>({
 }: TextControllerProps<Values, Output> & LargeNumberFieldProps) {
   const { colors, colorScheme } = useTheme();
   const { windowWidth } = useResponsiveLayout();
-  const [availableWidth, setAvailableWidth] = useState(windowWidth);
+  const [availableWidth, setAvailableWidth] = useState(windowWidth - 2 * SPACING.lg);
   const { errorMessage, ...inputProps } = useTextController({ control, name });
 
   const visibleText = inputProps.value || placeholder;
-  const fontSize = fitFontSize(prefix + visibleText + suffix, availableWidth, MAX_FONT_SIZE);
+  const fontSize = fitFontSize(
+    prefix + visibleText + suffix,
+    availableWidth - 2 * INPUT_OVERHANG,
+    MAX_FONT_SIZE,
+  );
   const numberFont = { fontFamily: FONT_FAMILIES.bold, fontSize, letterSpacing: -0.03 * fontSize };
 
   const renderAffix = (affix: string) =>
@@ -103,7 +109,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs, overflow: 'hidden' },
   affix: { lineHeight: FIELD_HEIGHT, pointerEvents: 'none' },
   sizingText: { lineHeight: FIELD_HEIGHT, opacity: 0 },
-  // The extra width holds a new digit until the next layout, which prevents horizontal scrolling.
-  inputBounds: { position: 'absolute', top: 0, left: 0, right: -MIN_TOUCH_SIZE },
+  inputBounds: { position: 'absolute', top: 0, left: 0, right: -INPUT_OVERHANG },
   input: { height: FIELD_HEIGHT, padding: 0 },
 });
