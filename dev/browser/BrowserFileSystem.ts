@@ -1,6 +1,5 @@
 import { clear, createStore, entries, promisifyRequest } from 'idb-keyval';
 import { FakeFileSystem, getParentPath } from '../fakes/FakeFileSystem';
-import { measureStorageTime } from './measureStorageTime';
 
 /** Not an image, so loading it fails as a missing file does, without a request. */
 const MISSING_FILE_URI = 'data:image/jpeg;base64,AAAA';
@@ -44,11 +43,6 @@ export class BrowserFileSystem extends FakeFileSystem {
       this.objectUrlsByPath.get(path) ?? URL.createObjectURL(new Blob([bytes.slice()]));
     this.objectUrlsByPath.set(path, objectUrl);
     return objectUrl;
-  }
-
-  /** An append copies the whole file in memory, which a real file system does not. */
-  override appendText(path: string, text: string): Promise<void> {
-    return measureStorageTime(() => super.appendText(path, text));
   }
 
   protected override setFile(path: string, bytes: Uint8Array | null): void {

@@ -20,6 +20,8 @@ export class FakeFileSystem implements FileSystem {
   freeSpaceBytes = 64_000_000_000;
   readonly files = new Map<string, Uint8Array>();
   private readonly directories = new Set([this.dataDirectory, this.cacheDirectory]);
+  /** Spare capacity behind a file's bytes, so that an append need not copy the whole file. */
+  private readonly appendBuffers = new WeakMap<Uint8Array, Uint8Array>();
   private temporaryFileCount = 0;
 
   getFileUri(path: string) {
@@ -83,9 +85,17 @@ export class FakeFileSystem implements FileSystem {
   async appendText(path: string, text: string) {
     const existingBytes = this.files.get(path) ?? new Uint8Array();
     const appendedBytes = new TextEncoder().encode(text);
-    const bytes = new Uint8Array(existingBytes.length + appendedBytes.length);
-    bytes.set(existingBytes);
-    bytes.set(appendedBytes, existingBytes.length);
+    const sizeBytes = existingBytes.length + appendedBytes.length;
+    let buffer = this.appendBuffers.get(existingBytes);
+    if (!buffer || buffer.length < sizeBytes) {
+      buffer = new Uint8Array(2 * sizeBytes);
+      buffer.set(existingBytes);
+    }
+    buffer.set(appendedBytes, existingBytes.length);
+
+    const bytes = buffer.subarray(0, sizeBytes);
+    this.appendBuffers.delete(existingBytes);
+    this.appendBuffers.set(bytes, buffer);
     this.writeBytes(path, bytes);
   }
 
