@@ -5,11 +5,15 @@ import type { Runtime } from '../../../types/runtime';
 import { toLocalDate } from '../../../utils/dates';
 import { logError } from '../../../utils/logError';
 import type { ReplacementResult, RestorePlan } from '../types';
+import { scaleProgress } from '../utils/scaleProgress';
 import { recordRestoredBackup } from './backupHistory';
 import { finishReplacement } from './finishReplacement';
 import { getStagingDirectory, pendingReplacementState } from './pendingReplacement';
 import { replaceTables } from './replaceTables';
 import { deleteExportedRows } from './tableRepository';
+
+/** The part of a restore's progress bar that inserting the rows fills. The photos follow. */
+const ROW_PROGRESS_FRACTION = 0.8;
 
 /** Rejects only if `commitRows` did not commit, so a rejection means that the data is unchanged. */
 async function replaceUserData(
@@ -45,7 +49,7 @@ async function commitRestore(
   if (extractedPhotos) await fileSystem.movePath(extractedPhotos.directory, stagingDirectory);
   try {
     await database.runTransaction(async transaction => {
-      await replaceTables(transaction, tables, onProgress);
+      await replaceTables(transaction, tables, scaleProgress(onProgress, 0, ROW_PROGRESS_FRACTION));
       if (extractedPhotos)
         await recordRestoredBackup(transaction, toLocalDate(new Date(exportedAt)));
       await pendingReplacementState.writeValue(transaction, 'restore');

@@ -27,7 +27,7 @@ const FILE_ERROR_DESCRIPTIONS: Record<FileErrorCode, ErrorDescription> = {
     message: 'Choose a file made with “Back up with photos” or “Export all data”.',
   },
   'malformed-json': {
-    title: 'This file is incomplete',
+    title: 'This file is incomplete or damaged',
     message: 'It was cut short, or an edit broke it. Copy the original to this phone again.',
   },
   'malformed-archive': {

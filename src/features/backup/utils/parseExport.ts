@@ -10,10 +10,8 @@ declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 const WIDE_ENCODING_PATTERN = /^[\uFFFD\0]{0,7}\{\0/;
 const ZIP_SIGNATURE = 'PK';
 
-const headerSchema = z.object({
-  app: z.literal(APP_NAME),
-  formatVersion: z.number().int().positive(),
-});
+const appSchema = z.object({ app: z.literal(APP_NAME) });
+const versionSchema = z.object({ formatVersion: z.number().int().positive() });
 
 const bodySchema = z.object({
   encodingCheck: z.string(),
@@ -30,7 +28,7 @@ function classifyUnparsableText(text: string): FileErrorCode {
   if (text === '') return 'empty';
   if (WIDE_ENCODING_PATTERN.test(text)) return 'wrong-encoding';
   if (text.startsWith(ZIP_SIGNATURE)) return 'malformed-archive';
-  return text.startsWith('{') ? 'malformed-json' : 'foreign';
+  return text.startsWith('{') || text.includes(`"${APP_NAME}"`) ? 'malformed-json' : 'foreign';
 }
 
 function parseJson(text: string): unknown {
@@ -48,8 +46,11 @@ function hasInvalidBytes(text: string, sizeBytes: number): boolean {
   return text.includes('\uFFFD') && new TextEncoder().encode(text).length !== sizeBytes;
 }
 
-function createSectionError({ issues: [issue] }: z.ZodError): InvalidSectionError {
-  return issue?.code === 'unrecognized_keys'
+function parseSections<Sections>(schema: z.ZodType<Sections>, json: unknown): Sections {
+  const result = schema.safeParse(json);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw issue?.code === 'unrecognized_keys'
     ? new InvalidSectionError('unknown-section', String(issue.keys[0]))
     : new InvalidSectionError('invalid-section', String(issue?.path.at(-1)));
 }
@@ -57,14 +58,12 @@ function createSectionError({ issues: [issue] }: z.ZodError): InvalidSectionErro
 /** Checks everything but the rows. `text` is the UTF-8 decoding of a file of `sizeBytes`. */
 export function parseExport(text: string, sizeBytes: number): ExportDocument {
   const json = parseJson(text);
+  if (!appSchema.safeParse(json).success) throw new InvalidFileError('foreign');
 
-  const header = headerSchema.safeParse(json);
-  if (!header.success) throw new InvalidFileError('foreign');
-  if (header.data.formatVersion > FORMAT_VERSION) throw new InvalidFileError('newer-format');
+  const { formatVersion } = parseSections(versionSchema, json);
+  if (formatVersion > FORMAT_VERSION) throw new InvalidFileError('newer-format');
 
-  const body = bodySchema.safeParse(json);
-  if (!body.success) throw createSectionError(body.error);
-  const { encodingCheck, exportedAt, tables } = body.data;
+  const { encodingCheck, exportedAt, tables } = parseSections(bodySchema, json);
   if (encodingCheck !== ENCODING_CHECK || hasInvalidBytes(text, sizeBytes)) {
     throw new InvalidFileError('wrong-encoding');
   }

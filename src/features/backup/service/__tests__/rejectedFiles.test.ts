@@ -41,6 +41,7 @@ it.each([
     UTF8_BYTES.subarray(0, UTF8_BYTES.indexOf('🍜') + 2),
     'malformed-json',
   ],
+  ['an export below a comment', Buffer.from(`// January\n${VERSION_1_TEXT}`), 'malformed-json'],
   ['a truncated ZIP', TRUNCATED_ZIP_BYTES, 'malformed-archive'],
   ['format version 2', encodeJson({ app: 'Cloverpace', formatVersion: 2 }), 'newer-format'],
 ])('rejects a .json file that holds %s', async (_title, bytes, expectedCode) => {

@@ -69,6 +69,11 @@ it.each([
     { ...SAMPLE_EXPORT, exportedAt: '2027-01-18T19:30:00+99:99' },
     "Its “exportedAt” section is missing or isn't valid.",
   ],
+  [
+    'a formatVersion that is text',
+    { ...SAMPLE_EXPORT, formatVersion: '1' },
+    "Its “formatVersion” section is missing or isn't valid.",
+  ],
 ])('names the cause for %s', async (_title, json, expectedMessage) => {
   expect(await getRejectionMessage(json)).toBe(expectedMessage);
 });
