@@ -1,0 +1,83 @@
+import { expect } from '@playwright/test';
+import { chooseRestoreFile, downloadSharedFile } from '../support/backupActions';
+import { captureScreen, scrollToEnd } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { openTab, pressButton, setReadMode } from '../support/previewActions';
+
+const EXPORT_FIXTURE_PATH = 'src/features/backup/__tests__/fixtures/export-v1.json';
+const ERROR_TOAST_DURATION_MS = 7_000;
+const DAY_MS = 86_400_000;
+
+test('Your data, a backup and Delete all', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
+  await pressButton(page, 'Settings');
+  await scrollToEnd(page);
+  await captureScreen(page, 'backup-settings-never');
+  await downloadSharedFile(page, /^Back up with photos/);
+  await captureScreen(page, 'backup-settings-shared');
+
+  await page.evaluate(() => (window.previewServices.fileSystem.freeSpaceBytes = 0));
+  await pressButton(page, 'Export all data');
+  await captureScreen(page, 'backup-settings-error');
+  await page.clock.fastForward(ERROR_TOAST_DURATION_MS);
+
+  await pressButton(page, 'Delete all data');
+  await captureScreen(page, 'backup-delete-first');
+  await pressButton(page, 'Continue');
+  await expect(page.getByRole('button', { name: 'Delete everything' })).toBeVisible();
+  await captureScreen(page, 'backup-delete-second');
+  await setReadMode(page, 'pending');
+  await pressButton(page, 'Delete everything');
+  await captureScreen(page, 'backup-delete-progress');
+});
+
+test('Restore from Settings', async ({ page, openApp }) => {
+  await openApp({ scenario: 'baseline' });
+  await pressButton(page, 'Settings');
+  const backupPath = await downloadSharedFile(page, /^Back up with photos/);
+  await expect(page.getByText('Backup shared')).toBeHidden();
+  await pressButton(page, 'Restore from a file');
+  await captureScreen(page, 'backup-restore-intro');
+
+  await chooseRestoreFile(page, {
+    name: 'backup.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from('PK'),
+  });
+  await captureScreen(page, 'backup-restore-error');
+
+  await chooseRestoreFile(page, backupPath);
+  await expect(page.getByText('Backup with photos')).toBeVisible();
+  await captureScreen(page, 'backup-restore-review');
+  await scrollToEnd(page);
+  await captureScreen(page, 'backup-restore-review-end');
+  await pressButton(page, 'Restore');
+  await captureScreen(page, 'backup-restore-confirmation');
+
+  await page.evaluate(() => {
+    window.previewServices.imageProcessor.clearImageCaches = () => new Promise(() => {});
+  });
+  await pressButton(page, 'Replace');
+  await captureScreen(page, 'backup-restore-progress');
+});
+
+test('Restore of an export at first launch', async ({ page, openApp }) => {
+  await openApp({ scenario: 'first-launch' });
+  await pressButton(page, 'Restore from a file');
+  await chooseRestoreFile(page, EXPORT_FIXTURE_PATH);
+  await scrollToEnd(page);
+  await captureScreen(page, 'backup-restore-review-export');
+});
+
+test('The overdue reminder', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
+  await page.evaluate(offsetMs => {
+    const { appVisibility, clock } = window.previewServices;
+    appVisibility.setForeground(false);
+    clock.offsetMs += offsetMs;
+    appVisibility.setForeground(true);
+  }, 30 * DAY_MS);
+  await openTab(page, 'Wardrobe');
+  await expect(page.getByText('Back up now')).toBeVisible();
+  await captureScreen(page, 'backup-reminder-due');
+});
