@@ -13,7 +13,7 @@ export function Toggle({ label, value, onChange }: ToggleProps) {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       hitSlop={12}
