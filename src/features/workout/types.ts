@@ -59,6 +59,8 @@ export interface WorkoutSession extends SessionOptions {
   segment: { startedAtMs: number; steps: number };
   /** `null` until the pedometer runs. */
   steps: number | null;
+  /** The value of `activeMs` at the latest step measurement. */
+  stepsActiveMs: number;
   /** The steps that GPS did not cover, which count as distance. */
   strideSteps: number;
   /** `null` until the first accepted fix. */

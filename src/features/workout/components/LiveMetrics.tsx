@@ -1,5 +1,6 @@
 import { Grid } from '../../../components/Grid';
 import { MetricTile } from '../../../components/MetricTile';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
 import type { Region } from '../../../services/Region';
 import { useSessionValue } from '../hooks/useWorkoutRecorder';
@@ -31,8 +32,9 @@ export function LiveMetrics({ mode }: { mode: WorkoutMode }) {
 
 function LiveMetricTile({ name }: { name: LiveMetricName }) {
   const { region } = useServices();
+  const { isShort } = useResponsiveLayout();
   const figure = useSessionValue(session => formatMetric(name, session, region));
-  return <MetricTile {...METRIC_TILES[name]} {...figure} size="large" />;
+  return <MetricTile {...METRIC_TILES[name]} {...figure} size={isShort ? 'regular' : 'large'} />;
 }
 
 function formatMetric(name: LiveMetricName, session: WorkoutSession, region: Region): Figure {

@@ -1,14 +1,11 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressRing } from '../../../components/charts/ProgressRing';
-import { CloverMark } from '../../../components/CloverMark';
 import { FittedText } from '../../../components/FittedText';
-import { StatusPill } from '../../../components/StatusPill';
 import { ThemedText } from '../../../components/ThemedText';
 import { clampNumber } from '../../../utils/clampNumber';
-import { calculateWorkoutPoints, WORKOUT_POINTS } from '../../steps/utils/blessingPoints';
 import { useSessionValue } from '../hooks/useWorkoutRecorder';
-import { getLiveProgress, REWARD_MINUTES } from '../utils/liveProgress';
+import { getLiveProgress } from '../utils/liveProgress';
 import { formatElapsedTime } from '../utils/workoutFormats';
 import { getActiveSeconds } from '../utils/workoutSession';
 
@@ -18,29 +15,15 @@ const MAX_RING_SIZE = 288;
 /** Fills the height that the rest of the live screen leaves. */
 export function LiveRing() {
   const [availableHeight, setAvailableHeight] = useState(MAX_RING_SIZE);
-  const hasEarnedPoints = useSessionValue(
-    session => calculateWorkoutPoints(getActiveSeconds(session)) > 0,
-  );
-  const condition = hasEarnedPoints ? 'when you save' : `at ${REWARD_MINUTES} minutes`;
-
   return (
-    <>
-      <View
-        style={styles.area}
-        onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
-      >
-        <View style={[StyleSheet.absoluteFill, styles.centered]}>
-          <ElapsedTimeRing size={clampNumber(availableHeight, MIN_RING_SIZE, MAX_RING_SIZE)} />
-        </View>
+    <View
+      style={styles.area}
+      onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.centered]}>
+        <ElapsedTimeRing size={clampNumber(availableHeight, MIN_RING_SIZE, MAX_RING_SIZE)} />
       </View>
-      <View style={styles.centered}>
-        <StatusPill
-          label={`+${WORKOUT_POINTS} blessings ${condition}`}
-          tone={hasEarnedPoints ? 'gold' : 'neutral'}
-          icon={CloverMark}
-        />
-      </View>
-    </>
+    </View>
   );
 }
 
@@ -51,12 +34,14 @@ function ElapsedTimeRing({ size }: { size: number }) {
   return (
     <ProgressRing label={caption} fraction={fraction} size={size} strokeWidth={size / 20}>
       <RingCaption text={isPaused ? 'Paused' : 'Elapsed'} isHighlighted={isPaused} />
-      <FittedText
-        text={formatElapsedTime(activeSeconds)}
-        fontSize={size * 0.235}
-        align="center"
-        isTabular
-      />
+      <View style={styles.elapsedTime}>
+        <FittedText
+          text={formatElapsedTime(activeSeconds)}
+          fontSize={size * 0.235}
+          align="center"
+          isTabular
+        />
+      </View>
       <RingCaption text={caption} />
     </ProgressRing>
   );
@@ -83,5 +68,6 @@ const RingCaption = memo(function RingCaption({ text, isHighlighted }: RingCapti
 
 const styles = StyleSheet.create({
   area: { flexGrow: 1, minHeight: MIN_RING_SIZE },
+  elapsedTime: { width: '90%' },
   centered: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -6,9 +6,11 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { RADIUS, SPACING } from '../../../constants/spacing';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useSessionActions } from '../hooks/useSessionActions';
 import { useSessionValue } from '../hooks/useWorkoutRecorder';
 import { MODE_NAMES } from '../utils/workoutModes';
+import { BlessingPill } from './BlessingPill';
 import { GpsPill } from './GpsPill';
 import { LiveMetrics } from './LiveMetrics';
 import { LiveRing } from './LiveRing';
@@ -21,12 +23,14 @@ export function LiveWorkoutView() {
   const mode = useSessionValue(session => session.mode);
   const isPaused = useSessionValue(session => session.state === 'paused');
   const { pauseWorkout, resumeWorkout, finishWorkout } = useSessionActions();
+  // A short screen gives its height to the figures, so that none needs scrolling.
+  const { isShort } = useResponsiveLayout();
 
   return (
     <Screen
       header={<SessionHeader title={MODE_NAMES[mode].title} actions={<GpsPill />} />}
       footer={
-        <View style={styles.controls}>
+        <View style={[styles.controls, !isShort && styles.tallControls]}>
           <Button
             label="Finish"
             icon={Flag}
@@ -46,6 +50,7 @@ export function LiveWorkoutView() {
       <ScreenScrollView>
         <MissingTimeNotice />
         <LiveRing />
+        {!isShort && <BlessingPill />}
         <LiveMetrics mode={mode} />
         <SensorFootnotes />
       </ScreenScrollView>
@@ -55,6 +60,7 @@ export function LiveWorkoutView() {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: SPACING.md },
-  control: { minWidth: '36%', minHeight: 62, borderRadius: RADIUS.pill },
+  tallControls: { minHeight: 62 },
+  control: { minWidth: '36%', borderRadius: RADIUS.pill },
   mainControl: { flex: 1, paddingHorizontal: SPACING.sm },
 });

@@ -37,7 +37,9 @@ export function ModeCard({ mode, weightKg, isSelected, onPress }: ModeCardProps)
       style={[styles.card, isSelected && styles.selectedCard]}
     >
       <View style={styles.iconRow}>
-        <IconCircle {...MODE_ICONS[mode]} size={isShort ? 36 : 46} />
+        <View style={styles.iconBackground}>
+          <IconCircle {...MODE_ICONS[mode]} size={isShort ? 36 : 46} />
+        </View>
         {isSelected && <CircleCheck size={24} color={colors.action} />}
       </View>
       <View>
@@ -65,5 +67,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   selectedCard: { borderColor: colors.action, backgroundColor: colors.actionTint },
+  // The circle is translucent, and would mix with the tint of a selected card.
+  iconBackground: { borderRadius: RADIUS.pill, backgroundColor: colors.card },
   iconRow: { flexDirection: 'row', justifyContent: 'space-between', paddingRight: 6 },
 }));

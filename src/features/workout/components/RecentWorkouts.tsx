@@ -45,7 +45,8 @@ function EmptyHistoryCard() {
           No workouts yet
         </ThemedText>
         <ThemedText variant="secondary" color="secondaryText">
-          Pick a mode and tap Start. {REWARD_MINUTES} minutes earn {WORKOUT_POINTS} blessings.
+          Tap Start and keep going for {REWARD_MINUTES}&nbsp;minutes to earn {WORKOUT_POINTS}
+          &nbsp;blessings.
         </ThemedText>
       </View>
     </Card>

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
+import { useTheme } from '../../../hooks/useTheme';
 import { useSessionValue } from '../hooks/useWorkoutRecorder';
 import { MODE_NAMES } from '../utils/workoutModes';
 import { MODE_ICONS } from './modeIcons';
@@ -14,18 +15,19 @@ export function SessionCard() {
   const navigation = useNavigation();
   const mode = useSessionValue(session => session.mode);
   const state = useSessionValue(session => session.state);
-  const { icon: ModeIcon, color } = MODE_ICONS[mode];
+  const { colors } = useTheme();
+  const { icon: ModeIcon } = MODE_ICONS[mode];
 
   return (
     <Card variant="feature" style={styles.card}>
       <View aria-hidden style={styles.watermark}>
-        <ModeIcon size={132} color={color} strokeWidth={1.5} />
+        <ModeIcon size={120} color={colors.primary} strokeWidth={1.5} />
       </View>
       <ThemedText variant="secondary" weight="medium" color="onFeatureCardSecondary">
-        {SESSION_STATE_TEXTS[state]}
+        Your {MODE_NAMES[mode].noun}
       </ThemedText>
       <ThemedText variant="title" color="onFeatureCard">
-        {MODE_NAMES[mode].title}
+        {SESSION_STATE_TEXTS[state]}
       </ThemedText>
       <Button
         label={state === 'finished' ? 'Review and save' : 'Open workout'}
@@ -40,6 +42,6 @@ export function SessionCard() {
 
 const styles = StyleSheet.create({
   card: { padding: 20 },
-  watermark: { position: 'absolute', top: SPACING.md, right: SPACING.md, opacity: 0.3 },
+  watermark: { position: 'absolute', top: SPACING.lg, right: SPACING.md, opacity: 0.45 },
   button: { alignSelf: 'flex-start', marginTop: SPACING.lg },
 });

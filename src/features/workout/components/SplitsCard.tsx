@@ -12,6 +12,8 @@ import type { WorkoutWithSplits } from '../types';
 import { formatPace, formatSplitTime, joinFigure } from '../utils/workoutFormats';
 
 const COLLAPSED_SPLIT_COUNT = 6;
+/** How much shorter the slowest bar is than the fastest. Proportional bars would look equal. */
+const BAR_FRACTION_RANGE = 0.35;
 const MAX_FONT_SCALE = 1.5;
 const LABEL_WIDTH = 52;
 
@@ -23,6 +25,8 @@ export function SplitsCard({ workout }: { workout: WorkoutWithSplits }) {
   if (splitSeconds.length === 0) return null;
 
   const fastestSeconds = Math.min(...splitSeconds);
+  const fastestIndex = splitSeconds.indexOf(fastestSeconds);
+  const rangeSeconds = Math.max(...splitSeconds) - fastestSeconds || 1;
   const visibleSplits = isExpanded ? splitSeconds : splitSeconds.slice(0, COLLAPSED_SPLIT_COUNT);
   return (
     <Card style={styles.card}>
@@ -39,7 +43,8 @@ export function SplitsCard({ workout }: { workout: WorkoutWithSplits }) {
           key={index}
           kilometre={index + 1}
           seconds={seconds}
-          fastestSeconds={fastestSeconds}
+          barFraction={1 - (BAR_FRACTION_RANGE * (seconds - fastestSeconds)) / rangeSeconds}
+          isFastest={index === fastestIndex}
         />
       ))}
       {visibleSplits.length < splitSeconds.length && (
@@ -57,15 +62,20 @@ export function SplitsCard({ workout }: { workout: WorkoutWithSplits }) {
 interface SplitRowProps {
   kilometre: number;
   seconds: number;
-  fastestSeconds: number;
+  barFraction: number;
+  isFastest: boolean;
 }
 
 /** Memoized, because each keystroke in the summary's note renders the card. */
-const SplitRow = memo(function SplitRow({ kilometre, seconds, fastestSeconds }: SplitRowProps) {
+const SplitRow = memo(function SplitRow({
+  kilometre,
+  seconds,
+  barFraction,
+  isFastest,
+}: SplitRowProps) {
   const { colors } = useTheme();
   const { fontScale } = useResponsiveLayout();
   const timeText = formatSplitTime(seconds);
-  const isFastest = seconds === fastestSeconds;
   const textProps = {
     'aria-hidden': true,
     maxFontSizeMultiplier: MAX_FONT_SCALE,
@@ -80,7 +90,7 @@ const SplitRow = memo(function SplitRow({ kilometre, seconds, fastestSeconds }: 
       <View style={styles.bar}>
         <ProgressBar
           label={`Kilometre ${kilometre}: ${timeText}${isFastest ? ', fastest' : ''}`}
-          fraction={fastestSeconds / seconds}
+          fraction={barFraction}
           color={isFastest ? colors.successFill : colors.chartBar}
         />
       </View>

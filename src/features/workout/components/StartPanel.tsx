@@ -47,7 +47,7 @@ export function StartPanel({ selectedMode, onSelectMode }: StartPanelProps) {
       {storedWeightKg === null && (
         <Footnote
           icon={Weight}
-          text={`Calories assume ${DEFAULT_WEIGHT_KG} kg until you set your weight.`}
+          text={`Using ${DEFAULT_WEIGHT_KG} kg for calories until you set your weight.`}
           action={{ label: 'Set weight', onPress: () => setIsWeightSheetOpen(true) }}
         />
       )}

@@ -12,6 +12,8 @@ import { calculateWorkoutPoints } from '../../steps/utils/blessingPoints';
 import type { Workout } from '../types';
 import { MODE_ICONS } from './modeIcons';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface WorkoutHeadingProps {
   workout: Workout;
   title: string;
@@ -24,7 +26,8 @@ export function WorkoutHeading({ workout, title, personalBests = [] }: WorkoutHe
   const points = calculateWorkoutPoints(workout.activeSeconds);
   const timeRange = [workout.startedAt, workout.endedAt]
     .map(timestamp => formatTimeOfDay(new Date(timestamp), region))
-    .join('–');
+    .join('–')
+    .replaceAll(' ', NO_BREAK_SPACE);
 
   return (
     <View style={styles.heading}>

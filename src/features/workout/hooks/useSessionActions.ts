@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { requestConfirmation } from '../../../components/overlays/requestConfirmation';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useServices } from '../../../hooks/useServices';
-import { requestWorkoutPermissions } from '../service/segmentSensors';
+import { requestWorkoutPermissions } from '../service/requestWorkoutPermissions';
 import type { SessionOptions } from '../types';
 import { getActiveSeconds } from '../utils/workoutSession';
 import { useWorkoutRecorder } from './useWorkoutRecorder';

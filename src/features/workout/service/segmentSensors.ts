@@ -8,20 +8,6 @@ import type { SessionStore } from './sessionStore';
 import { trackSteps } from './stepTracking';
 import { startWorkoutService, stopWorkoutService } from './workoutNotification';
 
-/** Shows each system prompt that `mode` needs and the user has not answered. Never rejects. */
-export async function requestWorkoutPermissions(
-  { locationSource, notifications, pedometer }: Services,
-  mode: WorkoutMode,
-): Promise<void> {
-  try {
-    if (isStepMode(mode)) await pedometer.requestPermission();
-    if (isGpsMode(mode)) await locationSource.requestPermission();
-    await notifications.requestPermission();
-  } catch (error) {
-    logError('requestWorkoutPermissions', error);
-  }
-}
-
 /** Runs the permitted sensors and the foreground service for one active segment. */
 export function startSegmentSensors(
   services: Services,

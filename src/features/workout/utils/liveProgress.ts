@@ -19,10 +19,10 @@ export function getLiveProgress(session: WorkoutSession): { fraction: number; ca
 
   const activeMinutes = getActiveSeconds(session) / 60;
   if (activeMinutes >= REWARD_MINUTES) {
-    return { fraction: 1, caption: `${REWARD_MINUTES} minutes reached` };
+    return { fraction: 1, caption: `${REWARD_MINUTES} min reached` };
   }
   return {
     fraction: activeMinutes / REWARD_MINUTES,
-    caption: `${Math.floor(activeMinutes)} of ${REWARD_MINUTES} minutes`,
+    caption: `${Math.floor(activeMinutes)} of ${REWARD_MINUTES} min`,
   };
 }

@@ -26,18 +26,24 @@ export function addRouteDistance(session: WorkoutSession, distanceM: number): Wo
 export function raiseSegmentSteps(session: WorkoutSession, segmentSteps: number): WorkoutSession {
   const { gpsSignal, segment } = session;
   const addedSteps = Math.max(0, segmentSteps - segment.steps);
-  if (addedSteps === 0 && session.steps !== null) return session;
-
   const stepChanges = {
     steps: (session.steps ?? 0) + addedSteps,
-    segment: { ...segment, steps: segmentSteps },
+    stepsActiveMs: session.activeMs,
+    segment: { ...segment, steps: segment.steps + addedSteps },
   };
   if (gpsSignal) {
-    const stepsSinceFix = gpsSignal.stepsSinceFix + addedSteps;
+    const uncoveredFraction = calculateFractionAfterFix(session, gpsSignal.fixActiveMs);
+    const stepsSinceFix = gpsSignal.stepsSinceFix + Math.round(addedSteps * uncoveredFraction);
     return { ...session, ...stepChanges, gpsSignal: { ...gpsSignal, stepsSinceFix } };
   }
   const strideSteps = session.strideSteps + addedSteps;
   return applyDistanceChange(session, { ...stepChanges, strideSteps });
+}
+
+/** Steps arrive in batches. Returns the part of the latest batch's interval that followed the fix. */
+function calculateFractionAfterFix(session: WorkoutSession, fixActiveMs: number): number {
+  const { activeMs, stepsActiveMs } = session;
+  return fixActiveMs <= stepsActiveMs ? 1 : (activeMs - fixActiveMs) / (activeMs - stepsActiveMs);
 }
 
 /** Falls back to steps × stride, from the last accepted fix on, if that fix has timed out. */

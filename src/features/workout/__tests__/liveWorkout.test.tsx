@@ -1,0 +1,199 @@
+import { screen } from '@testing-library/react-native';
+import { restartApp } from '../../../../dev/testing/renderApp';
+import {
+  advanceClock,
+  enterText,
+  openTab,
+  pressButton,
+  runDeviceEvent,
+} from '../../../../dev/testing/userActions';
+import * as ThemedTextModule from '../../../components/ThemedText';
+import { listSavedWorkouts } from '../service/__tests__/recorderSetup';
+import { createStraightTrack } from '../utils/__tests__/syntheticTracks';
+import { createWorkout } from '../utils/__tests__/workoutFactories';
+import { recordWorkout, renderWorkoutTab, skipMinutes, startWorkout } from './workoutActions';
+
+describe('the live screen', () => {
+  it('shows the time, distance, pace, steps, calories and GPS state of a run', async () => {
+    const { locationSource, pedometer } = await renderWorkoutTab();
+    await startWorkout('Running');
+    await runDeviceEvent(() => {
+      locationSource.replayTrack(createStraightTrack({ lengthM: 3180, durationS: 1122 }));
+      pedometer.emitSteps(3046);
+    });
+
+    for (const text of [
+      '18:42',
+      '820 m to 4 km',
+      '3.18 km',
+      '5:53 /km',
+      '3,046',
+      '183 kcal',
+      'GPS',
+    ]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  it('renders only the figures that changed on a timer tick', async () => {
+    await renderWorkoutTab();
+    const renderText = jest.spyOn(ThemedTextModule, 'ThemedText');
+    await startWorkout('Running');
+    await advanceClock(2000);
+    async function listTextsRenderedByTick() {
+      renderText.mockClear();
+      await advanceClock(1000);
+      return new Set(renderText.mock.calls.map(([{ children }]) => [children].flat()[0]));
+    }
+
+    expect(await listTextsRenderedByTick()).toEqual(new Set(['00:03']));
+    expect(await listTextsRenderedByTick()).toEqual(new Set(['00:04', 'Calories', '1', ' kcal']));
+    renderText.mockRestore();
+  });
+
+  it('stops counting between Pause and Resume', async () => {
+    await renderWorkoutTab();
+    await startWorkout('Aerobic');
+    await skipMinutes(2);
+    await pressButton('Pause');
+    await skipMinutes(10);
+    await pressButton('Resume');
+    await skipMinutes(1);
+    expect(screen.getByText('03:00')).toBeOnTheScreen();
+  });
+
+  it('keeps counting in a bar on another tab, which returns to it', async () => {
+    await renderWorkoutTab();
+    await startWorkout('Walking');
+    await pressButton('Minimise');
+    await openTab('Steps');
+    await skipMinutes(7);
+    expect(screen.getByText('07:00')).toBeOnTheScreen();
+
+    await pressButton('Return to workout: Walking, In progress');
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  it('requests location at the first ride, and explains the missing distance if it is refused', async () => {
+    const { locationSource, systemSettings } = await renderWorkoutTab();
+    const openAppSettings = jest.spyOn(systemSettings, 'openAppSettings');
+    Object.assign(locationSource, { permissionStatus: 'undetermined', permissionAnswer: 'denied' });
+    await startWorkout('Cycling');
+
+    expect(locationSource.permissionStatus).toBe('denied');
+    expect(screen.getByLabelText('Distance: —')).toBeOnTheScreen();
+    expect(
+      screen.getByText("Location access is off, so distance isn't measured."),
+    ).toBeOnTheScreen();
+    await pressButton('Open settings');
+    expect(openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('explains approximate location', async () => {
+    const { locationSource } = await renderWorkoutTab();
+    await startWorkout('Running');
+    await runDeviceEvent(() => locationSource.moveNorth(0, { accuracyM: 2000 }));
+    await skipMinutes(1);
+    expect(screen.getByText(/^Precise location is off/)).toBeOnTheScreen();
+  });
+
+  it('explains the missing steps without motion permission', async () => {
+    const { pedometer } = await renderWorkoutTab();
+    pedometer.permissionStatus = 'denied';
+    await startWorkout('Walking');
+    expect(screen.getByLabelText('Steps: —')).toBeOnTheScreen();
+    expect(screen.getByText("Motion access is off, so steps aren't counted.")).toBeOnTheScreen();
+  });
+
+  it('adds an edited part of the missing time after a kill in the background', async () => {
+    const services = await renderWorkoutTab();
+    await startWorkout('Aerobic');
+    await skipMinutes(5);
+    await runDeviceEvent(() => services.appVisibility.setForeground(false));
+    await restartApp(services, 40 * 60_000);
+    await pressButton(/^Return to workout/);
+
+    await pressButton('Add missing time');
+    await enterText('Minutes', '41');
+    await pressButton('Add time');
+    expect(screen.getByText('Enter up to 40 min')).toBeOnTheScreen();
+    await enterText('Minutes', '25');
+    await pressButton('Add time');
+    expect(screen.getByText('30:00')).toBeOnTheScreen();
+  });
+
+  it('says that no workout is running when an old notification opens it', async () => {
+    const { notifications } = await renderWorkoutTab();
+    await runDeviceEvent(() => notifications.pressNotification('workout'));
+    expect(screen.getByText('No workout running')).toBeOnTheScreen();
+  });
+});
+
+describe('the summary', () => {
+  it('asks "Discard?" under 60 seconds, and Discard saves nothing', async () => {
+    await renderWorkoutTab();
+    await recordWorkout('Running', 59 / 60);
+    expect(screen.getByText('Discard?')).toBeOnTheScreen();
+
+    await pressButton('Discard');
+    expect(screen.getByText('No workouts yet')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  });
+
+  it('keeps the workout when Discard is not confirmed', async () => {
+    await renderWorkoutTab();
+    await recordWorkout('Running', 1);
+    await pressButton('Discard');
+    await pressButton('Keep');
+    expect(screen.getByLabelText('Time: 01:00')).toBeOnTheScreen();
+  });
+
+  it('resumes after a mistaken Finish', async () => {
+    await renderWorkoutTab();
+    await recordWorkout('Running', 12);
+    await pressButton('Resume');
+    await skipMinutes(3);
+    expect(screen.getByText('15:00')).toBeOnTheScreen();
+  });
+
+  it('survives leaving and a kill, with its note', async () => {
+    const services = await renderWorkoutTab();
+    await recordWorkout('Cycling', 45);
+    await enterText('Note', 'Windy');
+    await pressButton('Minimise');
+    await restartApp(services);
+    await openTab('Workout');
+    await pressButton('Review and save');
+    await pressButton('Save');
+    expect(await listSavedWorkouts(services)).toMatchObject([
+      { activeSeconds: 2700, note: 'Windy' },
+    ]);
+  });
+
+  it('blocks Save while the note is too long', async () => {
+    const services = await renderWorkoutTab();
+    await recordWorkout('Walking', 20);
+    await enterText('Note', 'a'.repeat(201));
+    await pressButton('Save');
+    expect(screen.getByText('Max 200 characters')).toBeOnTheScreen();
+    expect(await listSavedWorkouts(services)).toEqual([]);
+  });
+
+  it('stays open with its note when the save fails', async () => {
+    const services = await renderWorkoutTab();
+    await recordWorkout('Walking', 20);
+    await enterText('Note', 'Windy');
+    services.database.failNextCommit();
+    await pressButton('Save');
+
+    expect(screen.getByText("Couldn't save. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Windy');
+    expect(await listSavedWorkouts(services)).toEqual([]);
+  });
+
+  it('marks a personal best', async () => {
+    await renderWorkoutTab([createWorkout({ activeSeconds: 1800 })]);
+    await recordWorkout('Running', 31);
+    expect(screen.getByText('Longest time yet')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,53 @@
+import { GERMAN_REGION, US_REGION } from '../../../../../dev/testing/regions';
+import {
+  formatDistance,
+  formatElapsedTime,
+  formatPace,
+  formatShortDuration,
+  formatTotals,
+  joinFigure,
+} from '../workoutFormats';
+
+it.each([
+  [0, '00:00'],
+  [307, '05:07'],
+  [3599, '59:59'],
+  [3907, '1:05:07'],
+])('formats %d elapsed seconds as %s', (seconds, expectedText) => {
+  expect(formatElapsedTime(seconds)).toBe(expectedText);
+});
+
+it.each([
+  [45, '45 s'],
+  [599, '9 min'],
+  [7200, '2 h'],
+  [3907, '1 h 5 min'],
+])('formats a duration of %d s as %s', (seconds, expectedText) => {
+  expect(formatShortDuration(seconds)).toBe(expectedText);
+});
+
+it.each([
+  ['running', 1122, 3180, '5:53 /km'],
+  ['running', 3599, 10_000, '6:00 /km'],
+  ['walking', 720, 1000, '12:00 /km'],
+  ['cycling', 2700, 15_400, '20.5 km/h'],
+  ['cycling', 2700, null, '—'],
+  ['running', 20, 49, '—'],
+  ['running', 0, 100, '—'],
+  ['aerobic', 1800, 100, '—'],
+] as const)(
+  'formats the pace of %s for %d s and %s m as %s',
+  (mode, seconds, distanceM, expectedText) => {
+    expect(joinFigure(formatPace(mode, seconds, distanceM, US_REGION))).toBe(expectedText);
+  },
+);
+
+it("formats a distance with the region's decimal separator", () => {
+  expect(formatDistance(5123, GERMAN_REGION)).toEqual({ value: '5,12', unit: 'km' });
+});
+
+it('formats totals in whole minutes', () => {
+  expect(formatTotals({ workoutCount: 1, activeSeconds: 4559 }, US_REGION)).toBe(
+    '1 workout · 75 min',
+  );
+});
