@@ -4,7 +4,10 @@ import { test } from '../support/fixtures';
 import { enterText, pressButton, reloadPreview } from '../support/previewActions';
 import { emitRun, startWorkout } from '../support/workoutActions';
 
-test('a run returns paused after a reload, and can be finished and saved', async ({ page, openApp }) => {
+test('a run returns paused after a reload, and can be finished and saved', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ scenario: 'empty' });
   await startWorkout(page, 'Running');
   await emitRun(page, 300, 3);
