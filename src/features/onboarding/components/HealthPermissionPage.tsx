@@ -29,7 +29,7 @@ const HIGHLIGHTS = [
     icon: CloverMark,
     color: ACCENT_COLORS.amber,
     title: 'Walk to collect blessings',
-    detail: 'Earn a point for every thousand steps.',
+    detail: 'A point for every thousand steps.',
   },
   {
     icon: ChartColumn,

@@ -23,7 +23,7 @@ const HIGHLIGHTS = [
     icon: Activity,
     color: ACCENT_COLORS.blue,
     title: 'Watch your ring fill',
-    detail: 'It moves with you while the app is open.',
+    detail: 'It moves while the app is open.',
   },
   {
     icon: Timer,
@@ -51,7 +51,7 @@ export function MotionPermissionPage({ pageNavigation }: { pageNavigation: PageN
       icon={Footprints}
       smallIcons={SMALL_ICONS}
       title="See every step live"
-      message="Let Cloverpace use your phone's motion sensor to count steps as they happen."
+      message="Let Cloverpace count steps with your phone's motion sensor."
       primaryAction={{ label: 'Allow motion access', onPress: runRequest, isBusy: isPending }}
     >
       <HighlightList highlights={HIGHLIGHTS} />

@@ -20,7 +20,7 @@ import { PageIndicator } from './PageIndicator';
 
 interface OnboardingPageProps extends Omit<OrbitIllustrationProps, 'size'> {
   pageNavigation: PageNavigation;
-  /** Shrinks the illustration to leave room for a form. */
+  /** Leaves room for a form: shrinks the illustration, or omits it on a short screen. */
   isCompact?: boolean;
   title: string;
   message: string;
@@ -42,6 +42,8 @@ export function OnboardingPage({
 }: OnboardingPageProps) {
   const { isLargeText, isNarrow, isShort } = useResponsiveLayout();
   const isAndroid = Platform.OS === 'android';
+  const hasIllustration = !(isCompact && isShort);
+  const illustrationSize = isCompact || isLargeText ? 124 : 236;
 
   // Pages share one route, so the navigator announces no change.
   useEffect(() => announceAlert(title), [title]);
@@ -58,7 +60,7 @@ export function OnboardingPage({
     >
       <ScreenScrollView contentContainerStyle={styles.content}>
         {pageIndex > 0 && (
-          <View style={styles.backButton}>
+          <View style={hasIllustration && styles.floatingBackButton}>
             <IconButton
               label="Back"
               icon={isAndroid ? ArrowLeft : ChevronLeft}
@@ -67,10 +69,9 @@ export function OnboardingPage({
             />
           </View>
         )}
-        <OrbitIllustration
-          {...illustrationProps}
-          size={isCompact || isShort || isLargeText ? 124 : 236}
-        />
+        {hasIllustration && (
+          <OrbitIllustration {...illustrationProps} size={isShort ? 104 : illustrationSize} />
+        )}
         <View style={styles.texts}>
           <ThemedText role="heading" variant={isNarrow ? 'heading' : 'title'} align="center">
             {title}
@@ -87,7 +88,7 @@ export function OnboardingPage({
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  backButton: { position: 'absolute', top: SPACING.sm, left: 14 },
+  floatingBackButton: { position: 'absolute', top: SPACING.sm, left: 14 },
   texts: { gap: SPACING.sm, marginBottom: SPACING.sm },
   message: { maxWidth: 320, alignSelf: 'center' },
 });

@@ -37,9 +37,8 @@ export function createDateLabels(range: DateRange): AxisLabel[] {
   return dates.flatMap((date, index) => {
     const ageDays = dates.length - 1 - index;
     if (isSparse && ageDays % SPARSE_LABEL_INTERVAL_DAYS !== 0) return [];
-    const dateText = formatDate(date, isSparse ? 'd MMM' : 'EEE');
     return {
-      text: ageDays === 0 ? 'Today' : dateText,
+      text: formatDate(date, isSparse ? 'd MMM' : 'EEE'),
       positionFraction: (index + 0.5) / dates.length,
     };
   });

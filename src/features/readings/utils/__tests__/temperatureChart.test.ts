@@ -30,14 +30,14 @@ describe('createDateLabels', () => {
   it('labels the middle of each day of a short range', () => {
     expect(createDateLabels(TWO_DAY_RANGE)).toEqual([
       { text: 'Wed', positionFraction: 0.25 },
-      { text: 'Today', positionFraction: 0.75 },
+      { text: 'Thu', positionFraction: 0.75 },
     ]);
   });
 
   it('labels four dates of a 30-day range', () => {
     const labels = createDateLabels({ startDate: '2026-12-23', endDate: '2027-01-21' });
 
-    expect(labels.map(label => label.text)).toEqual(['25 Dec', '3 Jan', '12 Jan', 'Today']);
+    expect(labels.map(label => label.text)).toEqual(['25 Dec', '3 Jan', '12 Jan', '21 Jan']);
   });
 });
 
