@@ -1,3 +1,6 @@
 export type CsvRoutes = {
   CsvImport: undefined;
+  CsvFormat: undefined;
+  CsvCategories: undefined;
+  CsvSkippedRows: undefined;
 };

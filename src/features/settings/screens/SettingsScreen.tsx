@@ -3,6 +3,7 @@ import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { StackHeader } from '../../../components/screen/StackHeader';
 import { ThemedText } from '../../../components/ThemedText';
 import { YourDataSection } from '../../backup/components/YourDataSection';
+import { LedgerDataSection } from '../../csv/components/LedgerDataSection';
 import { BodySection } from '../components/BodySection';
 import { GeneralSection } from '../components/GeneralSection';
 import { RegionSection } from '../components/RegionSection';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
         <ThemeSection />
         <RegionSection />
         <GeneralSection />
+        <LedgerDataSection />
         <YourDataSection />
         <ThemedText variant="caption" color="secondaryText" align="center">
           Cloverpace {APP_VERSION} · Everything stays on this phone

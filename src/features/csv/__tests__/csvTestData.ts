@@ -1,0 +1,38 @@
+import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
+import { createTestServices, type TestOptions } from '../../../../dev/testing/createTestServices';
+import { createInitialCategories } from '../../ledger/service/categoryOperations';
+import { createImportPlan, DEFAULT_IMPORT_OPTIONS } from '../service/createImportPlan';
+import { importExpenses } from '../service/importOperations';
+import type { ImportOptions } from '../types';
+import { parseCsvRows } from '../utils/parseCsvRows';
+
+export async function createCsvServices(options?: TestOptions): Promise<FakeServices> {
+  const services = await createTestServices(options);
+  await createInitialCategories(services);
+  return services;
+}
+
+export async function planImport(
+  services: FakeServices,
+  lines: string[],
+  options: Partial<ImportOptions> = {},
+) {
+  const file = { name: 'bank.csv', rows: await parseCsvRows(lines.join('\n')) };
+  return createImportPlan(services, file, { ...DEFAULT_IMPORT_OPTIONS, ...options });
+}
+
+export async function importLines(
+  services: FakeServices,
+  lines: string[],
+  options?: Partial<ImportOptions>,
+) {
+  await importExpenses(services, await planImport(services, lines, options));
+}
+
+export function listStoredExpenses({ database }: FakeServices) {
+  return database.queryRows(
+    `SELECT date, amountCents, name AS categoryName, note
+     FROM expenses JOIN categories ON categories.id = categoryId
+     ORDER BY date, expenses.rowid`,
+  );
+}

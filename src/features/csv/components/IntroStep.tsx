@@ -1,0 +1,31 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { QueryContent } from '../../../components/states/QueryContent';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { readLastImport } from '../service/importOperations';
+import { ILLUSTRATION_ICONS } from './illustrationIcons';
+import { ImportPage } from './ImportPage';
+import { LastImportSection } from './LastImportSection';
+
+export function IntroStep({ onChooseFile }: { onChooseFile: () => void }) {
+  const lastImportQuery = useDatabaseQuery(['lastImport'], readLastImport);
+  return (
+    <ImportPage footer={<Button label="Choose a file" icon={FolderOpen} onPress={onChooseFile} />}>
+      <QueryContent query={lastImportQuery} skeletonHeights={[120, 320]} isInline>
+        {lastImport => (
+          <>
+            {lastImport && <LastImportSection {...lastImport} />}
+            <EmptyState
+              icon={FileSpreadsheet}
+              smallIcons={ILLUSTRATION_ICONS}
+              title="Bring your spending along"
+              message="Choose a CSV file from your bank, a spreadsheet or another app. You'll see a preview before anything is added."
+            />
+          </>
+        )}
+      </QueryContent>
+    </ImportPage>
+  );
+}

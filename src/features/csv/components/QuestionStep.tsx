@@ -1,0 +1,58 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconCircle } from '../../../components/IconCircle';
+import { StateMessage } from '../../../components/states/StateMessage';
+import { ACCENT_COLORS } from '../../../constants/colors';
+import { SPACING } from '../../../constants/spacing';
+import { useImportPlan } from '../hooks/useImportPlan';
+import type { FormatQuestion } from '../types';
+import { FIELD_TITLES, listAnswers } from '../utils/formatFields';
+import { ChoiceList } from './ChoiceList';
+import { ImportPage } from './ImportPage';
+
+interface QuestionStepProps {
+  question: FormatQuestion;
+  onChooseFile: () => void;
+}
+
+export function QuestionStep({ question, onChooseFile }: QuestionStepProps) {
+  const { options, overrideFormat } = useImportPlan();
+  const { field, exampleCell } = question;
+  const { icon, ...texts } =
+    field === 'dateOrder'
+      ? {
+          icon: CalendarDays,
+          title: `Which date is ${exampleCell}?`,
+          message: 'These dates can be read more than one way. Your answer applies to all of them.',
+        }
+      : {
+          icon: Banknote,
+          title: 'Which is the decimal mark?',
+          message: `An amount like ${exampleCell} can be read two ways. Your answer applies to all of them.`,
+        };
+
+  return (
+    <ImportPage
+      footer={
+        <Button label="Choose another file" variant="text" size="small" onPress={onChooseFile} />
+      }
+    >
+      <View style={styles.question}>
+        <StateMessage
+          {...texts}
+          illustration={<IconCircle icon={icon} color={ACCENT_COLORS.blue} size={72} />}
+        />
+        <ChoiceList
+          label={FIELD_TITLES[field]}
+          choices={listAnswers(question)}
+          selectedValue={options.formatOverrides[field]}
+          onSelect={value => overrideFormat(field, value)}
+        />
+      </View>
+    </ImportPage>
+  );
+}
+
+const styles = StyleSheet.create({ question: { marginVertical: 'auto', gap: SPACING.md } });

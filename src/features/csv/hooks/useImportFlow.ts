@@ -1,0 +1,66 @@
+import { useEffect, useRef, useState } from 'react';
+import { announceAlert } from '../../../components/announceAlert';
+import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
+import { useServices } from '../../../hooks/useServices';
+import { useSystemRequest } from '../../../hooks/useSystemRequest';
+import { logError } from '../../../utils/logError';
+import { createImportPlan, DEFAULT_IMPORT_OPTIONS } from '../service/createImportPlan';
+import { importExpenses } from '../service/importOperations';
+import { readCsvFile } from '../service/readCsvFile';
+import { setImportPlan } from '../store/importStore';
+import type { ImportPlan } from '../types';
+import { describeFileError, type ErrorDescription } from '../utils/fileErrors';
+
+type ImportStep =
+  | { name: 'intro' | 'reading' | 'preview' }
+  | { name: 'rejected'; error: ErrorDescription }
+  | { name: 'finished'; plan: ImportPlan };
+
+export function useImportFlow() {
+  const services = useServices();
+  const [step, setStep] = useState<ImportStep>({ name: 'intro' });
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      setImportPlan(null);
+    };
+  }, []);
+
+  const { runRequest: chooseFile } = useSystemRequest(async () => {
+    const pickedFile = await services.fileSharing.pickFile();
+    if (!pickedFile) return;
+    setStep({ name: 'reading' });
+    setImportPlan(null);
+    try {
+      const file = await readCsvFile(services, pickedFile);
+      const plan = await createImportPlan(services, file, DEFAULT_IMPORT_OPTIONS);
+      if (isMountedRef.current) setImportPlan(plan);
+      setStep({ name: 'preview' });
+    } catch (cause) {
+      logError('readCsvFile', cause);
+      const error = describeFileError(cause);
+      setStep({ name: 'rejected', error });
+      announceAlert(error.title);
+    }
+  });
+
+  const { runMutation: startImport, isPending } = useDatabaseMutation(importExpenses, {
+    getErrorMessage: () => "Couldn't import. Nothing was added.",
+    onSuccess: (_, plan) => {
+      setStep({ name: 'finished', plan });
+      setImportPlan(null);
+      announceAlert('Import finished');
+    },
+  });
+
+  return {
+    step,
+    isImporting: isPending && step.name === 'preview',
+    chooseFile,
+    startImport,
+    restartFlow: () => setStep({ name: 'intro' }),
+  };
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { TitledSection } from '../../../components/lists/TitledSection';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { Screen } from '../../../components/screen/Screen';
+import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
+import { StackHeader } from '../../../components/screen/StackHeader';
+import { ChoiceList } from '../components/ChoiceList';
+import { ImportSummaryCard } from '../components/ImportSummaryCard';
+import { useImportPlan } from '../hooks/useImportPlan';
+import type { CsvFormat, ImportPlan } from '../types';
+import { FIELD_TITLES, listFormatChoices } from '../utils/formatFields';
+import { truncateWithEllipsis } from '../utils/truncateWithEllipsis';
+
+const MAX_VALUE_LENGTH = 17;
+
+const SECTIONS: { title: string; fields: (keyof CsvFormat)[] }[] = [
+  { title: 'Formats', fields: ['headerRowIndex', 'dateOrder', 'decimalMark', 'expenseSign'] },
+  {
+    title: 'Columns',
+    fields: ['dateColumn', 'amountColumn', 'payeeColumn', 'noteColumn', 'categoryColumn'],
+  },
+  { title: 'Columns that mark income', fields: ['incomeColumn', 'typeColumn'] },
+];
+
+function formatFieldValue(plan: ImportPlan, field: keyof CsvFormat): string {
+  const choice = listFormatChoices(plan, field).find(({ value }) => value === plan.format[field]);
+  return truncateWithEllipsis(choice?.label ?? 'None', MAX_VALUE_LENGTH);
+}
+
+export function CsvFormatScreen() {
+  const { plan, overrideFormat } = useImportPlan();
+  const [editedField, setEditedField] = useState<keyof CsvFormat | null>(null);
+
+  return (
+    <Screen header={<StackHeader title="Columns and formats" />}>
+      {plan && (
+        <ScreenScrollView>
+          <ImportSummaryCard plan={plan} />
+          {SECTIONS.map(({ title, fields }) => (
+            <TitledSection key={title} title={title}>
+              <ListGroup>
+                {fields.map(field => (
+                  <ListRow
+                    key={field}
+                    title={FIELD_TITLES[field]}
+                    value={formatFieldValue(plan, field)}
+                    valueColor="secondaryText"
+                    hasChevron
+                    onPress={() => setEditedField(field)}
+                  />
+                ))}
+              </ListGroup>
+            </TitledSection>
+          ))}
+        </ScreenScrollView>
+      )}
+      {plan && editedField && (
+        <Sheet title={FIELD_TITLES[editedField]} onClose={() => setEditedField(null)}>
+          <ChoiceList
+            label={FIELD_TITLES[editedField]}
+            choices={listFormatChoices(plan, editedField)}
+            selectedValue={plan.format[editedField]}
+            onSelect={value => {
+              setEditedField(null);
+              void overrideFormat(editedField, value);
+            }}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { ListRow } from '../../../components/lists/ListRow';
+import { ImportListPage } from '../components/ImportListPage';
+import { useImportPlan } from '../hooks/useImportPlan';
+import type { SkipReason } from '../types';
+import { formatExcerpt } from '../utils/formatFields';
+
+const REASON_LABELS: Record<SkipReason, string> = {
+  income: 'Income',
+  transfer: 'Transfer',
+  noDate: 'No date',
+  invalidDate: "Date can't be read",
+  futureDate: 'Future date',
+  noAmount: 'No amount',
+  notANumber: "Amount can't be read",
+  tooManyDecimals: 'More than 2 decimals',
+  tooLarge: 'Amount too large',
+  extraCells: 'More cells than the header',
+  recorded: 'Already recorded',
+};
+
+export function CsvSkippedRowsScreen() {
+  const { plan } = useImportPlan();
+  return (
+    <ImportListPage
+      title="Skipped rows"
+      description="These rows won't be imported. They're numbered as in a spreadsheet."
+      items={plan?.skippedRows ?? []}
+      renderRow={({ row, reason }) => (
+        <ListRow
+          title={`Row ${row.rowNumber} · ${REASON_LABELS[reason]}`}
+          subtitle={formatExcerpt(row.cells)}
+        />
+      )}
+    />
+  );
+}

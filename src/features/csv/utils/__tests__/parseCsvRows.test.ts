@@ -1,0 +1,67 @@
+import { parseCsvRows } from '../parseCsvRows';
+
+test.each([
+  ['commas', 'Date,Amount\n2027-01-05,"4,20"'],
+  ['semicolons', 'Date;Amount\n2027-01-05;4,20'],
+  ['tabs', 'Date\tAmount\n2027-01-05\t4,20'],
+  ['a BOM', '\uFEFF"Date";Amount\n2027-01-05;4,20'],
+  ['CRLF', 'Date;"Amount"\r\n2027-01-05;4,20\r\n'],
+  ['CR', 'Date;Amount\r2027-01-05;4,20\r'],
+  ['mixed line endings', '\r\nDate;Amount\n2027-01-05;4,20\r\n'],
+  ['empty rows', '\nDate;Amount\n;\n  \n2027-01-05;4,20\n\n'],
+  ['padded cells', 'Date ; Amount\n 2027-01-05 ; 4,20 '],
+])('reads the same cells from a file with %s', async (_, text) => {
+  const rows = await parseCsvRows(text);
+
+  expect(rows.map(row => row.cells)).toEqual([
+    ['Date', 'Amount'],
+    ['2027-01-05', '4,20'],
+  ]);
+});
+
+test('counts empty rows in rowNumber', async () => {
+  const rows = await parseCsvRows('Date,Amount\n\n2027-01-05,4.20');
+
+  expect(rows.map(row => row.rowNumber)).toEqual([1, 3]);
+});
+
+test('keeps quoted cells whole at every offset of a chunk boundary', async () => {
+  const line = '2027-01-05,4.20,"a ""b""\nc"\r\n';
+  for (let offset = 0; offset < line.length; offset += 1) {
+    const rows = await parseCsvRows(' '.repeat(offset) + line.repeat(5_000));
+
+    expect(rows.filter(row => row.cells.join() === '2027-01-05,4.20,a "b"\nc')).toHaveLength(5_000);
+  }
+});
+
+test('lets a timer run while it parses a large text', async () => {
+  const onTimeout = jest.fn();
+  setTimeout(onTimeout, 0);
+
+  await parseCsvRows('2027-01-05,4.20\n'.repeat(20_000));
+
+  expect(onTimeout).toHaveBeenCalled();
+});
+
+test('accepts a header and 200,000 rows', async () => {
+  const rows = await parseCsvRows(`Date,Amount\n${'2027-01-05,4\n'.repeat(200_000)}`);
+
+  expect(rows.at(-1)?.rowNumber).toBe(200_001);
+});
+
+test.each([
+  ['200,001 rows', 'tooManyRows', `Date,Amount\n${'2027-01-05,4\n'.repeat(200_001)}`],
+  ['undecodable bytes', 'notUtf8', '2027-01-05,4.20,Caf\uFFFD'],
+  ['UTF-16 without a BOM', 'notUtf8', 'D\0a\0t\0e\0'],
+  ['a workbook', 'notCsv', 'PK\u0003\u0004\uFFFD'],
+  ['an empty text', 'noTransactions', ''],
+  ['a header alone', 'noTransactions', 'Date,Amount\n'],
+])('rejects %s with code %s', async (_, code, text) => {
+  await expect(parseCsvRows(text)).rejects.toMatchObject({ code });
+});
+
+test('rejects an unclosed quote with its row number', async () => {
+  await expect(
+    parseCsvRows('2027-01-05,1,Tea\n2027-01-06,2,"Bus\n2027-01-07,3,Milk'),
+  ).rejects.toMatchObject({ code: 'invalidQuotes', rowNumber: 2 });
+});

@@ -1,0 +1,90 @@
+import type { CsvFormat, CsvRow, DateOrder, DecimalMark, FormatQuestion } from '../types';
+import { findHighestScoring } from './findHighestScoring';
+import { guessColumns, guessHeaderRowIndex, listColumnCells } from './guessColumns';
+import { DECIMAL_MARKS, isAmountCell, parseCsvAmount } from './parseCsvAmount';
+import { DATE_ORDERS, parseCsvDate } from './parseCsvDate';
+import { isIncomeLabel } from './transactionLabels';
+
+const SAMPLE_ROW_COUNT = 400;
+/** A separator before exactly three digits can also be a group separator. */
+const DECIMAL_MARK_PATTERN = /([.,])(\d{1,2}|\d{4,})\D*$/;
+
+interface Guess<Value> {
+  value: Value;
+  /** A cell that has another reading, if the file supports that reading equally well. */
+  ambiguousCell?: string;
+}
+
+/** Takes rows at even intervals, because the first rows of a sorted file cover only a few days. */
+function selectSampleRows(rows: readonly CsvRow[]): CsvRow[] {
+  const interval = Math.ceil(rows.length / SAMPLE_ROW_COUNT);
+  return rows.filter((_, index) => index % interval === 0);
+}
+
+function guessDateOrder(cells: readonly string[]): Guess<DateOrder> {
+  const countDates = (order: DateOrder) => cells.filter(cell => parseCsvDate(cell, order)).length;
+  const value = findHighestScoring(DATE_ORDERS, countDates) ?? 'yearFirst';
+  const dateCount = countDates(value);
+  const tiedOrders = DATE_ORDERS.filter(
+    order => order !== value && countDates(order) === dateCount,
+  );
+  const ambiguousCell = cells.find(cell =>
+    tiedOrders.some(order => parseCsvDate(cell, order) !== parseCsvDate(cell, value)),
+  );
+  return { value, ambiguousCell };
+}
+
+function guessDecimalMark(cells: readonly string[]): Guess<DecimalMark> {
+  const amountCells = cells.filter(isAmountCell);
+  const marks = amountCells.map(cell => DECIMAL_MARK_PATTERN.exec(cell)?.[1]);
+  const value = findHighestScoring(
+    DECIMAL_MARKS,
+    decimalMark => marks.filter(mark => mark === decimalMark).length,
+  );
+  return value
+    ? { value }
+    : { value: '.', ambiguousCell: amountCells.find(cell => /\d[.,]\d/.test(cell)) };
+}
+
+/** Most rows are expenses, but a bank account has more income rows than a card has refunds. */
+function guessExpenseSign(cells: readonly string[], decimalMark: DecimalMark) {
+  const counts = { minus: 0, plus: 0, unsigned: 0 };
+  for (const cell of cells) {
+    const amount = parseCsvAmount(cell, decimalMark);
+    if ('sign' in amount && amount.amountCents > 0) counts[amount.sign] += 1;
+  }
+  return counts.minus * 2 >= counts.unsigned ? 'minus' : 'unsigned';
+}
+
+/** Guesses each field that `overrides` lacks. Later guesses build on the overridden fields. */
+export function guessFormat(
+  rows: readonly CsvRow[],
+  overrides: Partial<CsvFormat>,
+): { format: CsvFormat; question: FormatQuestion | null } {
+  const headerRowIndex = overrides.headerRowIndex ?? guessHeaderRowIndex(rows);
+  const sampleRows = selectSampleRows(rows.slice(headerRowIndex + 1));
+  const columns = { ...guessColumns(rows[headerRowIndex]?.cells ?? [], sampleRows), ...overrides };
+
+  const guesses = {
+    dateOrder: guessDateOrder(listColumnCells(sampleRows, columns.dateColumn)),
+    decimalMark: guessDecimalMark(listColumnCells(sampleRows, columns.amountColumn)),
+  };
+  const decimalMark = overrides.decimalMark ?? guesses.decimalMark.value;
+  const spendingRows = sampleRows.filter(
+    row => !isIncomeLabel(row.cells[columns.typeColumn] ?? ''),
+  );
+  const format: CsvFormat = {
+    headerRowIndex,
+    dateOrder: guesses.dateOrder.value,
+    decimalMark,
+    expenseSign: guessExpenseSign(listColumnCells(spendingRows, columns.amountColumn), decimalMark),
+    ...columns,
+    ...overrides,
+  };
+
+  for (const field of ['dateOrder', 'decimalMark'] as const) {
+    const exampleCell = guesses[field].ambiguousCell;
+    if (exampleCell && !overrides[field]) return { format, question: { field, exampleCell } };
+  }
+  return { format, question: null };
+}
