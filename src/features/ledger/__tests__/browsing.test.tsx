@@ -25,6 +25,17 @@ describe('an empty month', () => {
     expect(screen.getByRole('button', { name: 'Import from a CSV file' })).toBeOnTheScreen();
   });
 
+  test('offers "Set a budget" after the budget is removed', async () => {
+    await createBudget(services, 100_000);
+    await launchLedger(services);
+
+    await pressButton('Budget');
+    await pressButton('Remove');
+    await pressButton('Remove');
+
+    expect(screen.getByRole('button', { name: 'Set a budget' })).toBeOnTheScreen();
+  });
+
   test('omits the CSV import when another month has an expense', async () => {
     await createExpense(services, { date: '2026-12-01' });
     await launchLedger(services);
@@ -65,6 +76,18 @@ describe('a ledger with history', () => {
     await pressButton('Go to October 2026');
 
     expect(screen.getByRole('heading', { name: '5 October 2026' })).toBeOnTheScreen();
+  });
+
+  test('runs no search query while typing continues', async () => {
+    await pressButton('Search');
+    const querySpy = jest.spyOn(services.database, 'queryRows');
+
+    for (const text of ['c', 'ca', 'caf']) {
+      await enterText('Search expenses', text);
+      await advanceClock(SEARCH_DEBOUNCE_MS / 2);
+    }
+
+    expect(querySpy).not.toHaveBeenCalled();
   });
 
   test('totals the search results of all months', async () => {
