@@ -35,7 +35,7 @@ async function confirmRestore() {
 it('shows what the file holds beside what it will replace', async () => {
   await chooseFileInSettings(createSampleBackup());
 
-  expect(screen.getByText('18 January 2027, 19:30')).toBeOnTheScreen();
+  expect(screen.getByText('18 Jan 2027, 19:30')).toBeOnTheScreen();
   expect(screen.getByLabelText('Expenses: 0 on this phone, 2 in the file')).toBeOnTheScreen();
 });
 

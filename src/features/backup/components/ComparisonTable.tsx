@@ -42,14 +42,15 @@ export function ComparisonTable({ plan }: { plan: RestorePlan }) {
         const { label, icon, color } = SUMMARY_ROWS[key];
         const deviceCount = formatNumber(plan.deviceSummary[key], region);
         const fileCount = formatNumber(plan.fileSummary[key], region);
-        const comparison = `${deviceCount} on this phone, ${fileCount} in the file`;
-        if (isLargeText) return <ListRow key={key} title={label} subtitle={comparison} />;
+        const countTexts = [`${deviceCount} on this phone`, `${fileCount} in the file`];
+        if (isLargeText)
+          return <ListRow key={key} title={label} subtitle={countTexts.join('\n')} />;
         return (
           <View
             key={key}
             accessible
             role="group"
-            aria-label={`${label}: ${comparison}`}
+            aria-label={`${label}: ${countTexts.join(', ')}`}
             style={styles.row}
           >
             {!isNarrow && <IconCircle icon={icon} color={color} size={32} />}

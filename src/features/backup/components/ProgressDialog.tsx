@@ -15,7 +15,7 @@ export function ProgressDialog({ title, percent }: TaskProgress) {
     <Dialog title={title} onClose={ignoreCloseRequest}>
       <View style={styles.row}>
         <ThemedText color="secondaryText" style={styles.message}>
-          Please keep Cloverpace open.
+          Keep the app open.
         </ThemedText>
         {percent === null ? (
           <ActivityIndicator aria-hidden color={colors.action} />

@@ -10,10 +10,13 @@ import { formatDate, formatTimeOfDay } from '../../../utils/dateFormats';
 import { toLocalDate } from '../../../utils/dates';
 import type { RestorePlan } from '../types';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function RestoreFileCard({ plan }: { plan: RestorePlan }) {
   const { colors } = useTheme();
   const { region } = useServices();
   const exportTime = new Date(plan.exportedAt);
+  const timeText = formatTimeOfDay(exportTime, region).replace(' ', NO_BREAK_SPACE);
   const Watermark = plan.extractedPhotos ? Archive : FileText;
 
   return (
@@ -25,7 +28,7 @@ export function RestoreFileCard({ plan }: { plan: RestorePlan }) {
         {plan.extractedPhotos ? 'Backup with photos' : 'Export without photos'}
       </ThemedText>
       <ThemedText variant="heading" color="onFeatureCard">
-        {formatDate(toLocalDate(exportTime), 'd MMMM yyyy')}, {formatTimeOfDay(exportTime, region)}
+        {formatDate(toLocalDate(exportTime), 'd MMM yyyy')}, {timeText}
       </ThemedText>
       <ThemedText variant="caption" color="onFeatureCardSecondary">
         {plan.fileName}
