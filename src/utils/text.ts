@@ -10,3 +10,12 @@ export function truncateCodePoints(text: string, maxLength: number): string {
 export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
   return count === 1 ? singular : plural;
 }
+
+/** Returns "1 day" or "12 days". */
+export function formatDayCount(dayCount: number): string {
+  return `${dayCount} ${pluralizeNoun(dayCount, 'day')}`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

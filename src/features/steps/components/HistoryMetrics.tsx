@@ -10,9 +10,9 @@ import { ACCENT_COLORS } from '../../../constants/colors';
 import { useServices } from '../../../hooks/useServices';
 import { formatDate } from '../../../utils/dateFormats';
 import { formatNumber } from '../../../utils/numberFormats';
+import { formatDayCount } from '../../../utils/text';
 import type { StepDay } from '../types';
 import type { HistoryUnit } from '../utils/historyPeriods';
-import { formatDayCount } from '../utils/stepFormats';
 import { summarizeStepDays } from '../utils/summarizeStepDays';
 
 interface HistoryMetricsProps {
@@ -43,12 +43,12 @@ export function HistoryMetrics({ unit, days, longestStreakDayCount }: HistoryMet
       />
       <ListRow
         title="Goal met"
-        value={formatDayCount(goalDayCount, region)}
+        value={formatDayCount(goalDayCount)}
         leading={<IconCircle icon={Target} color={ACCENT_COLORS.green} />}
       />
       <ListRow
         title="Longest streak"
-        value={formatDayCount(longestStreakDayCount, region)}
+        value={formatDayCount(longestStreakDayCount)}
         leading={<IconCircle icon={Flame} color={ACCENT_COLORS.orange} />}
       />
     </ListGroup>

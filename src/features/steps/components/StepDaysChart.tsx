@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { BarChart } from '../../../components/charts/BarChart';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
+import { formatDayCount } from '../../../utils/text';
 import type { StepDay } from '../types';
 import { createDailyBars } from '../utils/stepChartBars';
-import { formatDayCount, formatStepCount } from '../utils/stepFormats';
+import { formatStepCount } from '../utils/stepFormats';
 import { summarizeStepDays } from '../utils/summarizeStepDays';
 
 interface StepDaysChartProps {
@@ -21,7 +22,7 @@ export function StepDaysChart({ days, height = 68 }: StepDaysChartProps) {
   const { totalSteps, goalDayCount } = summarizeStepDays(days);
   return (
     <BarChart
-      summary={`Steps by day: ${formatStepCount(totalSteps, region)} in total, goal met on ${formatDayCount(goalDayCount, region)}`}
+      summary={`Steps by day: ${formatStepCount(totalSteps, region)} in total, goal met on ${formatDayCount(goalDayCount)}`}
       bars={createDailyBars(days, today, region)}
       height={height}
       goalValue={days.at(-1)?.goalSteps}

@@ -5,9 +5,10 @@ import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
 import { formatNumber } from '../../../utils/numberFormats';
+import { formatDayCount } from '../../../utils/text';
 import { useSettings } from '../../preferences/hooks/useSettings';
 import { countStepsToNextAward, MAX_DAILY_STEP_POINTS } from '../utils/blessingPoints';
-import { formatDayCount, formatDistanceKm } from '../utils/stepFormats';
+import { formatDistanceKm } from '../utils/stepFormats';
 
 const ALL_POINTS_EARNED_METRIC = {
   label: 'Step blessings',
@@ -32,7 +33,7 @@ export function TodayMetrics({ steps, goalSteps, streakDayCount }: TodayMetricsP
     stepsToNextAward === null
       ? ALL_POINTS_EARNED_METRIC
       : { label: 'To next blessing', value: formatNumber(stepsToNextAward, region) },
-    { label: 'Goal streak', value: formatDayCount(streakDayCount, region) },
+    { label: 'Goal streak', value: formatDayCount(streakDayCount) },
   ];
 
   return (

@@ -10,11 +10,6 @@ export function formatStepCount(steps: number, region: Region): string {
   return `${formatNumber(steps, region)} ${pluralizeNoun(steps, 'step')}`;
 }
 
-/** Returns "1 day" or "12 days". */
-export function formatDayCount(dayCount: number, region: Region): string {
-  return `${formatNumber(dayCount, region)} ${pluralizeNoun(dayCount, 'day')}`;
-}
-
 /** Returns the kilometres that `steps` cover, with one decimal and no unit. */
 export function formatDistanceKm(steps: number, strideCm: number, region: Region): string {
   return formatNumber((steps * strideCm) / CM_PER_KM, region, 1);
