@@ -1,8 +1,9 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { parseISO } from 'date-fns/parseISO';
+import type { WorkoutMode } from '../../src/constants/workoutModes';
 import { updateSettings } from '../../src/features/preferences/service/settingsRepository';
 import { insertWorkouts } from '../../src/features/workout/service/workoutRepository';
-import type { WorkoutMode, WorkoutWithSplits } from '../../src/features/workout/types';
+import type { WorkoutWithSplits } from '../../src/features/workout/types';
 import { isGpsMode } from '../../src/features/workout/utils/workoutModes';
 import { createManualWorkout } from '../../src/features/workout/utils/workoutRecords';
 import { getCurrentDate, shiftDate } from '../../src/utils/dates';

@@ -1,7 +1,6 @@
+import type { WorkoutMode } from '../../constants/workoutModes';
 import type { PermissionStatus } from '../../services/Permission';
 import type { LocalDate, Timestamp } from '../../types/calendar';
-
-export type WorkoutMode = 'aerobic' | 'running' | 'cycling' | 'walking';
 
 export interface Workout {
   id: string;

@@ -1,10 +1,11 @@
 import { Grid } from '../../../components/Grid';
 import { MetricTile } from '../../../components/MetricTile';
+import type { WorkoutMode } from '../../../constants/workoutModes';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
 import type { Region } from '../../../services/Region';
 import { useSessionValue } from '../hooks/useWorkoutRecorder';
-import type { WorkoutMode, WorkoutSession } from '../types';
+import type { WorkoutSession } from '../types';
 import { getSessionDistanceM } from '../utils/sessionDistance';
 import {
   formatDistance,

@@ -6,10 +6,10 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { RADIUS, SPACING } from '../../../constants/spacing';
+import { MODE_TITLES } from '../../../constants/workoutModes';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useSessionActions } from '../hooks/useSessionActions';
 import { useSessionValue } from '../hooks/useWorkoutRecorder';
-import { MODE_NAMES } from '../utils/workoutModes';
 import { BlessingPill } from './BlessingPill';
 import { GpsPill } from './GpsPill';
 import { LiveMetrics } from './LiveMetrics';
@@ -28,7 +28,7 @@ export function LiveWorkoutView() {
 
   return (
     <Screen
-      header={<SessionHeader title={MODE_NAMES[mode].title} actions={<GpsPill />} />}
+      header={<SessionHeader title={MODE_TITLES[mode]} actions={<GpsPill />} />}
       footer={
         <View style={[styles.controls, !isShort && styles.tallControls]}>
           <Button

@@ -4,14 +4,13 @@ import { IconCircle } from '../../../components/IconCircle';
 import { ThemedText } from '../../../components/ThemedText';
 import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SPACING } from '../../../constants/spacing';
+import { MODE_ICONS, MODE_TITLES, type WorkoutMode } from '../../../constants/workoutModes';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../hooks/useTheme';
-import type { WorkoutMode } from '../types';
 import { formatKcal, joinFigure } from '../utils/workoutFormats';
-import { calculateKcal, MODE_NAMES } from '../utils/workoutModes';
-import { MODE_ICONS } from './modeIcons';
+import { calculateKcal } from '../utils/workoutModes';
 
 interface ModeCardProps {
   mode: WorkoutMode;
@@ -29,7 +28,7 @@ export function ModeCard({ mode, weightKg, isSelected, onPress }: ModeCardProps)
 
   return (
     <Touchable
-      label={MODE_NAMES[mode].title}
+      label={MODE_TITLES[mode]}
       accessibilityHint={`${hourlyKcal} an hour`}
       role="radio"
       aria-checked={isSelected}
@@ -44,7 +43,7 @@ export function ModeCard({ mode, weightKg, isSelected, onPress }: ModeCardProps)
       </View>
       <View>
         <ThemedText variant="headline" maxFontSizeMultiplier={1.5}>
-          {MODE_NAMES[mode].title}
+          {MODE_TITLES[mode]}
         </ThemedText>
         <ThemedText variant="secondary" color="secondaryText" maxFontSizeMultiplier={1.6}>
           {hourlyKcal} an&nbsp;hour

@@ -7,11 +7,11 @@ import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { OrbitIllustration } from '../../../components/states/OrbitIllustration';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
+import { MODE_ICONS } from '../../../constants/workoutModes';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { WORKOUT_POINTS } from '../../steps/utils/blessingPoints';
 import type { Workout } from '../types';
 import { REWARD_MINUTES } from '../utils/liveProgress';
-import { MODE_ICONS } from './modeIcons';
 import { WorkoutRow } from './WorkoutRow';
 
 export function RecentWorkouts({ workouts }: { workouts: readonly Workout[] }) {

@@ -5,15 +5,14 @@ import { IconCircle } from '../../../components/IconCircle';
 import { ThemedText } from '../../../components/ThemedText';
 import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SPACING } from '../../../constants/spacing';
+import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../hooks/useTheme';
 import { useRecorderValue, useSessionValue } from '../hooks/useWorkoutRecorder';
 import { getSessionDistanceM } from '../utils/sessionDistance';
 import { formatDistance, formatElapsedTime, joinFigure } from '../utils/workoutFormats';
-import { MODE_NAMES } from '../utils/workoutModes';
 import { getActiveSeconds } from '../utils/workoutSession';
-import { MODE_ICONS } from './modeIcons';
 import { SESSION_STATE_TEXTS } from './sessionStateTexts';
 
 /** The bar covers every tab's content, so its text grows less than other text. */
@@ -30,7 +29,7 @@ export function SessionBar() {
 
   return (
     <Touchable
-      label={`Return to workout: ${MODE_NAMES[mode].title}, ${SESSION_STATE_TEXTS[state]}`}
+      label={`Return to workout: ${MODE_TITLES[mode]}, ${SESSION_STATE_TEXTS[state]}`}
       onPress={() => navigation.navigate('LiveWorkout')}
       style={styles.bar}
     >
@@ -42,7 +41,7 @@ export function SessionBar() {
           color="onFeatureCard"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {MODE_NAMES[mode].title}
+          {MODE_TITLES[mode]}
         </ThemedText>
         <StatusText />
       </View>

@@ -4,10 +4,10 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
+import { MODE_ICONS } from '../../../constants/workoutModes';
 import { useTheme } from '../../../hooks/useTheme';
 import { useSessionValue } from '../hooks/useWorkoutRecorder';
-import { MODE_NAMES } from '../utils/workoutModes';
-import { MODE_ICONS } from './modeIcons';
+import { MODE_NOUNS } from '../utils/workoutModes';
 import { SESSION_STATE_TEXTS } from './sessionStateTexts';
 
 /** Replaces the modes and Start while a workout is open. */
@@ -24,7 +24,7 @@ export function SessionCard() {
         <ModeIcon size={120} color={colors.primary} strokeWidth={1.5} />
       </View>
       <ThemedText variant="secondary" weight="medium" color="onFeatureCardSecondary">
-        Your {MODE_NAMES[mode].noun}
+        Your {MODE_NOUNS[mode]}
       </ThemedText>
       <ThemedText variant="title" color="onFeatureCard">
         {SESSION_STATE_TEXTS[state]}

@@ -5,10 +5,10 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
+import { MODE_TITLES } from '../../../constants/workoutModes';
 import { useServices } from '../../../hooks/useServices';
 import type { WorkoutWithSplits } from '../types';
 import { listDetailRows } from '../utils/detailRows';
-import { MODE_NAMES } from '../utils/workoutModes';
 import { SplitsCard } from './SplitsCard';
 import { WorkoutHeading } from './WorkoutHeading';
 import { WorkoutStats } from './WorkoutStats';
@@ -17,7 +17,7 @@ export function WorkoutDetails({ workout }: { workout: WorkoutWithSplits }) {
   const { region } = useServices();
   return (
     <ScreenScrollView>
-      <WorkoutHeading workout={workout} title={MODE_NAMES[workout.mode].title} />
+      <WorkoutHeading workout={workout} title={MODE_TITLES[workout.mode]} />
       <WorkoutStats workout={workout} />
       {workout.note !== '' && (
         <Card style={styles.noteCard}>

@@ -2,8 +2,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import { Button } from '../../../components/Button';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { MODE_ICONS } from '../../../constants/workoutModes';
 import type { LabeledAction } from '../../../types/action';
-import { MODE_ICONS } from './modeIcons';
 
 interface WorkoutEmptyStateProps {
   title: string;

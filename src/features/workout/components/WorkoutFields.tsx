@@ -9,13 +9,13 @@ import { OptionTile } from '../../../components/forms/OptionTile';
 import { TextField } from '../../../components/forms/TextField';
 import { Grid } from '../../../components/Grid';
 import { SPACING } from '../../../constants/spacing';
+import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
 import { inferStartTime, type WorkoutFormValues } from '../utils/workoutForm';
-import { MODE_NAMES, WORKOUT_MODES } from '../utils/workoutModes';
+import { WORKOUT_MODES } from '../utils/workoutModes';
 import type { WorkoutInput } from '../utils/workoutRecords';
-import { MODE_ICONS } from './modeIcons';
 
 const DURATION_PARTS = {
   hours: { label: 'Hours', unit: 'h' },
@@ -39,7 +39,7 @@ export function ModeField({ control }: FieldProps) {
         {WORKOUT_MODES.map(mode => (
           <OptionTile
             key={mode}
-            label={MODE_NAMES[mode].title}
+            label={MODE_TITLES[mode]}
             icon={MODE_ICONS[mode].icon}
             iconColor={MODE_ICONS[mode].color}
             isSelected={mode === field.value}

@@ -5,12 +5,12 @@ import { IconCircle } from '../../../components/IconCircle';
 import { StatusPill } from '../../../components/StatusPill';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
+import { MODE_ICONS } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
 import { formatFullDate, formatTimeOfDay } from '../../../utils/dateFormats';
 import { calculateWorkoutPoints } from '../../steps/utils/blessingPoints';
 import type { Workout } from '../types';
-import { MODE_ICONS } from './modeIcons';
 
 const NO_BREAK_SPACE = '\u00A0';
 

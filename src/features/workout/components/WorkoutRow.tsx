@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/lists/ListRow';
+import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
 import { formatRelativeDate } from '../../../utils/dateFormats';
@@ -11,8 +12,6 @@ import {
   formatShortDuration,
   joinFigure,
 } from '../utils/workoutFormats';
-import { MODE_NAMES } from '../utils/workoutModes';
-import { MODE_ICONS } from './modeIcons';
 
 export function WorkoutRow({ workout }: { workout: Workout }) {
   const navigation = useNavigation();
@@ -24,7 +23,7 @@ export function WorkoutRow({ workout }: { workout: Workout }) {
   return (
     <ListRow
       leading={<IconCircle {...MODE_ICONS[mode]} />}
-      title={MODE_NAMES[mode].title}
+      title={MODE_TITLES[mode]}
       subtitle={`${formatRelativeDate(date, today)} · ${formatShortDuration(activeSeconds)}`}
       value={distanceM ? joinFigure(formatDistance(distanceM, region)) : kcalText}
       valueCaption={distanceM ? kcalText : undefined}

@@ -11,7 +11,7 @@ import { usePersonalBests } from '../hooks/useWorkoutQueries';
 import { useWorkoutRecorder } from '../hooks/useWorkoutRecorder';
 import type { WorkoutSession } from '../types';
 import { noteSchema } from '../utils/workoutForm';
-import { MODE_NAMES } from '../utils/workoutModes';
+import { MODE_NOUNS } from '../utils/workoutModes';
 import { createRecordedWorkout } from '../utils/workoutRecords';
 import { MissingTimeNotice } from './MissingTimeNotice';
 import { SessionHeader } from './SessionHeader';
@@ -66,7 +66,7 @@ export function WorkoutSummaryView({ session }: { session: WorkoutSession }) {
         <MissingTimeNotice />
         <WorkoutHeading
           workout={workout}
-          title={`Nice ${MODE_NAMES[workout.mode].noun}`}
+          title={`Nice ${MODE_NOUNS[workout.mode]}`}
           personalBests={personalBests}
         />
         <WorkoutStats workout={workout} />

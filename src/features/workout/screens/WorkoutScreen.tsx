@@ -5,6 +5,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { TabHeader } from '../../../components/screen/TabHeader';
 import { QueryContent } from '../../../components/states/QueryContent';
+import type { WorkoutMode } from '../../../constants/workoutModes';
 import { useServices } from '../../../hooks/useServices';
 import { RecentWorkouts } from '../components/RecentWorkouts';
 import { SessionCard } from '../components/SessionCard';
@@ -12,7 +13,6 @@ import { StartPanel } from '../components/StartPanel';
 import { WorkoutSheet } from '../components/WorkoutSheet';
 import { useWorkoutOverview } from '../hooks/useWorkoutQueries';
 import { useRecorderValue } from '../hooks/useWorkoutRecorder';
-import type { WorkoutMode } from '../types';
 import { formatTotals } from '../utils/workoutFormats';
 import { DEFAULT_MODE } from '../utils/workoutModes';
 

@@ -1,6 +1,6 @@
+import type { WorkoutMode } from '../../../constants/workoutModes';
 import type { Services } from '../../../services/Services';
 import type { Unsubscribe } from '../../../types/subscription';
-import type { WorkoutMode } from '../types';
 import { startSegmentSensors } from './segmentSensors';
 import { hasCrossedSnapshotInterval, type SessionStore } from './sessionStore';
 import { syncStepHistory } from './stepTracking';

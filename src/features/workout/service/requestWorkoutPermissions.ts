@@ -1,6 +1,6 @@
+import type { WorkoutMode } from '../../../constants/workoutModes';
 import type { Services } from '../../../services/Services';
 import { logError } from '../../../utils/logError';
-import type { WorkoutMode } from '../types';
 import { isGpsMode, isStepMode } from '../utils/workoutModes';
 
 /** Shows each system prompt that `mode` needs and the user has not answered. Never rejects. */

@@ -1,7 +1,7 @@
+import type { WorkoutMode } from '../../../constants/workoutModes';
 import type { Services } from '../../../services/Services';
 import type { Unsubscribe } from '../../../types/subscription';
 import { logError } from '../../../utils/logError';
-import type { WorkoutMode } from '../types';
 import { isGpsMode, isStepMode } from '../utils/workoutModes';
 import { trackRoute } from './routeTracking';
 import type { SessionStore } from './sessionStore';

@@ -5,14 +5,14 @@ import { logError } from '../../../utils/logError';
 import type { WorkoutSession } from '../types';
 import { getSessionDistanceM } from '../utils/sessionDistance';
 import { formatDistance, formatShortDuration, joinFigure } from '../utils/workoutFormats';
-import { isGpsMode, MODE_NAMES } from '../utils/workoutModes';
+import { isGpsMode, MODE_NOUNS } from '../utils/workoutModes';
 import { getActiveSeconds } from '../utils/workoutSession';
 
 function createContent(session: WorkoutSession, region: Region): WorkoutNotificationContent {
   const distanceM = getSessionDistanceM(session);
   const figures = [formatShortDuration(getActiveSeconds(session))];
   if (distanceM !== null) figures.push(joinFigure(formatDistance(distanceM, region)));
-  return { title: MODE_NAMES[session.mode].title, body: figures.join(' · ') };
+  return { title: `Recording your ${MODE_NOUNS[session.mode]}`, body: figures.join(' · ') };
 }
 
 export function startWorkoutService(services: Services, session: WorkoutSession): void {

@@ -1,5 +1,5 @@
 import type { Workout, WorkoutMaximums } from '../types';
-import { MODE_NAMES } from './workoutModes';
+import { MODE_NOUNS } from './workoutModes';
 
 /** A shorter dash would set a speed that no real workout beats. `workoutsBySpeed` has this bound. */
 export const MIN_SPEED_RECORD_DISTANCE_M = 1000;
@@ -12,7 +12,7 @@ function exceedsMaximum(value: number, maximum: number | null): boolean {
 /** Names the personal bests of `workout`, given the `maximums` of the others in its mode. */
 export function listPersonalBests(workout: Workout, maximums: WorkoutMaximums): string[] {
   const { mode, activeSeconds } = workout;
-  const { noun } = MODE_NAMES[mode];
+  const noun = MODE_NOUNS[mode];
   // Aerobic exercise covers distance only incidentally.
   const distanceM = mode === 'aerobic' ? 0 : (workout.distanceM ?? 0);
 

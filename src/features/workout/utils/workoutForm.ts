@@ -1,5 +1,6 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { z } from 'zod/v3';
+import type { WorkoutMode } from '../../../constants/workoutModes';
 import type { Clock } from '../../../services/Clock';
 import type { Region } from '../../../services/Region';
 import {
@@ -8,7 +9,7 @@ import {
   createTextSchema,
 } from '../../../utils/fieldSchemas';
 import { formatDecimalInput } from '../../../utils/numberFormats';
-import type { Workout, WorkoutMode } from '../types';
+import type { Workout } from '../types';
 import { splitDuration } from './workoutFormats';
 import { WORKOUT_MODES } from './workoutModes';
 import type { WorkoutInput } from './workoutRecords';

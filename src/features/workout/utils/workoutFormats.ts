@@ -1,7 +1,8 @@
+import type { WorkoutMode } from '../../../constants/workoutModes';
 import type { Region } from '../../../services/Region';
 import { formatNumber } from '../../../utils/numberFormats';
 import { pluralizeNoun } from '../../../utils/text';
-import type { WorkoutMode, WorkoutTotals } from '../types';
+import type { WorkoutTotals } from '../types';
 
 /** Over a shorter distance, the error of one fix dominates the pace. */
 const MIN_PACE_DISTANCE_M = 50;

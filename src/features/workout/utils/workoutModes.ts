@@ -1,15 +1,15 @@
-import type { WorkoutMode } from '../types';
+import type { WorkoutMode } from '../../../constants/workoutModes';
 import type { GpsMode } from './distanceFilter';
 
 export const WORKOUT_MODES = ['aerobic', 'running', 'cycling', 'walking'] as const;
 export const DEFAULT_MODE: WorkoutMode = 'running';
 
-/** `noun` completes phrases such as "Nice run". */
-export const MODE_NAMES: Record<WorkoutMode, { title: string; noun: string }> = {
-  aerobic: { title: 'Aerobic', noun: 'workout' },
-  running: { title: 'Running', noun: 'run' },
-  cycling: { title: 'Cycling', noun: 'ride' },
-  walking: { title: 'Walking', noun: 'walk' },
+/** Completes phrases such as "Nice run". */
+export const MODE_NOUNS: Record<WorkoutMode, string> = {
+  aerobic: 'workout',
+  running: 'run',
+  cycling: 'ride',
+  walking: 'walk',
 };
 
 const MET_BY_MODE: Record<WorkoutMode, number> = {

@@ -1,7 +1,8 @@
 import { addSeconds } from 'date-fns/addSeconds';
+import type { WorkoutMode } from '../../../constants/workoutModes';
 import { toLocalDate } from '../../../utils/dates';
 import { sumNumbers } from '../../../utils/sumNumbers';
-import type { WorkoutMode, WorkoutSession, WorkoutWithSplits } from '../types';
+import type { WorkoutSession, WorkoutWithSplits } from '../types';
 import { getSessionDistanceM } from './sessionDistance';
 import { calculateKcal, isGpsMode } from './workoutModes';
 import { getActiveSeconds } from './workoutSession';

@@ -4,7 +4,8 @@ import {
   type TestOptions,
 } from '../../../../../dev/testing/createTestServices';
 import { killProcess } from '../../../../../dev/testing/killProcess';
-import type { WorkoutMode, WorkoutSession, WorkoutWithSplits } from '../../types';
+import type { WorkoutMode } from '../../../../constants/workoutModes';
+import type { WorkoutSession, WorkoutWithSplits } from '../../types';
 import { createRecordedWorkout } from '../../utils/workoutRecords';
 import { getWorkoutRecorder } from '../workoutRecorder';
 import { listWorkouts } from '../workoutRepository';

@@ -104,7 +104,7 @@ describe('sensors and the foreground service', () => {
     shiftClock(720);
     services.pedometer.emitSteps(1200);
     expect(services.workoutForegroundService.notificationContent).toEqual({
-      title: 'Walking',
+      title: 'Recording your walk',
       body: '12 min · 0.84 km',
     });
   });
