@@ -2,7 +2,7 @@ export interface PickedFile {
   name: string;
   /** `null` if the file's provider does not report a size. */
   sizeBytes: number | null;
-  /** Copies the file into `cacheDirectory` and resolves with the copy's path. */
+  /** Copies the file into `cacheDirectory` and resolves with the copy's path. Call it once. */
   copyToCache(): Promise<string>;
 }
 

@@ -44,7 +44,9 @@ export const fileSystemModule = installNativeModule('ReactNativeFs', {
   mkdir: createMethodStub(async () => null),
   exists: async (path: string) => listFilePaths(path).length > 0,
   stat: async (path: string) => ({ size: readBytes(path).length, ctime: 0, mtime: 0 }),
-  readFile: async (path: string) => readBytes(path).toString('base64'),
+  read: createMethodStub(async (path: string, length: number, position: number) =>
+    readBytes(path).toString('base64', position, position + length),
+  ),
   async readDir(directory: string) {
     requirePath(directory);
     const names = listFilePaths(directory).map(path => path.slice(directory.length).split('/')[1]);
@@ -60,10 +62,10 @@ export const fileSystemModule = installNativeModule('ReactNativeFs', {
   copyFile: createMethodStub(async (sourcePath: string, targetPath: string) => {
     filesByPath.set(targetPath, readBytes(sourcePath));
   }),
-  async moveFile(sourcePath: string, targetPath: string) {
+  moveFile: createMethodStub(async (sourcePath: string, targetPath: string) => {
     filesByPath.set(targetPath, readBytes(sourcePath));
     filesByPath.delete(sourcePath);
-  },
+  }),
   unlink: createMethodStub(async (path: string) => {
     requirePath(path);
     listFilePaths(path).forEach(filePath => filesByPath.delete(filePath));

@@ -7,7 +7,6 @@ import {
   mkdir,
   moveFile,
   readdir,
-  readFile,
   stat,
   TemporaryDirectoryPath,
   unlink,
@@ -16,6 +15,7 @@ import {
 import { Platform } from 'react-native';
 import type { FileSystem } from '../FileSystem';
 import { toFileUri } from './fileUris';
+import { readTextInChunks } from './readTextInChunks';
 
 export const DATA_DIRECTORY_NAME = 'data';
 
@@ -73,7 +73,7 @@ export const fileSystem: FileSystem = {
   movePath: (sourcePath, targetPath) => moveFile(sourcePath, targetPath),
   removePath,
   removeTemporaryFiles,
-  readText: path => readFile(path, 'utf8'),
+  readText: readTextInChunks,
   writeText: (path, text) => writeFile(path, text, 'utf8'),
   appendText: (path, text) => appendFile(path, text, 'utf8'),
 };

@@ -15,7 +15,9 @@ async function copyToCache(sourceUri: string): Promise<string> {
   // The file's name is untrusted, so it is not part of the path.
   const targetPath = `${fileSystem.cacheDirectory}/import-${generateId()}`;
   try {
-    await copyFile(Platform.OS === 'ios' ? toFilePath(sourceUri) : sourceUri, targetPath);
+    // On iOS the picker has already made a private copy.
+    if (Platform.OS === 'ios') await fileSystem.movePath(toFilePath(sourceUri), targetPath);
+    else await copyFile(sourceUri, targetPath);
     return targetPath;
   } catch (error) {
     await fileSystem.removePath(targetPath);

@@ -33,6 +33,24 @@ it.each([
   expect(await fileSystem.readText('/app/import.csv')).toBe(expectedText);
 });
 
+it.each([0, 1, 2, 3])(
+  'readText splits no 4-byte character after a prefix of %i bytes',
+  async prefixLength => {
+    const text = 'a'.repeat(prefixLength) + '🍀'.repeat(140_000);
+    filesByPath.set('/app/export.json', Buffer.from(text));
+
+    expect(await fileSystem.readText('/app/export.json')).toBe(text);
+  },
+);
+
+it('readText requests a large file in chunks of 256 KiB', async () => {
+  filesByPath.set('/app/export.json', Buffer.alloc(600_000, 'a'));
+
+  await fileSystem.readText('/app/export.json');
+
+  expect(Math.max(...fileSystemModule.read.mock.calls.map(([, length]) => length))).toBe(262_144);
+});
+
 it('reports the size of a file in bytes', async () => {
   await fileSystem.writeText('/app/export.json', '🍀');
 

@@ -46,9 +46,18 @@ it('copies into cacheDirectory whatever the name of the file', async () => {
   );
 });
 
+it("leaves one copy in the app's directories", async () => {
+  const file = await pickDocument('My data.json');
+
+  const path = await file?.copyToCache();
+
+  expect(listFilePaths('/app')).toEqual([path]);
+});
+
 it('leaves no partial copy after a failure', async () => {
   const file = await pickDocument('My data.json');
-  fileSystemModule.copyFile.mockImplementation(async (_sourcePath, targetPath) => {
+  const methodName = Platform.OS === 'ios' ? 'moveFile' : 'copyFile';
+  fileSystemModule[methodName].mockImplementation(async (_sourcePath, targetPath) => {
     createFiles(targetPath);
     throw new Error('No space left on device');
   });
