@@ -53,6 +53,7 @@ div:has(> input[role='switch']:checked) > :nth-child(2) {
 }
 
 .date-picker {
+  margin: 0 12px;
   padding: 12px;
   border: 1px solid GrayText;
   border-radius: 12px;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/spacing';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import type { DatePickerProps } from '../../services/DatePicker';
@@ -34,7 +35,9 @@ export function DatePickerDialog({
   }
   return (
     <Dialog title={`Choose ${label.toLowerCase()}`} onClose={onClose}>
-      <DatePicker {...pickerProps} onChange={setDraftValue} />
+      <View style={styles.pickerBounds}>
+        <DatePicker {...pickerProps} onChange={setDraftValue} />
+      </View>
       <ButtonRow>
         <Button label="Cancel" variant="neutral" onPress={onClose} />
         <Button label="Done" onPress={() => confirmValue(draftValue)} />
@@ -42,3 +45,8 @@ export function DatePickerDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves the iOS calendar its minimum width of 280 points in a window of 320.
+  pickerBounds: { marginHorizontal: -SPACING.md },
+});

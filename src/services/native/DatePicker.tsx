@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS } from '../../constants/colors';
 import { logError } from '../../utils/logError';
 import type { DatePickerProps } from '../DatePicker';
@@ -57,8 +57,12 @@ function InlineDatePicker({
       themeVariant={colorScheme}
       accentColor={(colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS).action}
       onValueChange={(_event, selectedValue) => onChange(selectedValue)}
+      style={styles.inlinePicker}
     />
   );
 }
+
+// The library sets the width that UIKit prefers, which can exceed that of the parent.
+const styles = StyleSheet.create({ inlinePicker: { alignSelf: 'center', maxWidth: '100%' } });
 
 export const DatePicker = Platform.OS === 'android' ? DatePickerDialog : InlineDatePicker;

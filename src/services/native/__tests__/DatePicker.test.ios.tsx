@@ -38,3 +38,9 @@ it('calls onChange with the selected date', () => {
 
   expect(onChange.mock.calls).toEqual([[new Date(5000)]]);
 });
+
+it('limits the calendar to the width of its parent', () => {
+  renderPicker('date');
+
+  expect(screen.root).toHaveStyle({ maxWidth: '100%' });
+});
