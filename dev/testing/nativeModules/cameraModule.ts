@@ -33,10 +33,10 @@ export const cameraModule = installHybridObject('CameraFactory', {
     cameraDevices: [],
     addOnCameraDevicesChangedListener: ignoreListener,
   }),
-  createOrientationManager: () => ({
+  createOrientationManager: createMethodStub(() => ({
     startOrientationUpdates: jest.fn(),
     stopOrientationUpdates: jest.fn(),
-  }),
+  })),
 });
 
 installHybridObject('FrameConverter', {});

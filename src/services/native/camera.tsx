@@ -47,6 +47,10 @@ function CameraView({ ref, isActive, onReady, onError }: CameraViewProps) {
     <VisionCameraView
       device="back"
       isActive={isActive}
+      // The default follows the accelerometer, which is arbitrary while the phone points down.
+      orientationSource="interface"
+      // Android's default SurfaceView cannot be clipped or transformed.
+      implementationMode="compatible"
       outputs={[photoOutput]}
       onStarted={onReady}
       onError={onError}

@@ -5,12 +5,14 @@ import Geolocation, {
   type GeoPosition,
   type GeoWatchOptions,
 } from 'react-native-geolocation-service';
-import type { LocationFix, LocationSource } from '../LocationSource';
+import type { LocationFix, LocationListener, LocationSource } from '../LocationSource';
 import type { PermissionControl, PermissionStatus } from '../Permission';
 import { trackAndroidRefusal } from './trackAndroidRefusal';
 
 const FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE_LOCATION = 'android.permission.ACCESS_COARSE_LOCATION';
+
+const WATCH_RETRY_DELAY_MS = 5_000;
 
 const WATCH_OPTIONS: GeoWatchOptions = {
   accuracy: { ios: 'best', android: 'high' },
@@ -71,25 +73,41 @@ function toLocationFix({ coords, timestamp }: GeoPosition): LocationFix {
 
 export function createLocationSource(): LocationSource {
   let watchId: number | null = null;
+  let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function stopWatch(): void {
+    clearTimeout(retryTimeoutId);
     if (watchId !== null) {
       Geolocation.clearWatch(watchId);
       watchId = null;
     }
   }
 
+  function startWatch(listener: LocationListener, options: GeoWatchOptions): void {
+    stopWatch();
+    watchId = Geolocation.watchPosition(
+      position => listener.onFix(toLocationFix(position)),
+      ({ code }) => {
+        const isDenied = code === PositionError.PERMISSION_DENIED;
+        if (!isDenied && Platform.OS === 'android') scheduleRetry(listener);
+        listener.onError(isDenied ? 'denied' : 'unavailable');
+      },
+      options,
+    );
+  }
+
+  /** Android requests no updates while location is off, so turning it on would deliver no fix. */
+  function scheduleRetry(listener: LocationListener): void {
+    clearTimeout(retryTimeoutId);
+    retryTimeoutId = setTimeout(
+      () => startWatch(listener, { ...WATCH_OPTIONS, showLocationDialog: false }),
+      WATCH_RETRY_DELAY_MS,
+    );
+  }
+
   return {
     ...(Platform.OS === 'ios' ? iosPermission : trackAndroidRefusal('location', androidPermission)),
-    start(listener) {
-      stopWatch();
-      watchId = Geolocation.watchPosition(
-        position => listener.onFix(toLocationFix(position)),
-        ({ code }) =>
-          listener.onError(code === PositionError.PERMISSION_DENIED ? 'denied' : 'unavailable'),
-        WATCH_OPTIONS,
-      );
-    },
+    start: listener => startWatch(listener, WATCH_OPTIONS),
     stop: stopWatch,
   };
 }

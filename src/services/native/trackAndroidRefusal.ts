@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { logError } from '../../utils/logError';
-import type { PermissionControl } from '../Permission';
+import type { PermissionControl, PermissionStatus } from '../Permission';
 import { fileSystem } from './fileSystem';
 
 type PermissionName = 'camera' | 'location' | 'motion' | 'notifications';
@@ -27,19 +27,25 @@ export function trackAndroidRefusal(
     }
   }
 
+  async function getPermission(): Promise<PermissionStatus> {
+    const status = await systemPermission.getPermission();
+    const wasRefused = await fileSystem.hasPath(markerPath);
+    if (status === 'granted' && wasRefused) {
+      await recordRefusal(false);
+    }
+    if (status === 'granted' || status === 'unavailable') {
+      return status;
+    }
+    return wasRefused ? 'denied' : 'undetermined';
+  }
+
   return {
-    async getPermission() {
-      const status = await systemPermission.getPermission();
-      const wasRefused = await fileSystem.hasPath(markerPath);
-      if (status === 'granted' && wasRefused) {
-        await recordRefusal(false);
-      }
-      if (status === 'granted' || status === 'unavailable') {
-        return status;
-      }
-      return wasRefused ? 'denied' : 'undetermined';
-    },
+    getPermission,
     async requestPermission() {
+      // Unlike iOS, Android would show its prompt again after a refusal.
+      if ((await getPermission()) === 'denied') {
+        return 'denied';
+      }
       const status = await systemPermission.requestPermission();
       await recordRefusal(status === 'denied');
       return status;

@@ -55,6 +55,14 @@ describe('View', () => {
     ]);
   });
 
+  it('orients the photo by the interface', async () => {
+    const { onReady } = renderCamera();
+    await waitFor(() => expect(onReady).toHaveBeenCalled());
+
+    expect(cameraModule.createOrientationManager).toHaveBeenCalledWith('interface');
+    expect(cameraModule.createOrientationManager).not.toHaveBeenCalledWith('device');
+  });
+
   it('does not start the session while inactive', async () => {
     renderCamera(false);
     await waitFor(() => expect(cameraSession.configure).toHaveBeenCalled());

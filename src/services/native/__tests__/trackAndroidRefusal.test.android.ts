@@ -20,6 +20,18 @@ it('returns "denied" after a refusal and a restart', async () => {
   expect(await createPermission('denied').getPermission()).toBe('denied');
 });
 
+it('does not prompt again after a refusal', async () => {
+  await createPermission('denied').requestPermission();
+  const requestPermission = jest.fn();
+  const permission = trackAndroidRefusal('camera', {
+    getPermission: async () => 'denied',
+    requestPermission,
+  });
+
+  expect(await permission.requestPermission()).toBe('denied');
+  expect(requestPermission).not.toHaveBeenCalled();
+});
+
 it('keeps the refusals of different permissions apart', async () => {
   await createPermission('denied', 'camera').requestPermission();
 
