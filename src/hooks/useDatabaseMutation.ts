@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { hashKey, useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { showToast } from '../components/toast/showToast';
 import type { Services } from '../services/Services';
@@ -16,38 +16,47 @@ interface DatabaseMutationOptions<Input, Result> {
   onSuccess?: (result: Result, input: Input) => void;
 }
 
+interface PendingCall<Input> {
+  input: Input;
+  isCommitted: boolean;
+}
+
 /**
  * Runs a write, then gives a haptic and reloads queries, or shows an error toast.
- * `runMutation` is ignored while an earlier call is pending, so a double tap writes once.
+ * A double tap writes once: `runMutation` ignores every call until the write commits, and a call
+ * with the same input until the queries have reloaded.
  */
 export function useDatabaseMutation<Input = void, Result = void>(
   operation: (services: Services, input: Input) => Promise<Result>,
   { successMessage, getErrorMessage, onSuccess }: DatabaseMutationOptions<Input, Result> = {},
 ) {
   const runtime = useRuntime();
-  const isRunningRef = useRef(false);
+  const pendingCallRef = useRef<PendingCall<Input> | null>(null);
 
   const { mutate, isPending } = useMutation({
-    mutationFn: (input: Input) => operation(runtime.services, input),
-    onSuccess: (result, input) => {
+    mutationFn: ({ input }: PendingCall<Input>) => operation(runtime.services, input),
+    onSuccess: (result, call) => {
+      call.isCommitted = true;
       runtime.services.haptics.playLightImpact();
       if (successMessage) showToast({ message: successMessage });
-      onSuccess?.(result, input);
+      onSuccess?.(result, call.input);
       return runtime.notifyCommit();
     },
     onError: error => {
       logError('mutation', error);
       showToast({ type: 'error', message: getErrorMessage?.(error) ?? DEFAULT_ERROR_MESSAGE });
     },
-    onSettled: () => {
-      isRunningRef.current = false;
+    onSettled: (_result, _error, call) => {
+      if (pendingCallRef.current === call) pendingCallRef.current = null;
     },
   });
 
   function runMutation(input: Input): void {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    mutate(input);
+    const pendingCall = pendingCallRef.current;
+    if (pendingCall && !pendingCall.isCommitted) return;
+    if (pendingCall && hashKey([pendingCall.input]) === hashKey([input])) return;
+    pendingCallRef.current = { input, isCommitted: false };
+    mutate(pendingCallRef.current);
   }
 
   return { runMutation, isPending };
