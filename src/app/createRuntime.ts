@@ -91,8 +91,8 @@ export function createRuntime(
     } finally {
       resetUiStores();
       queryClient.removeQueries({ type: 'inactive' });
-      await startFeatures();
-      await notifyCommit();
+      // The screens must show the new data even if a feature fails to start.
+      await startFeatures().finally(notifyCommit);
     }
   }
 

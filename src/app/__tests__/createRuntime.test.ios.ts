@@ -53,6 +53,17 @@ describe('replaceData', () => {
     expect(startFeature).toHaveBeenCalledTimes(2);
   });
 
+  it('reloads the queries when a feature fails to start again', async () => {
+    const startFeature = jest.fn();
+    const runtime = await startRuntime([{ startFeature }]);
+    const invalidateQueries = jest.spyOn(runtime.queryClient, 'invalidateQueries');
+    startFeature.mockRejectedValueOnce(new Error('disk full'));
+
+    await expect(runtime.replaceData(async () => {})).rejects.toThrow('disk full');
+
+    expect(invalidateQueries).toHaveBeenCalledTimes(1);
+  });
+
   it('ignores refreshData while operation runs', async () => {
     const refreshData = jest.fn();
     const runtime = await startRuntime([{ refreshData }]);
