@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Touchable } from '../Touchable';
 import { BarChartLabels } from './BarChartLabels';
 import { BarChartPlot } from './BarChartPlot';
 import type { ChartBar } from './ChartBar';
+import { ChartColumns } from './ChartColumns';
 import { ChartTooltip } from './ChartTooltip';
 
 interface BarChartProps {
@@ -22,26 +22,18 @@ export function BarChart({ selectedKey, onSelect, ...plotProps }: BarChartProps)
   const { bars } = plotProps;
   const selectedIndex = bars.findIndex(bar => bar.key === selectedKey);
   const selectedBar = bars[selectedIndex];
+  const columns = bars.map(bar => ({
+    ...bar,
+    widthFraction: 1 / bars.length,
+    isDisabled: bar.isFuture,
+  }));
 
   return (
     <View style={styles.chart}>
       <BarChartLabels bars={bars} labelName="valueLabel" isInvisible={selectedBar !== undefined} />
       <View>
         <BarChartPlot {...plotProps} selectedBar={selectedBar} />
-        <View style={styles.columns}>
-          {bars.map(bar =>
-            bar.isFuture ? (
-              <View key={bar.key} style={styles.column} />
-            ) : (
-              <Touchable
-                key={bar.key}
-                label={bar.description}
-                onPress={() => onSelect(bar === selectedBar ? null : bar.key)}
-                style={styles.column}
-              />
-            ),
-          )}
-        </View>
+        <ChartColumns columns={columns} selectedKey={selectedKey} onSelect={onSelect} />
         {selectedBar && (
           <ChartTooltip
             text={selectedBar.description}
@@ -54,8 +46,4 @@ export function BarChart({ selectedKey, onSelect, ...plotProps }: BarChartProps)
   );
 }
 
-const styles = StyleSheet.create({
-  chart: { gap: 6 },
-  columns: { position: 'absolute', inset: 0, flexDirection: 'row' },
-  column: { flex: 1 },
-});
+const styles = StyleSheet.create({ chart: { gap: 6 } });

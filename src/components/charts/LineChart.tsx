@@ -5,9 +5,9 @@ import { SPACING } from '../../constants/spacing';
 import { TEXT_VARIANTS } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 import { ThemedText } from '../ThemedText';
-import { Touchable } from '../Touchable';
+import { ChartColumns } from './ChartColumns';
 import { ChartTooltip } from './ChartTooltip';
-import { calculateColumnFractions, type AxisLabel } from './lineChartGeometry';
+import { calculatePointColumns, type AxisLabel } from './lineChartGeometry';
 import {
   LineChartPlot,
   PLOT_PADDING,
@@ -28,7 +28,6 @@ export function LineChart({ axisLabels, thresholdLabel, ...plotProps }: LineChar
   const { points } = plotProps;
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const selectedPoint = points.find(point => point.key === selectedKey);
-  const columnFractions = calculateColumnFractions(points);
 
   return (
     <View style={styles.chart}>
@@ -43,16 +42,12 @@ export function LineChart({ axisLabels, thresholdLabel, ...plotProps }: LineChar
       </View>
       <View>
         <LineChartPlot {...plotProps} selectedPoint={selectedPoint} />
-        <View style={styles.columns}>
-          {points.map((point, index) => (
-            <Touchable
-              key={point.key}
-              label={point.description}
-              onPress={() => setSelectedKey(point === selectedPoint ? null : point.key)}
-              style={{ flexGrow: columnFractions[index] }}
-            />
-          ))}
-        </View>
+        <ChartColumns
+          columns={calculatePointColumns(points)}
+          horizontalMargin={PLOT_PADDING}
+          selectedKey={selectedKey}
+          onSelect={setSelectedKey}
+        />
         {selectedPoint && (
           <ChartTooltip
             text={selectedPoint.description}
@@ -80,12 +75,6 @@ export function LineChart({ axisLabels, thresholdLabel, ...plotProps }: LineChar
 
 const styles = StyleSheet.create({
   chart: { paddingLeft: VALUE_AXIS_WIDTH },
-  columns: {
-    position: 'absolute',
-    inset: 0,
-    flexDirection: 'row',
-    paddingHorizontal: PLOT_PADDING,
-  },
   axis: { height: TEXT_VARIANTS.caption.lineHeight, marginHorizontal: PLOT_PADDING },
   axisLabel: { position: 'absolute', width: AXIS_LABEL_WIDTH, marginLeft: -AXIS_LABEL_WIDTH / 2 },
   legend: {

@@ -16,15 +16,16 @@ export interface ChartPoint {
  * Divides the chart's width among `points`, so that a press selects the nearest one.
  * `points` is in ascending order of position. The returned fractions add up to 1.
  */
-export function calculateColumnFractions(
-  points: readonly Pick<ChartPoint, 'positionFraction'>[],
-): number[] {
-  return points.map(({ positionFraction }, index) => {
+export function calculatePointColumns<Point extends Pick<ChartPoint, 'positionFraction'>>(
+  points: readonly Point[],
+): (Point & { widthFraction: number })[] {
+  return points.map((point, index) => {
+    const { positionFraction } = point;
     const previousPoint = points[index - 1];
     const nextPoint = points[index + 1];
     const start = previousPoint ? (previousPoint.positionFraction + positionFraction) / 2 : 0;
     const end = nextPoint ? (nextPoint.positionFraction + positionFraction) / 2 : 1;
-    return end - start;
+    return { ...point, widthFraction: end - start };
   });
 }
 

@@ -1,6 +1,6 @@
-import { calculateAxisTicks, calculateColumnFractions } from '../lineChartGeometry';
+import { calculateAxisTicks, calculatePointColumns } from '../lineChartGeometry';
 
-describe('calculateColumnFractions', () => {
+describe('calculatePointColumns', () => {
   it.each([
     { positions: [], expected: [] },
     { positions: [0.9], expected: [1] },
@@ -8,7 +8,7 @@ describe('calculateColumnFractions', () => {
   ])('returns $expected for points at $positions', ({ positions, expected }) => {
     const points = positions.map(positionFraction => ({ positionFraction }));
 
-    expect(calculateColumnFractions(points)).toEqual(expected);
+    expect(calculatePointColumns(points).map(column => column.widthFraction)).toEqual(expected);
   });
 });
 
