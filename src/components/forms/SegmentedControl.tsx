@@ -20,6 +20,8 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const { isLargeText } = useResponsiveLayout();
+  // Large text: an even number of options forms rows of two, and otherwise each fits its label.
+  const largeTextStyle = options.length % 2 === 0 && styles.pairedSegment;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -31,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isLargeText ? styles.wrappingSegment : styles.equalSegment]}
+            style={[styles.segment, isLargeText ? largeTextStyle : styles.equalSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <ThemedText
@@ -60,7 +62,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   segment: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: 3, borderRadius: RADIUS.input },
   equalSegment: { flexBasis: 0 },
-  wrappingSegment: { minWidth: '40%' },
+  pairedSegment: { minWidth: '40%' },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
