@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { AccessibilityInfo } from 'react-native';
 import { App } from '../src/app/App';
 import { applyFontScale } from './browser/applyFontScale';
 import { cancelClickAfterDrag } from './browser/cancelClickAfterDrag';
@@ -19,6 +20,8 @@ async function renderPhoneApp(): Promise<void> {
   const parameters = consumeUrlParameters();
   applyFontScale(parameters.fontScale);
   cancelClickAfterDrag();
+  // react-native-web lacks this function.
+  AccessibilityInfo.sendAccessibilityEvent = () => {};
   const services = await createBrowserServices(parameters);
   const insets =
     window.innerHeight >= MIN_NOTCHED_PHONE_HEIGHT ? NOTCHED_PHONE_INSETS : SMALL_PHONE_INSETS;

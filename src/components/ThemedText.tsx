@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '../constants/colors';
 import {
@@ -15,6 +16,7 @@ export interface ThemedTextProps extends TextProps {
   align?: TextStyle['textAlign'];
   /** Gives digits equal widths, for figures that change while watched. */
   isTabular?: boolean;
+  ref?: Ref<Text>;
 }
 
 export function ThemedText({

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { ThemedText } from '../components/ThemedText';
 import { Touchable } from '../components/Touchable';
 import { RADIUS, SPACING } from '../constants/spacing';
@@ -7,6 +7,10 @@ import { createStylesHook } from '../hooks/createStylesHook';
 import { useTheme } from '../hooks/useTheme';
 import { TAB_BAR_ACCESSORIES, TABS } from './features';
 import { TAB_BAR_PILL_HEIGHT, useTabBarBottomOffset } from './tabBarGeometry';
+
+/** iOS maps neither "tablist" nor "tab" to a trait, and Android throws for "tabbar". */
+const TAB_LIST_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 interface FloatingTabBarProps extends BottomTabBarProps {
   onAccessoryHeightChange: (height: number) => void;
@@ -28,7 +32,7 @@ export function FloatingTabBar({
           <Accessory key={index} />
         ))}
       </View>
-      <View role="tablist" style={styles.pill}>
+      <View {...TAB_LIST_ROLE} collapsable={false} style={styles.pill}>
         {TABS.map(({ name, icon: Icon }, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'action' : 'secondaryText';

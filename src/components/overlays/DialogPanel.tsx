@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { ThemedText } from '../ThemedText';
+import { OverlayTitle } from './OverlayTitle';
 import { useOverlayProgress } from './useOverlayProgress';
 
 export interface DialogPanelProps {
@@ -30,9 +30,7 @@ export function DialogPanel({ title, children }: DialogPanelProps) {
         style={[styles.panel, transitionStyle]}
       >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <ThemedText role="heading" variant="heading">
-            {title}
-          </ThemedText>
+          <OverlayTitle>{title}</OverlayTitle>
           {children}
         </ScrollView>
       </Animated.View>

@@ -1,5 +1,6 @@
-import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { closeOverlay, showOverlay } from './overlayStore';
 
 interface OverlayProps {
@@ -16,6 +17,13 @@ interface OverlayProps {
  */
 export function Overlay({ onRequestClose, children }: OverlayProps) {
   const id = useId();
+  const isScreenFocused = useIsScreenFocused();
+  const requestClose = useEffectEvent(onRequestClose);
+
+  // A pressed notification opens another screen, which the overlay would cover.
+  useEffect(() => {
+    if (!isScreenFocused) requestClose();
+  }, [isScreenFocused]);
 
   useLayoutEffect(() => {
     showOverlay({ id, content: children, onRequestClose });

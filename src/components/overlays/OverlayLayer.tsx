@@ -9,9 +9,9 @@ import Animated, {
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useTheme } from '../../hooks/useTheme';
 import { removeOverlay, type OverlayEntry } from './overlayStore';
-import { OverlayProgressContext } from './useOverlayProgress';
+import { OVERLAY_TRANSITION_MS, OverlayProgressContext } from './useOverlayProgress';
 
-const TRANSITION = { duration: 240, easing: Easing.out(Easing.cubic) };
+const TRANSITION = { duration: OVERLAY_TRANSITION_MS, easing: Easing.out(Easing.cubic) };
 
 interface OverlayLayerProps {
   entry: OverlayEntry;

@@ -8,10 +8,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
-import { ThemedText } from '../ThemedText';
 import { IconButton } from '../IconButton';
 import { FormScrollView } from '../screen/FormScrollView';
 import { KeyboardFooter } from '../screen/KeyboardFooter';
+import { OverlayTitle } from './OverlayTitle';
 import { useOverlayProgress } from './useOverlayProgress';
 
 const CLOSE_DRAG_DISTANCE = 90;
@@ -46,9 +46,9 @@ export function SheetPanel({
       dragDistance.set(Math.max(0, event.translationY));
     },
     onDeactivate: event => {
-      if (dragDistance.get() > CLOSE_DRAG_DISTANCE || event.velocityY > CLOSE_DRAG_VELOCITY) {
-        scheduleOnRN(onRequestClose);
-      }
+      const isClosingDrag =
+        dragDistance.get() > CLOSE_DRAG_DISTANCE || event.velocityY > CLOSE_DRAG_VELOCITY;
+      if (isClosingDrag && !event.canceled) scheduleOnRN(onRequestClose);
       dragDistance.set(withTiming(0));
     },
   });
@@ -69,14 +69,9 @@ export function SheetPanel({
           <View collapsable={false}>
             <View style={styles.dragHandle} />
             <View style={styles.header}>
-              <ThemedText
-                role="heading"
-                variant="heading"
-                maxFontSizeMultiplier={1.3}
-                style={styles.title}
-              >
+              <OverlayTitle maxFontSizeMultiplier={1.3} style={styles.title}>
                 {title}
-              </ThemedText>
+              </OverlayTitle>
               {headerActions}
               <IconButton label="Close" icon={X} variant="filled" onPress={onRequestClose} />
             </View>

@@ -1,9 +1,9 @@
-import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/spacing';
-import { FormScrollView } from './FormScrollView';
+import { FormScrollView, type FormScrollViewProps } from './FormScrollView';
 import { useContentPadding } from './useContentPadding';
 
-interface ScreenScrollViewProps extends ScrollViewProps {
+interface ScreenScrollViewProps extends FormScrollViewProps {
   hasFloatingButton?: boolean;
 }
 
