@@ -104,7 +104,8 @@ test('a skipped row is listed with its reason', async () => {
 
   await pressButton('Skipped rows, 1');
 
-  expect(screen.getByText('Row 4 · Income')).toBeOnTheScreen();
+  expect(screen.getByText('Row 4')).toBeOnTheScreen();
+  expect(screen.getByText('Income')).toBeOnTheScreen();
 });
 
 test('the preview says when a note was shortened', async () => {

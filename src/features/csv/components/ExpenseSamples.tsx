@@ -22,7 +22,8 @@ export function ExpenseSamples({ plan: { expenses, categoryMappings } }: { plan:
               <ListRow
                 key={expense.row.rowNumber}
                 title={expense.note || category.name}
-                subtitle={`${category.name} · ${formatDate(expense.date, 'd\u00A0MMM\u00A0yyyy')}`}
+                subtitle={expense.note && category.name}
+                valueCaption={formatDate(expense.date, 'd MMM yyyy')}
                 leading={<CategoryBadge icon={category.icon} color={category.color} />}
                 value={formatMoney(expense.amountCents)}
               />

@@ -35,7 +35,8 @@ export function ImportSummaryCard({ plan }: { plan: ImportPlan }) {
         <ThemedText
           variant="secondary"
           color="onFeatureCardSecondary"
-          numberOfLines={2}
+          numberOfLines={1}
+          ellipsizeMode="middle"
           style={styles.fileName}
         >
           {plan.file.name}

@@ -27,7 +27,9 @@ export function CsvSkippedRowsScreen() {
       items={plan?.skippedRows ?? []}
       renderRow={({ row, reason }) => (
         <ListRow
-          title={`Row ${row.rowNumber} · ${REASON_LABELS[reason]}`}
+          title={REASON_LABELS[reason]}
+          value={`Row ${row.rowNumber}`}
+          valueColor="secondaryText"
           subtitle={formatExcerpt(row.cells)}
         />
       )}

@@ -1,0 +1,42 @@
+import { readFile } from 'node:fs/promises';
+import { expect, type Page } from '@playwright/test';
+import { chooseCsvFile, openCsvImport } from '../support/csvActions';
+import { test } from '../support/fixtures';
+import { pressButton, reloadPreview } from '../support/previewActions';
+
+async function downloadExport(page: Page): Promise<string> {
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Export expenses as CSV');
+  return readFile(await (await download).path(), 'utf8');
+}
+
+test('an empty app that imports an export writes the same file', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
+  await pressButton(page, 'Settings');
+  const exportedText = await downloadExport(page);
+
+  await openApp({ scenario: 'empty' });
+  await openCsvImport(page);
+  await chooseCsvFile(page, exportedText);
+  await pressButton(page, /^Import [\d,]+ expenses$/);
+  await pressButton(page, 'Open Ledger');
+  await pressButton(page, 'Settings');
+
+  expect(await downloadExport(page)).toBe(exportedText);
+});
+
+test('an import can be undone after a reload', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await openCsvImport(page);
+  await chooseCsvFile(page, 'Datum;Betrag\r\n15.01.2027;-1.234,50\r\n');
+  await pressButton(page, 'Import 1 expense');
+  await expect(page.getByText('1 expense imported')).toBeVisible();
+
+  await reloadPreview(page);
+  await openCsvImport(page);
+  await expect(page.getByText('Today · 1 expense · $1,234.50')).toBeVisible();
+  await pressButton(page, 'Undo import');
+  await pressButton(page, 'Remove');
+
+  await expect(page.getByText('Last import')).toBeHidden();
+});
