@@ -7,7 +7,7 @@ import { isIncomeLabel } from './transactionLabels';
 
 const SAMPLE_ROW_COUNT = 400;
 /** A separator before exactly three digits can also be a group separator. */
-const DECIMAL_MARK_PATTERN = /([.,])(\d{1,2}|\d{4,})\D*$/;
+const DECIMAL_MARK_PATTERN = /([.,])(\d{1,2}|\d{4,})(E[+-]\d+)?\D*$/i;
 
 interface Guess<Value> {
   value: Value;

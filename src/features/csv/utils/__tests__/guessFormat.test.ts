@@ -50,6 +50,7 @@ test.each<[string, string[], Partial<CsvFormat>]>([
     { dateOrder: 'monthFirst' },
   ],
   ['a decimal comma', ['2027-01-05;1.200', '2027-01-06;4,20'], { decimalMark: ',' }],
+  ['a decimal comma before an exponent', ['2027-01-05;1,69E+01'], { decimalMark: ',' }],
   [
     'negative expenses in a bank account',
     ['2027-01-05;-4.20', '2027-01-06;900'],
