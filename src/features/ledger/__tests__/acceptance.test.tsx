@@ -23,7 +23,7 @@ test('shows the warning banner and notification at 850.00 of a 1,000.00 budget',
   const services = await renderApp();
   await openTab('Ledger');
   await pressButton('Budget');
-  await enterText('Monthly limit', '1,000.00');
+  await enterText('Monthly limit', '1,000');
   await pressButton('Save');
 
   await submitExpense('850.00');

@@ -49,8 +49,7 @@ export function BudgetSheet({ overview: { month, budget }, onClose }: BudgetShee
     },
   });
   const { value: scope, onChange: setScope } = useController({ control, name: 'scope' }).field;
-  const periodText =
-    scope === 'month' ? `for ${formatMonth(month)} only` : `from ${formatMonth(month)} on`;
+  const periodText = `${formatMonth(month)}${scope === 'default' ? ' and later months' : ''}`;
 
   const saveMutation = useDatabaseMutation(saveBudget, {
     successMessage: 'Budget saved',
@@ -64,7 +63,7 @@ export function BudgetSheet({ overview: { month, budget }, onClose }: BudgetShee
   async function confirmRemoval() {
     const isConfirmed = await requestConfirmation({
       title: 'Remove budget?',
-      message: `There will be no limit and no alerts ${periodText}.`,
+      message: `There will be no limit or alerts for ${periodText}.`,
       confirmLabel: 'Remove',
     });
     if (isConfirmed) removeMutation.runMutation({ ...budget, month, scope, limitCents: 0 });
@@ -92,7 +91,7 @@ export function BudgetSheet({ overview: { month, budget }, onClose }: BudgetShee
         placeholder="0"
         prefix={currency}
       />
-      <FormHint text={`Your limit ${periodText}`} />
+      <FormHint text={`Your limit for ${periodText}`} />
       {!isFinishedMonth && (
         <SegmentedControl
           label="Applies to"

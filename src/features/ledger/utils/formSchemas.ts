@@ -9,6 +9,8 @@ import { FREQUENCIES } from './recurrence';
 
 export const MAX_NOTE_LENGTH = 100;
 
+const TWO_GROUPS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
 /** Formats the initial text of an amount field. It has no group separators, so it is easy to edit. */
 export function formatAmountInput(amountCents: number, region: Region): string {
   return formatMoney(amountCents, '', { ...region, groupSeparator: '' });
@@ -50,10 +52,19 @@ export function createExpenseSchema(region: Region) {
 export type ExpenseFormValues = z.input<ReturnType<typeof createExpenseSchema>>;
 export type ExpenseInput = z.output<ReturnType<typeof createExpenseSchema>>;
 
+/** A limit is usually a round number, so "1,000" is a thousand where `region` groups with a comma. */
+function removeGroupSeparator(text: string, { groupSeparator }: Region): string {
+  return TWO_GROUPS_PATTERN.test(text) ? text.replace(groupSeparator, '') : text;
+}
+
 export function createBudgetSchema(region: Region) {
   return z
     .object({
-      limit: createAmountSchema(region),
+      limit: z
+        .string()
+        .trim()
+        .transform(text => removeGroupSeparator(text, region))
+        .pipe(createAmountSchema(region)),
       alertPercent: createNumberSchema({
         minimum: 50,
         maximum: 100,

@@ -16,6 +16,7 @@ describe('createExpenseSchema', () => {
     ['0.00', 'Enter an amount above 0'],
     ['ten', 'Enter a number, like 12.50'],
     ['12,345', 'Max 2 decimals'],
+    ['12.345', 'Max 2 decimals'],
     ['10000000', 'Max 9,999,999.99'],
   ])('rejects the amount "%s" with "%s"', (amount, message) => {
     expect(schema.safeParse({ ...values, amount }).error?.issues).toMatchObject([{ message }]);
@@ -37,14 +38,33 @@ describe('createExpenseSchema', () => {
 });
 
 describe('createBudgetSchema', () => {
-  const schema = createBudgetSchema(US_REGION);
+  const values = { limit: '1', alertPercent: '80', scope: 'month' };
 
-  test('accepts a limit of 0', () => {
-    expect(schema.parse({ limit: '0', alertPercent: '80', scope: 'month' }).limitCents).toBe(0);
+  test.each([
+    { limit: '0', region: US_REGION, expectedCents: 0 },
+    { limit: '1,000', region: US_REGION, expectedCents: 100_000 },
+    { limit: '1,50', region: US_REGION, expectedCents: 150 },
+    { limit: '1,000.50', region: US_REGION, expectedCents: 100_050 },
+    { limit: '12.500', region: GERMAN_REGION, expectedCents: 1_250_000 },
+  ])(
+    'converts $limit in $region.countryCode to $expectedCents cents',
+    ({ limit, region, expectedCents }) => {
+      expect(createBudgetSchema(region).parse({ ...values, limit }).limitCents).toBe(expectedCents);
+    },
+  );
+
+  test.each([
+    { limit: '1.000', region: US_REGION },
+    { limit: '0,500', region: US_REGION },
+    { limit: '1,000', region: GERMAN_REGION },
+  ])('rejects the three decimals of $limit in $region.countryCode', ({ limit, region }) => {
+    const { error } = createBudgetSchema(region).safeParse({ ...values, limit });
+
+    expect(error?.issues).toMatchObject([{ message: 'Max 2 decimals' }]);
   });
 
   test.each(['49', '101', ''])('rejects an alertPercent of "%s"', alertPercent => {
-    const { error } = schema.safeParse({ limit: '1', alertPercent, scope: 'month' });
+    const { error } = createBudgetSchema(US_REGION).safeParse({ ...values, alertPercent });
 
     expect(error?.issues).toMatchObject([{ message: 'Enter 50 to 100' }]);
   });
