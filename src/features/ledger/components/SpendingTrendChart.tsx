@@ -19,21 +19,23 @@ interface SpendingTrendChartProps {
 export function SpendingTrendChart({ trend, selectedMonth, onSelect }: SpendingTrendChartProps) {
   const formatMoney = useMoneyFormatter();
   const { currentMonth } = useLedgerView();
-  const averageText =
-    trend.totalCents > 0
-      ? `${formatMoney(trend.averageCents)} in an average month`
-      : 'No expenses in these months';
+  const fallbackCaption =
+    trend.totalCents > 0 ? 'So far this month' : 'No expenses in these months';
+  const caption =
+    trend.averageCents === null
+      ? fallbackCaption
+      : `${formatMoney(trend.averageCents)} in an average month`;
 
   return (
     <View style={styles.container}>
       <View>
         <FittedText text={formatMoney(trend.totalCents)} variant="title" align="center" />
         <ThemedText variant="secondary" color="secondaryText" align="center">
-          {averageText}
+          {caption}
         </ThemedText>
       </View>
       <BarChart
-        summary={`Spending over twelve months. ${averageText}`}
+        summary={`Spending over twelve months. ${caption}`}
         height={110}
         bars={trend.monthlyTotals.map(({ month, totalCents }) => ({
           key: month,

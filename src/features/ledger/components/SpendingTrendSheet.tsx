@@ -46,7 +46,7 @@ export function SpendingTrendSheet({ onClose }: { onClose: () => void }) {
           <>
             <PeriodSwitcher
               periodName="year"
-              hasNext={trend.endMonth < currentMonth}
+              hasNext={shiftMonth(targetMonth, TREND_MONTH_COUNT) <= currentMonth}
               onShift={yearOffset =>
                 setTargetMonth(shiftMonth(targetMonth, yearOffset * TREND_MONTH_COUNT))
               }

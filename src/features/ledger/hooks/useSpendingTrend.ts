@@ -10,8 +10,8 @@ export function useSpendingTrend(month: LocalMonth, currentMonth: LocalMonth) {
   const ageMonths = differenceInCalendarMonths(parseISO(currentMonth), parseISO(month));
   const endMonth = shiftMonth(month, ageMonths % TREND_MONTH_COUNT);
   return useDatabaseQuery(
-    ['spendingTrend', endMonth],
-    database => readSpendingTrend(database, endMonth),
+    ['spendingTrend', endMonth, currentMonth],
+    database => readSpendingTrend(database, endMonth, currentMonth),
     { keepsPreviousData: true },
   );
 }

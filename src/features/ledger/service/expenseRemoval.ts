@@ -2,6 +2,7 @@ import type { SqlExecutor } from '../../../services/Database';
 import type { Services } from '../../../services/Services';
 import { toLocalMonth } from '../../../utils/dates';
 import type { BudgetAlert, Category, Expense } from '../types';
+import { isHigherAlertLevel } from '../utils/budgetAlertRules';
 import { findCategoryByName } from '../utils/categoryRules';
 import { readBudgetAlert, upsertBudgetAlert } from './budgetRepository';
 import { insertCategory, listCategories, readCategory } from './categoryRepository';
@@ -50,7 +51,10 @@ export async function restoreExpense(
     const recurringExpenseId = recurringExpense?.id ?? null;
     await reinsertExpense(transaction, { ...expense, categoryId, recurringExpenseId });
     // With the earlier level restored, the re-evaluation finds no rise and raises no second alert.
-    await upsertBudgetAlert(transaction, month, alert);
+    const currentAlert = await readBudgetAlert(transaction, month);
+    if (isHigherAlertLevel(alert.alertedLevel, currentAlert.alertedLevel)) {
+      await upsertBudgetAlert(transaction, month, alert);
+    }
     return { changedMonths: [month] };
   });
 }

@@ -6,20 +6,30 @@ import { listMonthlyTotals } from './spendingRepository';
 
 export const TREND_MONTH_COUNT = 12;
 
-/** Reads the twelve months that end with `endMonth`. The average is over those that have expenses. */
-export async function readSpendingTrend(executor: SqlExecutor, endMonth: LocalMonth) {
+/**
+ * Reads the twelve months that end with `endMonth`. `averageCents` covers the finished months that
+ * have expenses, and is `null` if there are none.
+ */
+export async function readSpendingTrend(
+  executor: SqlExecutor,
+  endMonth: LocalMonth,
+  currentMonth: LocalMonth,
+) {
   const startMonth = shiftMonth(endMonth, 1 - TREND_MONTH_COUNT);
   const rows = await listMonthlyTotals(executor, {
     startDate: getMonthRange(startMonth).startDate,
     endDate: getMonthRange(endMonth).endDate,
   });
-  const totalCents = sumNumbers(rows.map(row => row.totalCents));
+  const finishedTotals = rows.filter(row => row.month < currentMonth).map(row => row.totalCents);
 
   return {
     startMonth,
     endMonth,
-    totalCents,
-    averageCents: Math.round(totalCents / Math.max(1, rows.length)),
+    totalCents: sumNumbers(rows.map(row => row.totalCents)),
+    averageCents:
+      finishedTotals.length > 0
+        ? Math.round(sumNumbers(finishedTotals) / finishedTotals.length)
+        : null,
     monthlyTotals: Array.from({ length: TREND_MONTH_COUNT }, (_, monthOffset) => {
       const month = shiftMonth(startMonth, monthOffset);
       return rows.find(row => row.month === month) ?? { month, totalCents: 0 };

@@ -67,6 +67,17 @@ describe('restoreExpense', () => {
     expect(listAlertTitles(services)).toEqual(['Budget warning']);
   });
 
+  test('does not repeat an alert that was raised after the removal', async () => {
+    await createBudget(services, 100_000);
+    const expense = await createExpense(services, { amountCents: 1_000 });
+    const snapshot = await removeExpense(services, expense.id);
+    await createExpense(services, { amountCents: 85_000 });
+
+    await restoreExpense(services, snapshot);
+
+    expect(listAlertTitles(services)).toEqual(['Budget warning']);
+  });
+
   test('restores a deleted category as archived', async () => {
     const expense = await createExpense(services, { categoryName: 'Kids' });
     const snapshot = await removeExpense(services, expense.id);
@@ -117,11 +128,21 @@ describe('totals', () => {
     ]);
   });
 
-  test('averages the trend over the months that have expenses', async () => {
-    expect(await readSpendingTrend(services.database, '2027-01')).toMatchObject({
-      startMonth: '2026-02',
-      totalCents: 2_100,
-      averageCents: 700,
-    });
+  test('sums the twelve months of the trend', async () => {
+    const trend = await readSpendingTrend(services.database, '2027-01', '2027-01');
+
+    expect(trend).toMatchObject({ startMonth: '2026-02', totalCents: 2_100 });
+  });
+
+  test('averages the trend over the finished months that have expenses', async () => {
+    const trend = await readSpendingTrend(services.database, '2027-01', '2027-01');
+
+    expect(trend.averageCents).toBe(750);
+  });
+
+  test('has no average before the first month with expenses is finished', async () => {
+    const trend = await readSpendingTrend(services.database, '2026-11', '2026-11');
+
+    expect(trend.averageCents).toBeNull();
   });
 });
