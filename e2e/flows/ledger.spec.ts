@@ -16,7 +16,7 @@ test('an expense takes three taps, and its budget warning survives a reload', as
   await openApp({ scenario: 'empty' });
   await openTab(page, 'Ledger');
   await pressButton(page, 'Budget');
-  await enterText(page, 'Monthly limit', '1000');
+  await enterText(page, 'Monthly limit', '1,000');
   await pressButton(page, 'Save');
 
   await pressButton(page, 'Add expense');
@@ -41,6 +41,19 @@ test('tapping a pie slice filters the list', async ({ page, openApp }) => {
 
   await expect(page.getByRole('button', { name: 'Remove filter: Housing' })).toBeVisible();
   await expect(page.getByRole('button', { name: /, Food, / })).toHaveCount(0);
+});
+
+test('a new alert scrolls its banner into view', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample', notificationPermission: 'denied' });
+  await openTab(page, 'Ledger');
+  await page.getByRole('button', { name: 'Add expense' }).waitFor();
+  await scrollToEnd(page);
+
+  await pressButton(page, 'Add expense');
+  await enterText(page, 'Amount', '5000');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText("You're over January's budget")).toBeInViewport();
 });
 
 test('scrolling loads a long month down to its first day', async ({ page, openApp }) => {

@@ -106,6 +106,20 @@ for (const [scenario, state] of [
   });
 }
 
+test('a rejected category name, and a deletion', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await openTab(page, 'Ledger');
+  await pressButton(page, 'Categories');
+  await captureSheet(page, 'Add category', 'ledger-category-new');
+
+  await pressButton(page, 'Kids');
+  await enterText(page, 'Name', 'food');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'ledger-category-invalid');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'ledger-category-delete-dialog');
+});
+
 test('a search without matches', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty' });
   await openTab(page, 'Ledger');

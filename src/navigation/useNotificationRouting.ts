@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { showCurrentLedgerMonth } from '../features/ledger/store/ledgerViewStore';
 import { useServices } from '../hooks/useServices';
 import type { NotificationTopic } from '../services/Notifications';
 import type { TabRoutes } from '../types/routes';
@@ -19,6 +20,7 @@ export function useNotificationRouting(): void {
     () =>
       notifications.subscribeToPresses(topic => {
         navigation.navigate('Tabs', { screen: TAB_NAMES_BY_TOPIC[topic] }, { pop: true });
+        if (topic === 'budget') showCurrentLedgerMonth();
         if (topic === 'workout') navigation.navigate('LiveWorkout');
       }),
     [navigation, notifications],

@@ -7,8 +7,10 @@ import {
   openTab,
   pressButton,
   pressControl,
+  runDeviceEvent,
 } from '../../../../dev/testing/userActions';
 import { SEARCH_DEBOUNCE_MS } from '../hooks/useDebouncedSearchText';
+import { removeExpense } from '../service/expenseRemoval';
 import { launchLedger, startExpense } from './ledgerActions';
 import { createBudget, createExpense, createLedgerServices } from './ledgerFixtures';
 
@@ -43,6 +45,22 @@ describe('an empty month', () => {
     expect(screen.getByText('No expenses this month')).toBeOnTheScreen();
     expect(screen.queryByText('Import from a CSV file')).toBeNull();
   });
+
+  test('omits the CSV import after the only expense is deleted', async () => {
+    await removeExpense(services, (await createExpense(services)).id);
+    await launchLedger(services);
+
+    expect(screen.getByText('No expenses this month')).toBeOnTheScreen();
+    expect(screen.queryByText('Import from a CSV file')).toBeNull();
+  });
+
+  test('shows all that remains as the amount for its last day', async () => {
+    jest.setSystemTime(new Date('2027-01-31T09:00:00'));
+    await createBudget(services, 100_000);
+    await launchLedger(services);
+
+    expect(screen.getByText('$1,000.00 for today')).toBeOnTheScreen();
+  });
 });
 
 describe('a ledger with history', () => {
@@ -68,6 +86,21 @@ describe('a ledger with history', () => {
     await pressButton('Remove filter: Transport');
 
     expect(screen.getByText('Cafe latte')).toBeOnTheScreen();
+  });
+
+  test('says that no expense matches the bar of a day without spending', async () => {
+    await pressButton('19 January: $0.00');
+
+    expect(screen.getByText('No matching expenses')).toBeOnTheScreen();
+  });
+
+  test('returns to the current month for a pressed budget notification', async () => {
+    await pressButton('Previous month');
+    await openTab('Steps');
+
+    await runDeviceEvent(() => services.notifications.pressNotification('budget'));
+
+    expect(screen.getByRole('button', { name: 'January 2027' })).toBeOnTheScreen();
   });
 
   test('jumps to a month from the twelve-month chart', async () => {
@@ -127,6 +160,18 @@ describe('a recurring expense', () => {
     await pressButton('Back');
 
     expect(screen.getByText('$100.00 a day for 11 days')).toBeOnTheScreen();
+  });
+
+  test('stays monthly after "Save & add another" in the recurring list', async () => {
+    await createExpense(services, { frequency: 'weekly' });
+    await launchLedger(services);
+    await pressButton('Recurring expenses');
+    await pressButton('Add a recurring expense');
+    await enterText('Amount', '9.99');
+
+    await pressButton('Save & add another');
+
+    expect(screen.getByRole('button', { name: 'Repeat: monthly' })).toBeOnTheScreen();
   });
 
   test('can be added from the recurring list', async () => {

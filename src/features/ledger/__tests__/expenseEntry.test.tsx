@@ -103,6 +103,28 @@ test('shows an edited amount in the list', async () => {
   expect(screen.getByRole('button', { name: 'Lunch, Food, $11.50' })).toBeOnTheScreen();
 });
 
+test('wraps a long note in the edit form', async () => {
+  await createExpense(services, { note: 'Birthday presents for the twins, with wrapping paper' });
+  await launchLedger(services);
+
+  await pressButton(/^Birthday/);
+
+  expect(screen.getByLabelText('Note')).toHaveProp('multiline', true);
+});
+
+test('saves an unchanged date that is later than today', async () => {
+  await createExpense(services, { note: 'Lunch', date: '2027-01-22' });
+  await launchLedger(services);
+  await pressButton(/^Lunch/);
+
+  await enterText('Amount', '12');
+  await pressButton('Save');
+
+  expect(await listStoredExpenses(services)).toMatchObject([
+    { amountCents: 1_200, date: '2027-01-22' },
+  ]);
+});
+
 test('keeps the archived category of an edited expense selectable', async () => {
   await createExpense(services, { note: 'Lunch', categoryName: 'Food' });
   await removeCategory(services, await getCategory(services, 'Food'));

@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '../../../constants/spacing';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useTheme } from '../../../hooks/useTheme';
-import { pluralizeNoun } from '../../../utils/text';
+import { formatDayCount } from '../../../utils/text';
 import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
 import type { LedgerOverview } from '../service/readLedgerOverview';
 import { calculateAlertLevel } from '../utils/budgetAlertRules';
@@ -23,8 +23,8 @@ function LabeledAmount({ amountCents, label }: { amountCents: number; label: str
   );
 }
 
-function formatDayCount(dayCount: number): string {
-  return `${dayCount} ${pluralizeNoun(dayCount, 'day')}`;
+function formatAllowanceLabel(remainingDayCount: number): string {
+  return remainingDayCount === 1 ? 'for today' : `a day for ${formatDayCount(remainingDayCount)}`;
 }
 
 /** The budget bar with its marker for today, and what is left. The budget must have a limit. */
@@ -64,7 +64,7 @@ export function BudgetProgress({ overview }: { overview: LedgerOverview }) {
         {pace && !isOver && (
           <LabeledAmount
             amountCents={pace.dailyAllowanceCents}
-            label={`a day for ${formatDayCount(pace.remainingDayCount)}`}
+            label={formatAllowanceLabel(pace.remainingDayCount)}
           />
         )}
         {upcomingCents > 0 && (

@@ -32,7 +32,7 @@ export function CategoryPie({ overview }: { overview: LedgerOverview }) {
         value: totalCents,
         color: category.color,
       }))}
-      selectedKey={filter.categoryId}
+      selectedKey={selection?.category.id ?? null}
       onSelect={categoryId => updateFilter({ categoryId })}
     >
       <FittedText

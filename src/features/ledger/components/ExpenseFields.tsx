@@ -18,6 +18,9 @@ import { CategoryPicker } from './CategoryPicker';
 
 const EARLIEST_DATE = '1971-01-01';
 
+/** Lists truncate a long note, so the form is where it can be read in full. */
+const MAX_SINGLE_LINE_NOTE_LENGTH = 36;
+
 interface ExpenseFieldsProps {
   control: ExpenseFormControl;
   /** Archived categories are hidden, except the one that the form started with. */
@@ -43,8 +46,8 @@ export function ExpenseFields({
   const { field: categoryField, formState } = useController({ control, name: 'categoryId' });
   const { field: dateField } = useController({ control, name: 'date' });
 
-  const initialCategoryId = formState.defaultValues?.categoryId;
-  const isNoteInline = !isLargeText && !isNarrow;
+  const { categoryId: initialCategoryId, note: initialNote = '' } = formState.defaultValues ?? {};
+  const isNoteInline = initialNote === '' && !isLargeText && !isNarrow;
   const noteField = (
     <FormTextField
       control={control}
@@ -52,7 +55,9 @@ export function ExpenseFields({
       label="Note"
       isLabelHidden
       placeholder="Add a note"
+      multiline={initialNote.length > MAX_SINGLE_LINE_NOTE_LENGTH}
       returnKeyType="done"
+      submitBehavior="blurAndSubmit"
     />
   );
 

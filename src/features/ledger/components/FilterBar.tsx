@@ -1,15 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import { ThemedText } from '../../../components/ThemedText';
-import { useServices } from '../../../hooks/useServices';
+import { SPACING } from '../../../constants/spacing';
 import { formatDate } from '../../../utils/dateFormats';
-import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
 import { useLedgerView } from '../hooks/useLedgerView';
 import type { LedgerOverview } from '../service/readLedgerOverview';
-import { formatExpenseCount } from '../utils/spendingFormats';
 import { sumSpending } from '../utils/spendingTotals';
+import { MatchSummary } from './MatchSummary';
 
 function FilterChip({ label, onRemove }: { label: string; onRemove: () => void }) {
   return (
@@ -25,33 +23,30 @@ function FilterChip({ label, onRemove }: { label: string; onRemove: () => void }
 
 /** The active filters and the total of what they match. */
 export function FilterBar({ overview }: { overview: LedgerOverview }) {
-  const { region } = useServices();
-  const formatMoney = useMoneyFormatter();
   const { filter, updateFilter } = useLedgerView();
 
   if (!filter.categoryId && !filter.date) return null;
   const category = overview.categories.find(({ id }) => id === filter.categoryId);
-  const { expenseCount, totalCents } = sumSpending(overview.dailySpending, filter);
 
   return (
-    <ChipRow>
-      {filter.categoryId !== null && (
-        <FilterChip
-          label={category?.name ?? 'Deleted category'}
-          onRemove={() => updateFilter({ categoryId: null })}
-        />
-      )}
-      {filter.date !== null && (
-        <FilterChip
-          label={formatDate(filter.date, 'd MMM')}
-          onRemove={() => updateFilter({ date: null })}
-        />
-      )}
-      <ThemedText variant="secondary" color="secondaryText" align="right" style={styles.total}>
-        {`${formatExpenseCount(expenseCount, region)} · ${formatMoney(totalCents)}`}
-      </ThemedText>
-    </ChipRow>
+    <View style={styles.bar}>
+      <MatchSummary {...sumSpending(overview.dailySpending, filter)} />
+      <ChipRow>
+        {filter.categoryId !== null && (
+          <FilterChip
+            label={category?.name ?? 'Deleted category'}
+            onRemove={() => updateFilter({ categoryId: null })}
+          />
+        )}
+        {filter.date !== null && (
+          <FilterChip
+            label={formatDate(filter.date, 'd MMM')}
+            onRemove={() => updateFilter({ date: null })}
+          />
+        )}
+      </ChipRow>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ total: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ bar: { gap: SPACING.xs } });

@@ -31,7 +31,7 @@ export function MonthOverview({ overview }: { overview: LedgerOverview }) {
         </>
       ) : (
         <EmptyMonth
-          offersImport={overview.latestExpenseDate === null}
+          offersImport={overview.latestExpenseDate === null && !overview.hasEnteredExpense}
           onAddExpense={() => openLedgerSheet({ name: 'newExpense' })}
         />
       )}

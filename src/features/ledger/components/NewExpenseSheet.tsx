@@ -62,7 +62,7 @@ export function NewExpenseSheet({
       categoryId: saved.categoryId,
       date: saved.date,
       note: '',
-      frequency: null,
+      frequency: initialFrequency ?? null,
     });
   }
 

@@ -3,20 +3,17 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListGroupItem } from '../../../components/lists/ListGroupItem';
-import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { SPACING } from '../../../constants/spacing';
-import { useServices } from '../../../hooks/useServices';
 import { formatDate } from '../../../utils/dateFormats';
-import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
 import { useExpenseSearch } from '../hooks/useExpenseSearch';
 import type { Category, Expense, ListedExpense } from '../types';
 import { parseSearchTerms } from '../utils/parseSearchTerms';
-import { formatExpenseCount } from '../utils/spendingFormats';
 import { ILLUSTRATION_ICONS } from './categoryIcons';
 import { ExpenseRow } from './ExpenseRow';
+import { MatchSummary } from './MatchSummary';
 
 interface SearchResultsProps {
   searchText: string;
@@ -30,8 +27,6 @@ export const SearchResults = memo(function SearchResults({
   categories,
   onExpensePress,
 }: SearchResultsProps) {
-  const { region } = useServices();
-  const formatMoney = useMoneyFormatter();
   const { query, loadNextPage } = useExpenseSearch(parseSearchTerms(searchText, categories));
   const listRef = useRef<FlashListRef<ListedExpense>>(null);
 
@@ -49,12 +44,8 @@ export const SearchResults = memo(function SearchResults({
           onEndReached={loadNextPage}
           ListHeaderComponent={
             total.expenseCount > 0 ? (
-              <View aria-live="polite" style={styles.total}>
-                <SectionTitle
-                  size="small"
-                  title={formatExpenseCount(total.expenseCount, region)}
-                  detail={`Total ${formatMoney(total.totalCents)}`}
-                />
+              <View style={styles.total}>
+                <MatchSummary {...total} />
               </View>
             ) : null
           }

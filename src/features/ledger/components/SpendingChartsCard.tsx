@@ -29,8 +29,8 @@ export function SpendingChartsCard({ overview, onLegendPress }: SpendingChartsCa
 
 const styles = StyleSheet.create({
   // The gap holds the tooltip of a selected bar.
-  card: { gap: SPACING.xl, paddingBottom: SPACING.md },
-  largeTextCard: { gap: SPACING.xxl },
+  card: { gap: 30, paddingBottom: SPACING.md },
+  largeTextCard: { gap: 36 },
   // The legend moves under the pie when its longest row does not fit beside it.
   pieRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.lg },
   bars: { paddingHorizontal: SPACING.xs },

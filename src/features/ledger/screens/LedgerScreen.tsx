@@ -11,6 +11,7 @@ import { LedgerSheetHost } from '../components/LedgerSheetHost';
 import { MonthListItem } from '../components/MonthListItem';
 import { MonthOverview } from '../components/MonthOverview';
 import { useLedgerMonth } from '../hooks/useLedgerMonth';
+import { useMonthListRef } from '../hooks/useMonthListRef';
 import { openLedgerSheet } from '../store/ledgerSheetStore';
 
 export function LedgerScreen() {
@@ -18,6 +19,7 @@ export function LedgerScreen() {
   const { query, loadNextPage } = useLedgerMonth();
   // Remains available after a failed reload, so an open form keeps its values.
   const [latestOverview] = query.data ?? [];
+  const listRef = useMonthListRef(latestOverview);
 
   const headerActions = (
     <>
@@ -44,6 +46,7 @@ export function LedgerScreen() {
         {([overview, expenses]) => (
           <>
             <ScreenList
+              ref={listRef}
               data={expenses}
               keyExtractor={expense => expense.id}
               hasFloatingButton={overview.expenseCount > 0}

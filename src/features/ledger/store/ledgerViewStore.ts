@@ -13,3 +13,7 @@ export const useLedgerViewStore = createUiStore<LedgerViewState>(() => ({
   selectedMonth: null,
   monthFilter: null,
 }));
+
+export function showCurrentLedgerMonth(): void {
+  useLedgerViewStore.setState({ selectedMonth: null, monthFilter: null });
+}
