@@ -48,6 +48,7 @@ export function ExpenseFields({
 
   const { categoryId: initialCategoryId, note: initialNote = '' } = formState.defaultValues ?? {};
   const isNoteInline = initialNote === '' && !isLargeText && !isNarrow;
+  const isNoteLong = initialNote.length > MAX_SINGLE_LINE_NOTE_LENGTH;
   const noteField = (
     <FormTextField
       control={control}
@@ -55,7 +56,8 @@ export function ExpenseFields({
       label="Note"
       isLabelHidden
       placeholder="Add a note"
-      multiline={initialNote.length > MAX_SINGLE_LINE_NOTE_LENGTH}
+      multiline={isNoteLong}
+      numberOfLines={isNoteLong ? 3 : 1}
       returnKeyType="done"
       submitBehavior="blurAndSubmit"
     />

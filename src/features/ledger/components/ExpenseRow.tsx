@@ -5,10 +5,11 @@ import type { CategoryColumns, ExpenseDetails } from '../types';
 import { CategoryBadge } from './CategoryBadge';
 
 /** On a narrow screen, a longer amount leaves too little width for both the badge and the note. */
-const MAX_SHORT_AMOUNT_LENGTH = 11;
+const MAX_SHORT_AMOUNT_LENGTH = 9;
 
 interface ExpenseRowProps {
-  expense: ExpenseDetails & CategoryColumns;
+  /** One expense, or the sum of a category's expenses. */
+  expense: Pick<ExpenseDetails, 'amountCents' | 'note'> & CategoryColumns;
   /** Follows the category in the subtitle. */
   detail?: string;
   /** Shown under the amount. */

@@ -27,10 +27,12 @@ export function FilterBar({ overview }: { overview: LedgerOverview }) {
 
   if (!filter.categoryId && !filter.date) return null;
   const category = overview.categories.find(({ id }) => id === filter.categoryId);
+  const total = sumSpending(overview.dailySpending, filter);
+  const isTotalInDayTitle = filter.date !== null && total.expenseCount > 0;
 
   return (
     <View style={styles.bar}>
-      <MatchSummary {...sumSpending(overview.dailySpending, filter)} />
+      {!isTotalInDayTitle && <MatchSummary {...total} />}
       <ChipRow>
         {filter.categoryId !== null && (
           <FilterChip

@@ -15,5 +15,5 @@ export function ScheduleHint({ schedule }: { schedule: Schedule }) {
       ? `This also adds ${formatExpenseCount(dueCount, region)} already due`
       : `Next on ${formatDayAndMonth(schedule.nextDueDate, today)}`;
   const recurrenceText = describeRecurrence(schedule.frequency, schedule.anchorDate);
-  return <FormHint text={`${recurrenceText}. ${effectText}.`} />;
+  return <FormHint text={`${recurrenceText}.\n${effectText}.`} />;
 }

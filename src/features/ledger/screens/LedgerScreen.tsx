@@ -7,6 +7,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { TabHeader } from '../../../components/screen/TabHeader';
 import { QueryContent } from '../../../components/states/QueryContent';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { LedgerSheetHost } from '../components/LedgerSheetHost';
 import { MonthListItem } from '../components/MonthListItem';
 import { MonthOverview } from '../components/MonthOverview';
@@ -16,10 +17,14 @@ import { openLedgerSheet } from '../store/ledgerSheetStore';
 
 export function LedgerScreen() {
   const navigation = useNavigation();
+  const { isShort, isLargeText } = useResponsiveLayout();
   const { query, loadNextPage } = useLedgerMonth();
   // Remains available after a failed reload, so an open form keeps its values.
   const [latestOverview] = query.data ?? [];
   const listRef = useMonthListRef(latestOverview);
+  const isEmptyMonth = latestOverview?.expenseCount === 0;
+  // On a short screen or with large text, the empty state's own button is outside the viewport.
+  const hasFloatingButton = !isEmptyMonth || isShort || isLargeText;
 
   const headerActions = (
     <>
@@ -49,7 +54,7 @@ export function LedgerScreen() {
               ref={listRef}
               data={expenses}
               keyExtractor={expense => expense.id}
-              hasFloatingButton={overview.expenseCount > 0}
+              hasFloatingButton={hasFloatingButton}
               onEndReached={loadNextPage}
               ListHeaderComponent={<MonthOverview overview={overview} />}
               renderItem={({ item: expense, index }) => (
@@ -60,9 +65,9 @@ export function LedgerScreen() {
                 />
               )}
             />
-            {overview.expenseCount > 0 && (
+            {hasFloatingButton && (
               <FloatingAddButton
-                label="Add expense"
+                label={isEmptyMonth ? 'Add first expense' : 'Add expense'}
                 onPress={() => openLedgerSheet({ name: 'newExpense' })}
               />
             )}
