@@ -9,6 +9,8 @@ declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 /** The start of a UTF-16 or UTF-32 object as UTF-8 decodes it: `{` with NUL characters around it. */
 const WIDE_ENCODING_PATTERN = /^[\uFFFD\0]{0,7}\{\0/;
 const ZIP_SIGNATURE = 'PK';
+/** An earlier time has a four-digit year in every time zone. */
+const MAX_EXPORT_TIME_MS = Date.UTC(9999, 0);
 
 const appSchema = z.object({ app: z.literal(APP_NAME) });
 const versionSchema = z.object({ formatVersion: z.number().int().positive() });
@@ -18,7 +20,7 @@ const bodySchema = z.object({
   exportedAt: z
     .string()
     .datetime({ offset: true })
-    .refine(text => !Number.isNaN(Date.parse(text))),
+    .refine(text => Date.parse(text) >= 0 && Date.parse(text) < MAX_EXPORT_TIME_MS),
   tables: z
     .object(Object.fromEntries(EXPORTED_TABLE_NAMES.map(name => [name, z.custom(Array.isArray)])))
     .strict(),

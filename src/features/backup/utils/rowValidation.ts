@@ -1,12 +1,15 @@
 import type { TableColumn, TableRow } from '../types';
+import { isValidColumnText } from './isValidColumnText';
 import { InvalidRowError, type RowErrorCode, type RowLocation } from './restoreErrors';
 
 /** A STRICT table would convert "12" to 12 and 12 to "12" instead of rejecting them. */
-const TYPE_GUARDS: Record<TableColumn['type'], (value: unknown) => boolean> = {
+const VALUE_VALIDATORS: Record<
+  TableColumn['type'],
+  (value: unknown, columnName: string) => boolean
+> = {
   INTEGER: Number.isSafeInteger,
   REAL: Number.isFinite,
-  // SQLite's length() and GLOB stop at a NUL character, so no CHECK would see the text after it.
-  TEXT: value => typeof value === 'string' && !value.includes('\0'),
+  TEXT: (value, columnName) => typeof value === 'string' && isValidColumnText(value, columnName),
 };
 
 /** The phone's driver reports no error codes, so SQLite's messages identify the violation. */
@@ -14,7 +17,7 @@ const VIOLATION_PATTERNS: readonly (readonly [RowErrorCode, RegExp])[] = [
   ['broken-reference', /FOREIGN KEY constraint failed/],
   ['duplicate', /UNIQUE constraint failed/],
   ['missing-value', /NOT NULL constraint failed/],
-  ['invalid-value', /CHECK constraint failed|malformed JSON|non-deterministic use of/],
+  ['invalid-value', /CHECK constraint failed|non-deterministic use of/],
 ];
 
 /**
@@ -33,7 +36,7 @@ export function parseRow(
   const row: TableRow = {};
   for (const { name, type } of columns) {
     const columnValue = (value as Partial<TableRow>)[name] ?? null;
-    if (columnValue !== null && !TYPE_GUARDS[type](columnValue)) {
+    if (columnValue !== null && !VALUE_VALIDATORS[type](columnValue, name)) {
       throw new InvalidRowError('invalid-value', location, name);
     }
     row[name] = columnValue;

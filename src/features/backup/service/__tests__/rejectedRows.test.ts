@@ -27,6 +27,7 @@ it.each([
   [{ date: undefined }, 'Expense 2 has no “date”.'],
   [{ date: '18/01/2027' }, "Expense 2 has a value for “date” that isn't allowed."],
   [{ date: '2027-02-30' }, "Expense 2 has a value for “date” that isn't allowed."],
+  [{ date: '-0001-01-18' }, "Expense 2 has a value for “date” that isn't allowed."],
   [{ date: 'now' }, "Expense 2 isn't valid."],
   [{ amountCents: -1 }, "Expense 2 has a value for “amountCents” that isn't allowed."],
   [{ amountCents: 24.5 }, "Expense 2 has a value for “amountCents” that isn't allowed."],
@@ -70,6 +71,11 @@ it.each([
     "Its “exportedAt” section is missing or isn't valid.",
   ],
   [
+    'an exportedAt whose UTC year is negative',
+    { ...SAMPLE_EXPORT, exportedAt: '0000-01-01T00:00:00+14:00' },
+    "Its “exportedAt” section is missing or isn't valid.",
+  ],
+  [
     'a formatVersion that is text',
     { ...SAMPLE_EXPORT, formatVersion: '1' },
     "Its “formatVersion” section is missing or isn't valid.",
@@ -78,10 +84,10 @@ it.each([
   expect(await getRejectionMessage(json)).toBe(expectedMessage);
 });
 
-it('rejects a column whose text must be JSON but is not', async () => {
-  const json = changeRow('clothingItems', 1, { seasons: 'summer' });
-
-  expect(await getRejectionMessage(json)).toMatch(/^Clothing item 2 /);
+it.each(['summer', '["fall"]', '[]'])('rejects the seasons %s', async seasons => {
+  expect(await getRejectionMessage(changeRow('clothingItems', 1, { seasons }))).toBe(
+    "Clothing item 2 has a value for “seasons” that isn't allowed.",
+  );
 });
 
 it('locates an invalid row beyond the first batch', async () => {
