@@ -28,7 +28,7 @@ export function ReadingList({ readings, onEdit, onEndReached }: ReadingListProps
     <ScreenList
       data={readings}
       keyExtractor={reading => reading.id}
-      ListHeaderComponent={TemperatureChartCard}
+      ListHeaderComponent={<TemperatureChartCard readings={readings} />}
       onEndReached={onEndReached}
       renderItem={({ item: reading, index }) => {
         const month = toLocalMonth(toLocalDate(new Date(reading.takenAt)));

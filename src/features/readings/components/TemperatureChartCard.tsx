@@ -6,19 +6,22 @@ import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
 import { useTemperatureChart } from '../hooks/useTemperatureChart';
+import type { Reading } from '../types';
 import { FEVER_THRESHOLD_C } from '../utils/feverRules';
 import { formatTemperature } from '../utils/readingFormats';
-import { formatPointRange } from '../utils/temperatureChart';
+import { formatPointRange, getInitialDayCount } from '../utils/temperatureChart';
 
 export const CHART_CARD_HEIGHT = 330;
 
 const PERIOD_OPTIONS = ['3', '7', '30'].map(value => ({ value, label: `${value} days` }));
 
-export function TemperatureChartCard() {
+export function TemperatureChartCard({ readings }: { readings: readonly Reading[] }) {
   const { region } = useServices();
-  const [dayCount, setDayCount] = useState(7);
+  const today = useCurrentDate();
+  const [dayCount, setDayCount] = useState(() => getInitialDayCount(readings, today));
   const query = useTemperatureChart(dayCount);
 
   return (

@@ -1,15 +1,21 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { AxisLabel, ChartPoint } from '../../../components/charts/lineChartGeometry';
 import type { Region } from '../../../services/Region';
-import type { DateRange } from '../../../types/calendar';
+import type { DateRange, LocalDate } from '../../../types/calendar';
 import { formatDate } from '../../../utils/dateFormats';
-import { listDates, shiftDate } from '../../../utils/dates';
+import { countDaysBetween, listDates, shiftDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numberFormats';
 import type { Reading } from '../types';
 import { formatReadingTime, formatTemperature } from './readingFormats';
 
 const MAX_DAILY_LABEL_COUNT = 7;
 const SPARSE_LABEL_INTERVAL_DAYS = 9;
+
+/** Returns 7, or 30 if the last 7 days have no temperature. `readings` is newest first. */
+export function getInitialDayCount(readings: readonly Reading[], today: LocalDate): number {
+  const latestDate = readings.find(reading => reading.tempC !== null)?.date;
+  return latestDate && countDaysBetween(latestDate, today) < 7 ? 7 : 30;
+}
 
 /** Returns the temperatures of `range`, which ends today, oldest first. `readings` is newest first. */
 export function createTemperaturePoints(

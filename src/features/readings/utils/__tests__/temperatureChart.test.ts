@@ -1,6 +1,11 @@
 import { US_REGION } from '../../../../../dev/testing/regions';
 import { createReading } from '../../__tests__/createReading';
-import { createDateLabels, createTemperaturePoints, formatPointRange } from '../temperatureChart';
+import {
+  createDateLabels,
+  createTemperaturePoints,
+  formatPointRange,
+  getInitialDayCount,
+} from '../temperatureChart';
 
 const TWO_DAY_RANGE = { startDate: '2027-01-20', endDate: '2027-01-21' };
 
@@ -49,5 +54,17 @@ describe('formatPointRange', () => {
     const points = values.map(value => ({ value }));
 
     expect(formatPointRange(points, US_REGION)).toBe(expectedText);
+  });
+});
+
+describe('getInitialDayCount', () => {
+  it.each([
+    ['2027-01-15T08:00', 36.6, 7],
+    ['2027-01-14T08:00', 36.6, 30],
+    ['2027-01-21T08:00', null, 30],
+  ])('for a reading at %s with tempC %p, returns %d', (time, tempC, expectedDayCount) => {
+    const readings = [createReading(time, { tempC, feeling: 'ok' })];
+
+    expect(getInitialDayCount(readings, '2027-01-21')).toBe(expectedDayCount);
   });
 });
