@@ -13,10 +13,9 @@ import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useBackupStatus } from '../hooks/useBackupStatus';
 import { useFileExports } from '../hooks/useFileExports';
 import { formatBackupDate } from '../utils/formatBackupDate';
-import { DeleteAllRow } from './DeleteAllRow';
 import { ProgressDialog } from './ProgressDialog';
 
-/** The part of Settings that exports, backs up, restores and deletes. */
+/** The part of Settings that exports, backs up and restores. */
 export function YourDataSection() {
   const navigation = useNavigation();
   const today = useCurrentDate();
@@ -49,12 +48,9 @@ export function YourDataSection() {
       <ThemedText variant="secondary" color="secondaryText" style={styles.footnote}>
         Your phone's own backup leaves Cloverpace out, so back up here before you switch phones.
       </ThemedText>
-      <DeleteAllRow />
       {progress && <ProgressDialog {...progress} />}
     </TitledSection>
   );
 }
 
-const styles = StyleSheet.create({
-  footnote: { paddingHorizontal: SPACING.xxs, paddingBottom: SPACING.sm },
-});
+const styles = StyleSheet.create({ footnote: { paddingHorizontal: SPACING.xxs } });

@@ -2,6 +2,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { StackHeader } from '../../../components/screen/StackHeader';
 import { ThemedText } from '../../../components/ThemedText';
+import { DeleteAllRow } from '../../backup/components/DeleteAllRow';
 import { YourDataSection } from '../../backup/components/YourDataSection';
 import { LedgerDataSection } from '../../csv/components/LedgerDataSection';
 import { BodySection } from '../components/BodySection';
@@ -17,9 +18,10 @@ export function SettingsScreen() {
         <BodySection />
         <ThemeSection />
         <RegionSection />
-        <GeneralSection />
-        <LedgerDataSection />
         <YourDataSection />
+        <LedgerDataSection />
+        <GeneralSection />
+        <DeleteAllRow />
         <ThemedText variant="caption" color="secondaryText" align="center">
           Cloverpace {APP_VERSION} · Everything stays on this phone
         </ThemedText>
