@@ -11,10 +11,18 @@ const DAY_MS = 86_400_000;
 test('Your data, a backup and Delete all', async ({ page, openApp }) => {
   await openApp({ scenario: 'sample' });
   await pressButton(page, 'Settings');
-  await scrollToEnd(page);
+  await page.getByText(/^Your phone's own backup/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'backup-settings-never');
   await downloadSharedFile(page, /^Back up with photos/);
   await captureScreen(page, 'backup-settings-shared');
+
+  await page.evaluate(() => {
+    window.previewServices.fileSystem.getFileSizeBytes = async () => 100_000_001;
+  });
+  await pressButton(page, 'Export all data');
+  await expect(page.getByText('Too large to restore')).toBeVisible();
+  await captureScreen(page, 'backup-settings-oversized');
+  await pressButton(page, 'Cancel');
 
   await page.evaluate(() => (window.previewServices.fileSystem.freeSpaceBytes = 0));
   await pressButton(page, 'Export all data');

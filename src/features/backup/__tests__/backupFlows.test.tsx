@@ -71,6 +71,39 @@ describe('Back up with photos', () => {
   });
 });
 
+describe('a file that is too large to restore', () => {
+  async function createOversizedFile(buttonName: string) {
+    const { fileSharing, fileSystem } = await openSettings();
+    jest.spyOn(fileSystem, 'getFileSizeBytes').mockResolvedValue(4_000_000_001);
+    await pressButton(buttonName);
+    return fileSharing;
+  }
+
+  it('is not shared if the user cancels', async () => {
+    const fileSharing = await createOversizedFile('Export all data');
+
+    await pressButton('Cancel');
+
+    expect(fileSharing.lastSharedFile).toBeNull();
+  });
+
+  it('is shared if the user confirms', async () => {
+    const fileSharing = await createOversizedFile('Export all data');
+
+    await pressButton('Share anyway');
+
+    expect(fileSharing.lastSharedFile?.name).toBe('cloverpace-export-2027-01-21.json');
+  });
+
+  it('does not count as a backup', async () => {
+    await createOversizedFile('Back up with photos, Never');
+
+    await pressButton('Share anyway');
+
+    expect(screen.getByRole('button', { name: 'Back up with photos, Never' })).toBeOnTheScreen();
+  });
+});
+
 describe('the overdue reminder', () => {
   it('makes a backup and then disappears', async () => {
     const { fileSharing } = await launchWithOverdueBackup();

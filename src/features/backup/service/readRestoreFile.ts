@@ -4,10 +4,10 @@ import type { FileSystem } from '../../../services/FileSystem';
 import type { Services } from '../../../services/Services';
 import { logError } from '../../../utils/logError';
 import type { ExportDocument, ExtractedPhotos } from '../types';
-import { MAX_ARCHIVE_BYTES, MAX_JSON_BYTES } from '../utils/exportFormat';
 import { inspectArchive } from '../utils/inspectArchive';
 import { parseExport } from '../utils/parseExport';
 import { InvalidFileError } from '../utils/restoreErrors';
+import { assertSizeWithinLimit, hasArchiveExtension } from './restoreLimits';
 
 interface RestoreFileContents extends ExportDocument {
   extractedPhotos: ExtractedPhotos | null;
@@ -15,11 +15,6 @@ interface RestoreFileContents extends ExportDocument {
 
 function getExtractionDirectory(fileSystem: FileSystem): string {
   return `${fileSystem.cacheDirectory}/extracted-backup`;
-}
-
-function assertSizeWithinLimit(sizeBytes: number, isArchive: boolean): void {
-  if (isArchive && sizeBytes > MAX_ARCHIVE_BYTES) throw new InvalidFileError('archive-too-large');
-  if (!isArchive && sizeBytes > MAX_JSON_BYTES) throw new InvalidFileError('json-too-large');
 }
 
 async function assertFreeSpace(fileSystem: FileSystem, requiredBytes: number): Promise<void> {
@@ -68,7 +63,7 @@ export async function readRestoreFile(
   onProgress: ProgressListener,
 ): Promise<RestoreFileContents> {
   const { archiver, fileSystem } = services;
-  const hasArchiveName = file.name.toLowerCase().endsWith('.zip');
+  const hasArchiveName = hasArchiveExtension(file.name);
   await removeExtractedFiles(fileSystem);
   if (file.sizeBytes !== null) {
     assertSizeWithinLimit(file.sizeBytes, hasArchiveName);
@@ -77,7 +72,9 @@ export async function readRestoreFile(
 
   const path = await file.copyToCache();
   try {
-    assertSizeWithinLimit(await fileSystem.getFileSizeBytes(path), hasArchiveName);
+    const sizeBytes = await fileSystem.getFileSizeBytes(path);
+    if (sizeBytes === 0) throw new InvalidFileError('empty');
+    assertSizeWithinLimit(sizeBytes, hasArchiveName);
     const entries = await archiver.listEntries(path).catch(() => null);
     if (entries) return await readArchive(services, path, entries, onProgress);
     if (hasArchiveName) throw new InvalidFileError('malformed-archive');

@@ -64,10 +64,13 @@ it.each([
   });
 });
 
-it('rejects a truncated .zip file', async () => {
-  await expect(
-    prepareOnEmptyPhone({ name: 'backup.zip', bytes: TRUNCATED_ZIP_BYTES }),
-  ).rejects.toMatchObject({ code: 'malformed-archive' });
+it.each([
+  ['no bytes', new Uint8Array(), 'empty'],
+  ['a truncated ZIP', TRUNCATED_ZIP_BYTES, 'malformed-archive'],
+])('rejects a .zip file that holds %s', async (_title, bytes, expectedCode) => {
+  await expect(prepareOnEmptyPhone({ name: 'backup.zip', bytes })).rejects.toMatchObject({
+    code: expectedCode,
+  });
 });
 
 it('rejects a ZIP whose extraction fails', async () => {
