@@ -35,6 +35,8 @@ export const OTHER_DATA: UserData = {
   photos: { 'dress.jpg': createFakeJpeg(3), 'boots.jpg': createFakeJpeg(4) },
 };
 
+export const EMPTY_TABLES = Object.fromEntries(EXPORTED_TABLE_NAMES.map(name => [name, []]));
+
 export function ignoreProgress(): void {}
 
 /** Returns `SAMPLE_EXPORT` with `changes` applied to one row. */

@@ -2,12 +2,16 @@ import { defineDeviceState } from '../../../database/deviceState';
 import type { SqlExecutor } from '../../../services/Database';
 import type { Services } from '../../../services/Services';
 import type { LocalDate } from '../../../types/calendar';
-import { countDaysBetween, getCurrentDate } from '../../../utils/dates';
+import { countDaysBetween, getCurrentDate, toLocalDate } from '../../../utils/dates';
+import type { RestorePlan } from '../types';
 import { hasStoredRecords } from './tableRepository';
 
 const REMINDER_INTERVAL_DAYS = 30;
 
 export const lastBackupDateState = defineDeviceState<LocalDate | null>('lastBackupDate', null);
+
+/** Counts the restores on this phone. First launch reads it to skip what a file has supplied. */
+export const restoreCountState = defineDeviceState('restoreCount', 0);
 
 /** The date of the first use, the last backup or the last dismissal, whichever happened last. */
 const intervalStartDateState = defineDeviceState<LocalDate | null>('backupIntervalStartDate', null);
@@ -33,13 +37,20 @@ export function recordBackup({ clock, database }: Services): Promise<void> {
   });
 }
 
-/** On a phone that has made no backup, the one that it was restored from counts as the last. */
-export async function recordRestoredBackup(
+/** On a phone that has made no backup, a restored one counts as the last. An export does not. */
+export async function recordRestore(
   transaction: SqlExecutor,
-  backupDate: LocalDate,
+  { exportedAt, extractedPhotos }: RestorePlan,
 ): Promise<void> {
-  if ((await lastBackupDateState.readValue(transaction)) === null) {
-    await lastBackupDateState.writeValue(transaction, backupDate);
+  const restoreCount = await restoreCountState.readValue(transaction);
+  await restoreCountState.writeValue(transaction, restoreCount + 1);
+  if (!extractedPhotos || (await lastBackupDateState.readValue(transaction)) !== null) return;
+
+  const backupDate = toLocalDate(new Date(exportedAt));
+  const startDate = await intervalStartDateState.readValue(transaction);
+  await lastBackupDateState.writeValue(transaction, backupDate);
+  if (startDate !== null && startDate < backupDate) {
+    await intervalStartDateState.writeValue(transaction, backupDate);
   }
 }
 

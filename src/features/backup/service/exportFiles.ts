@@ -3,7 +3,7 @@ import type { Services } from '../../../services/Services';
 import { getCurrentDate } from '../../../utils/dates';
 import { resolvePhotoPath } from '../../wardrobe/service/photoDirectory';
 import { scaleProgress } from '../utils/scaleProgress';
-import { listStoredPhotoNames } from './listStoredPhotoNames';
+import { listExistingPhotoNames } from './listExistingPhotoNames';
 import { writeExport } from './writeExport';
 
 const ARCHIVED_EXPORT_NAME = 'cloverpace.json';
@@ -30,11 +30,11 @@ async function createCacheFile(
 }
 
 async function writeArchive(services: Services, outputPath: string, onProgress: ProgressListener) {
-  const { archiver, fileSystem } = services;
+  const { archiver, database, fileSystem } = services;
   const exportPath = `${fileSystem.cacheDirectory}/${ARCHIVED_EXPORT_NAME}`;
   try {
     await writeExport(services, exportPath, scaleProgress(onProgress, 0, EXPORT_PROGRESS_FRACTION));
-    const photoNames = await listStoredPhotoNames(services);
+    const photoNames = await listExistingPhotoNames(database, fileSystem);
     await archiver.createArchive(
       [exportPath, ...photoNames.map(photoName => resolvePhotoPath(fileSystem, photoName))],
       outputPath,

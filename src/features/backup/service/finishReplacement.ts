@@ -5,6 +5,7 @@ import {
   removeOrphanedPhotos,
   resolvePhotoPath,
 } from '../../wardrobe/service/photoDirectory';
+import { listExistingPhotoNames } from './listExistingPhotoNames';
 import { getStagingDirectory, pendingReplacementState } from './pendingReplacement';
 
 /** A stored photo that the file lacks is kept if a restored item refers to it. */
@@ -13,11 +14,10 @@ async function finishRestore(services: Services): Promise<void> {
   const photoDirectory = getPhotoDirectory(fileSystem);
   const stagingDirectory = getStagingDirectory(fileSystem);
   const storedNames = new Set(await fileSystem.listDirectory(photoDirectory));
-  const stagedNames = new Set(await fileSystem.listDirectory(stagingDirectory));
-  const referencedNames = await listReferencedPhotoNames(database);
+  const stagedNames = await listExistingPhotoNames(database, fileSystem, stagingDirectory);
 
   await fileSystem.createDirectory(photoDirectory);
-  for (const photoName of referencedNames.filter(name => stagedNames.has(name))) {
+  for (const photoName of stagedNames) {
     const targetPath = resolvePhotoPath(fileSystem, photoName);
     if (storedNames.has(photoName)) await fileSystem.removePath(targetPath);
     await fileSystem.movePath(`${stagingDirectory}/${photoName}`, targetPath);

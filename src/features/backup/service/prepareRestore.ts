@@ -5,7 +5,7 @@ import type { Services } from '../../../services/Services';
 import { listReferencedPhotoNames } from '../../wardrobe/service/photoDirectory';
 import type { RecordCounts, RestorePlan, RowsByTable } from '../types';
 import { scaleProgress } from '../utils/scaleProgress';
-import { listStoredPhotoNames } from './listStoredPhotoNames';
+import { listExistingPhotoNames } from './listExistingPhotoNames';
 import { readRestoreFile } from './readRestoreFile';
 import { replaceTables } from './replaceTables';
 import { countRecords } from './tableRepository';
@@ -51,7 +51,7 @@ export async function prepareRestore(
   file: PickedFile,
   onProgress: ProgressListener,
 ): Promise<RestorePlan> {
-  const { database } = services;
+  const { database, fileSystem } = services;
   const contents = await readRestoreFile(
     services,
     file,
@@ -64,7 +64,7 @@ export async function prepareRestore(
   );
 
   const extractedNames = new Set(contents.extractedPhotos?.fileNames);
-  const storedNames = new Set(await listStoredPhotoNames(services));
+  const storedNames = new Set(await listExistingPhotoNames(database, fileSystem));
   const namesNotInFile = photoNames.filter(photoName => !extractedNames.has(photoName));
   return {
     ...contents,

@@ -1,13 +1,15 @@
 import { resetDeviceState } from '../../../database/deviceState';
 import type { ProgressListener } from '../../../services/Archiver';
+import type { SqlExecutor } from '../../../services/Database';
+import type { FileSystem } from '../../../services/FileSystem';
 import type { Services } from '../../../services/Services';
 import type { Runtime } from '../../../types/runtime';
-import { toLocalDate } from '../../../utils/dates';
 import { logError } from '../../../utils/logError';
 import type { ReplacementResult, RestorePlan } from '../types';
 import { scaleProgress } from '../utils/scaleProgress';
-import { recordRestoredBackup } from './backupHistory';
+import { recordRestore } from './backupHistory';
 import { finishReplacement } from './finishReplacement';
+import { listExistingPhotoNames } from './listExistingPhotoNames';
 import { getStagingDirectory, pendingReplacementState } from './pendingReplacement';
 import { replaceTables } from './replaceTables';
 import { deleteExportedRows } from './tableRepository';
@@ -35,12 +37,26 @@ async function replaceUserData(
   }
 }
 
+/** Android deletes cached files when storage is low, which can happen during the user's review. */
+async function assertStagedPhotoCount(
+  transaction: SqlExecutor,
+  fileSystem: FileSystem,
+  expectedCount: number,
+): Promise<void> {
+  const stagingDirectory = getStagingDirectory(fileSystem);
+  const { length } = await listExistingPhotoNames(transaction, fileSystem, stagingDirectory);
+  if (length !== expectedCount) {
+    throw new Error(`stagingDirectory must hold ${expectedCount} photos, found ${length}`);
+  }
+}
+
 async function commitRestore(
   services: Services,
-  { exportedAt, extractedPhotos, tables }: RestorePlan,
+  plan: RestorePlan,
   onProgress: ProgressListener,
 ): Promise<void> {
   const { database, fileSystem } = services;
+  const { extractedPhotos, fileSummary, tables } = plan;
   const stagingDirectory = getStagingDirectory(fileSystem);
   // An unfinished restore can still have photos of the current items in the staging directory.
   await finishReplacement(services);
@@ -50,8 +66,8 @@ async function commitRestore(
   try {
     await database.runTransaction(async transaction => {
       await replaceTables(transaction, tables, scaleProgress(onProgress, 0, ROW_PROGRESS_FRACTION));
-      if (extractedPhotos)
-        await recordRestoredBackup(transaction, toLocalDate(new Date(exportedAt)));
+      await assertStagedPhotoCount(transaction, fileSystem, fileSummary.photos);
+      await recordRestore(transaction, plan);
       await pendingReplacementState.writeValue(transaction, 'restore');
     });
   } catch (error) {

@@ -1,16 +1,28 @@
 import { screen } from '@testing-library/react-native';
+import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import { advanceClock, pressButton } from '../../../../dev/testing/userActions';
-import { createJsonFile, readUserData, SAMPLE_EXPORT } from '../../backup/__tests__/backupTestData';
+import {
+  createJsonFile,
+  EMPTY_TABLES,
+  readUserData,
+  SAMPLE_EXPORT,
+} from '../../backup/__tests__/backupTestData';
 
-async function restoreAtFirstLaunch() {
-  const services = await renderApp({ isFirstLaunch: true });
-  services.fileSharing.fileToPick = createJsonFile();
+const EMPTY_EXPORT = { ...SAMPLE_EXPORT, tables: EMPTY_TABLES };
+
+async function restoreFromWelcomePage({ fileSharing }: FakeServices, json: unknown) {
+  fileSharing.fileToPick = createJsonFile(json);
   await pressButton('Restore from a file');
   await pressButton('Choose a file');
   await advanceClock(1_000);
   await pressButton('Restore');
   await advanceClock(1_000);
+}
+
+async function restoreAtFirstLaunch(json: unknown = SAMPLE_EXPORT) {
+  const services = await renderApp({ isFirstLaunch: true });
+  await restoreFromWelcomePage(services, json);
   return services;
 }
 
@@ -32,6 +44,21 @@ it('resumes at the permissions after a restart', async () => {
   await restartApp(services);
 
   expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+});
+
+it('continues with the permissions after restoring a file with no records', async () => {
+  await restoreAtFirstLaunch(EMPTY_EXPORT);
+
+  expect(screen.getByRole('heading', { name: 'Bring in your steps' })).toBeOnTheScreen();
+});
+
+it('continues with the permissions after going back to restore another file', async () => {
+  const services = await restoreAtFirstLaunch(EMPTY_EXPORT);
+  await pressButton('Back');
+
+  await restoreFromWelcomePage(services, SAMPLE_EXPORT);
+
+  expect(screen.getByRole('heading', { name: 'Bring in your steps' })).toBeOnTheScreen();
 });
 
 it('returns to the welcome page when nothing was restored', async () => {

@@ -4,8 +4,8 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { restoreCountState } from '../../backup/service/backupHistory';
 import { completeOnboarding } from '../service/completeOnboarding';
-import { hasRestoredData } from '../service/onboardingRepository';
 import type { PageNavigation } from '../types';
 
 const PAGE_NAMES = ['welcome', 'health', 'motion', 'profile'] as const;
@@ -14,18 +14,19 @@ export function useOnboardingFlow() {
   const runtime = useRuntime();
   const isFocused = useIsScreenFocused();
   const [pageIndex, setPageIndex] = useState(0);
-  const [isRestored, setIsRestored] = useState(false);
-  const restoreQuery = useDatabaseQuery(['hasRestoredData'], hasRestoredData);
+  const [handledRestoreCount, setHandledRestoreCount] = useState(0);
+  const restoreCount = useDatabaseQuery(['restoreCount'], restoreCountState.readValue).data ?? 0;
   const { runMutation: completeFlow } = useDatabaseMutation(completeOnboarding, {
     // Starts the work that was waiting for a permission.
     onSuccess: () => void runtime.refreshData(),
   });
 
-  if (restoreQuery.data && !isRestored) {
-    setIsRestored(true);
+  if (restoreCount > handledRestoreCount) {
+    setHandledRestoreCount(restoreCount);
     setPageIndex(PAGE_NAMES.indexOf('health'));
   }
 
+  const isRestored = handledRestoreCount > 0;
   // The profile page would overwrite the restored weight and goal history.
   const pageNames = PAGE_NAMES.filter(pageName => !isRestored || pageName !== 'profile');
   const pageNavigation: PageNavigation = {

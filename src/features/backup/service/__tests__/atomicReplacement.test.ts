@@ -7,6 +7,7 @@ import {
   createJsonFile,
   createSampleBackup,
   createServicesWithData,
+  EMPTY_TABLES,
   ignoreProgress,
   listFilesOutsidePhotoDirectory,
   OTHER_DATA,
@@ -39,7 +40,7 @@ const REPLACEMENTS: [string, Replacement, object][] = [
   [
     'a deletion',
     (_services, runtime) => deleteAllData(runtime),
-    { tables: Object.fromEntries(EXPORTED_TABLE_NAMES.map(name => [name, []])), photos: {} },
+    { tables: EMPTY_TABLES, photos: {} },
   ],
 ];
 
@@ -87,6 +88,17 @@ it('restores the same plan after its commit has failed', async () => {
   await restoreData(runtime, plan, ignoreProgress);
 
   expect(await readUserData(services)).toEqual(SAMPLE_DATA);
+});
+
+it('changes nothing if the system removed an extracted photo during the review', async () => {
+  const services = await createServicesWithData(OTHER_DATA);
+  const plan = await prepareFile(services, createSampleBackup());
+  await services.fileSystem.removePath('/cache/extracted-backup/sneakers.jpg');
+
+  await expect(restoreData(createTestRuntime(services), plan, ignoreProgress)).rejects.toThrow(
+    'must hold 2 photos, found 1',
+  );
+  expect(await readUserData(services)).toEqual(OTHER_DATA);
 });
 
 it('keeps the staged photos of an unfinished restore when a JSON restore follows', async () => {

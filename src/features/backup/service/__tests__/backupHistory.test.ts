@@ -1,5 +1,10 @@
 import { createTestServices } from '../../../../../dev/testing/createTestServices';
-import { createServicesWithData, SAMPLE_DATA } from '../../__tests__/backupTestData';
+import {
+  createSampleBackup,
+  createServicesWithData,
+  restoreFile,
+  SAMPLE_DATA,
+} from '../../__tests__/backupTestData';
 import {
   ensureReminderInterval,
   isReminderDue,
@@ -41,6 +46,17 @@ it.each([
 
   expect(await isReminderDue(services.database, '2027-03-30')).toBe(false);
   expect(await isReminderDue(services.database, '2027-03-31')).toBe(true);
+});
+
+it('is next due 30 days after a restored backup of 2027-01-18', async () => {
+  const services = await createTestServices(FIRST_USE);
+  await ensureReminderInterval(services);
+
+  jest.setSystemTime(new Date('2027-02-01T09:00:00'));
+  await restoreFile(services, createSampleBackup());
+
+  expect(await isReminderDue(services.database, '2027-02-16')).toBe(false);
+  expect(await isReminderDue(services.database, '2027-02-17')).toBe(true);
 });
 
 it('is due 30 days after a clock that was years ahead is corrected', async () => {
