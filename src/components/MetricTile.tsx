@@ -9,6 +9,8 @@ import { IconCircle } from './IconCircle';
 
 interface MetricTileProps {
   label: string;
+  /** `label` fits beside the icon on a narrow screen. Give all tiles of a grid the same value. */
+  hasShortLabel?: boolean;
   value: string;
   unit?: string;
   icon: IconComponent;
@@ -18,6 +20,7 @@ interface MetricTileProps {
 
 export function MetricTile({
   label,
+  hasShortLabel = false,
   value,
   unit,
   icon,
@@ -25,6 +28,7 @@ export function MetricTile({
   size = 'regular',
 }: MetricTileProps) {
   const { isLargeText, isNarrow } = useResponsiveLayout();
+  const isStacked = isLargeText || (isNarrow && !hasShortLabel);
   return (
     <Card
       accessible
@@ -32,7 +36,7 @@ export function MetricTile({
       aria-label={`${label}: ${value}${unit ? ` ${unit}` : ''}`}
       style={styles.card}
     >
-      <View style={isLargeText || isNarrow ? styles.stackedHeader : styles.inlineHeader}>
+      <View style={isStacked ? styles.stackedHeader : styles.inlineHeader}>
         <IconCircle icon={icon} color={iconColor} size={30} />
         <ThemedText
           variant="secondary"

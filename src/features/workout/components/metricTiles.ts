@@ -7,10 +7,20 @@ import { ACCENT_COLORS } from '../../../constants/colors';
 
 /** The fixed props of each metric's `MetricTile`. */
 export const METRIC_TILES = {
-  time: { label: 'Time', icon: Timer, iconColor: ACCENT_COLORS.violet },
-  distance: { label: 'Distance', icon: MapPin, iconColor: ACCENT_COLORS.green },
-  pace: { label: 'Pace', icon: Gauge, iconColor: ACCENT_COLORS.violet },
-  speed: { label: 'Speed', icon: Gauge, iconColor: ACCENT_COLORS.violet },
-  steps: { label: 'Steps', icon: Footprints, iconColor: ACCENT_COLORS.blue },
-  calories: { label: 'Calories', icon: Flame, iconColor: ACCENT_COLORS.orange },
+  time: { label: 'Time', hasShortLabel: true, icon: Timer, iconColor: ACCENT_COLORS.violet },
+  distance: {
+    label: 'Distance',
+    hasShortLabel: true,
+    icon: MapPin,
+    iconColor: ACCENT_COLORS.green,
+  },
+  pace: { label: 'Pace', hasShortLabel: true, icon: Gauge, iconColor: ACCENT_COLORS.violet },
+  speed: { label: 'Speed', hasShortLabel: true, icon: Gauge, iconColor: ACCENT_COLORS.violet },
+  steps: { label: 'Steps', hasShortLabel: true, icon: Footprints, iconColor: ACCENT_COLORS.blue },
+  calories: {
+    label: 'Calories',
+    hasShortLabel: true,
+    icon: Flame,
+    iconColor: ACCENT_COLORS.orange,
+  },
 };
