@@ -45,6 +45,16 @@ export interface SessionOptions {
   strideCm: number;
 }
 
+/** A sequence of accepted fixes without a timeout between them. */
+interface GpsSignal {
+  firstFixActiveMs: number;
+  /** The straight line that the first fix added for the gap before it. */
+  bridgedDistanceM: number;
+  lastFixActiveMs: number;
+  /** These join `strideSteps` if the signal times out. */
+  stepsSinceFix: number;
+}
+
 /** A workout from Start until it is saved or discarded. It is stored as JSON. */
 export interface WorkoutSession extends SessionOptions {
   id: string;
@@ -64,8 +74,8 @@ export interface WorkoutSession extends SessionOptions {
   strideSteps: number;
   /** `null` until the first accepted fix. */
   routeDistanceM: number | null;
-  /** `null` without a recent fix. If the signal times out, `stepsSinceFix` join `strideSteps`. */
-  gpsSignal: { fixActiveMs: number; stepsSinceFix: number } | null;
+  /** `null` without a recent fix. */
+  gpsSignal: GpsSignal | null;
   /** The value of `activeMs` at the latest distance measurement. */
   distanceActiveMs: number;
   splitSeconds: number[];

@@ -15,7 +15,7 @@ export function trackRoute(
   mode: GpsMode,
 ): Unsubscribe {
   let filter = createDistanceFilter(mode);
-  let filterStrideSteps = 0;
+  let previousStrideSteps = 0;
   let earliestFixTimeMs = Infinity;
 
   function addFix(session: WorkoutSession, fix: LocationFix): WorkoutSession {
@@ -27,11 +27,11 @@ export function trackRoute(
     );
     if (fix.t < earliestFixTimeMs) return session;
 
-    // Steps have measured the way from the filter's last fix, so the filter must not bridge it.
-    if (session.strideSteps !== filterStrideSteps) {
+    // Steps have measured the gap since the filter's last fix, so the filter must not bridge it.
+    if (!session.gpsSignal && session.strideSteps !== previousStrideSteps) {
       filter = createDistanceFilter(mode);
-      filterStrideSteps = session.strideSteps;
     }
+    previousStrideSteps = session.strideSteps;
     const distanceM = filter.addFix(fix);
     return distanceM === null ? session : addRouteDistance(session, distanceM);
   }

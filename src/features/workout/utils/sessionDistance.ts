@@ -13,9 +13,11 @@ export function getSessionDistanceM(session: WorkoutSession): number | null {
 
 /** Adds the distance of an accepted fix, which covers the steps since the previous one. */
 export function addRouteDistance(session: WorkoutSession, distanceM: number): WorkoutSession {
+  const { activeMs } = session;
+  const signal = session.gpsSignal ?? { firstFixActiveMs: activeMs, bridgedDistanceM: distanceM };
   return applyDistanceChange(session, {
     routeDistanceM: (session.routeDistanceM ?? 0) + distanceM,
-    gpsSignal: { fixActiveMs: session.activeMs, stepsSinceFix: 0 },
+    gpsSignal: { ...signal, lastFixActiveMs: activeMs, stepsSinceFix: 0 },
   });
 }
 
@@ -24,32 +26,45 @@ export function addRouteDistance(session: WorkoutSession, distanceM: number): Wo
  * both report that total, so a step that both have seen counts once.
  */
 export function raiseSegmentSteps(session: WorkoutSession, segmentSteps: number): WorkoutSession {
-  const { gpsSignal, segment } = session;
-  const addedSteps = Math.max(0, segmentSteps - segment.steps);
-  const stepChanges = {
-    steps: (session.steps ?? 0) + addedSteps,
+  const { segment } = session;
+  const batchSteps = Math.max(0, segmentSteps - segment.steps);
+  return {
+    ...addStepDistance(session, batchSteps),
+    steps: (session.steps ?? 0) + batchSteps,
     stepsActiveMs: session.activeMs,
-    segment: { ...segment, steps: segment.steps + addedSteps },
+    segment: { ...segment, steps: segment.steps + batchSteps },
   };
-  if (gpsSignal) {
-    const uncoveredFraction = calculateFractionAfterFix(session, gpsSignal.fixActiveMs);
-    const stepsSinceFix = gpsSignal.stepsSinceFix + Math.round(addedSteps * uncoveredFraction);
-    return { ...session, ...stepChanges, gpsSignal: { ...gpsSignal, stepsSinceFix } };
-  }
-  const strideSteps = session.strideSteps + addedSteps;
-  return applyDistanceChange(session, { ...stepChanges, strideSteps });
 }
 
-/** Steps arrive in batches. Returns the part of the latest batch's interval that followed the fix. */
-function calculateFractionAfterFix(session: WorkoutSession, fixActiveMs: number): number {
-  const { activeMs, stepsActiveMs } = session;
-  return fixActiveMs <= stepsActiveMs ? 1 : (activeMs - fixActiveMs) / (activeMs - stepsActiveMs);
+/**
+ * Counts the part of `batchSteps` that GPS did not cover. A batch can span the start or the end of
+ * the signal, so its steps are spread evenly over the time since the previous batch.
+ */
+function addStepDistance(session: WorkoutSession, batchSteps: number): WorkoutSession {
+  const { activeMs, gpsSignal, stepsActiveMs, strideCm, strideSteps } = session;
+  if (!gpsSignal) return applyDistanceChange(session, { strideSteps: strideSteps + batchSteps });
+
+  function countStepsUntil(fixActiveMs: number): number {
+    if (fixActiveMs <= stepsActiveMs) return 0;
+    return Math.round((batchSteps * (fixActiveMs - stepsActiveMs)) / (activeMs - stepsActiveMs));
+  }
+
+  const { firstFixActiveMs, bridgedDistanceM, lastFixActiveMs } = gpsSignal;
+  const stepsSinceFix = gpsSignal.stepsSinceFix + batchSteps - countStepsUntil(lastFixActiveMs);
+  const changedSession = { ...session, gpsSignal: { ...gpsSignal, stepsSinceFix } };
+  const bridgedSteps = Math.round((bridgedDistanceM * 100) / strideCm);
+  const gapSteps = countStepsUntil(firstFixActiveMs) - bridgedSteps;
+  if (gapSteps <= 0) return changedSession;
+  return applyDistanceChange(
+    { ...changedSession, distanceActiveMs: stepsActiveMs },
+    { strideSteps: strideSteps + gapSteps },
+  );
 }
 
 /** Falls back to steps × stride, from the last accepted fix on, if that fix has timed out. */
 export function expireGpsSignal(session: WorkoutSession): WorkoutSession {
   const { activeMs, gpsSignal } = session;
-  if (!gpsSignal || activeMs - gpsSignal.fixActiveMs <= GPS_TIMEOUT_MS) return session;
+  if (!gpsSignal || activeMs - gpsSignal.lastFixActiveMs <= GPS_TIMEOUT_MS) return session;
   return applyDistanceChange(session, {
     gpsSignal: null,
     strideSteps: session.strideSteps + gpsSignal.stepsSinceFix,

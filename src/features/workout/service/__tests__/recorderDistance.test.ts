@@ -108,6 +108,27 @@ describe('the fallback to steps × stride', () => {
     expect(await finishRecording(recorder)).toMatchObject(expectedDistances);
   });
 
+  it('counts the steps before the first fix that arrive after it', async () => {
+    const { services, recorder } = await setUpWorkout('running');
+    shiftClock(8);
+    services.locationSource.moveNorth(0, { speedMps: 2 });
+    shiftClock(1);
+    services.locationSource.moveNorth(2, { speedMps: 2 });
+    services.pedometer.emitSteps(27);
+    shiftClock(1);
+    services.locationSource.moveNorth(2, { speedMps: 2 });
+    expect(await finishRecording(recorder)).toMatchObject({ distanceM: 21, routeDistanceM: 4 });
+  });
+
+  it('measures a suspension whose steps arrive after the next fix', async () => {
+    const { services, recorder } = await setUpWorkout('running');
+    services.locationSource.moveNorth(0);
+    shiftClock(840);
+    services.locationSource.moveNorth(140);
+    services.pedometer.emitSteps(3000);
+    expect((await finishRecording(recorder)).distanceM).toBe(2100);
+  });
+
   it('ignores steps that GPS covered but that arrive in one event after the signal is lost', async () => {
     const { services, recorder } = await setUpWorkout('running');
     services.locationSource.moveNorth(0);
@@ -136,6 +157,14 @@ describe('splits', () => {
   it('are interpolated when one event completes several kilometres', async () => {
     const { services, recorder } = await setUpWorkout('running', { locationPermission: 'denied' });
     shiftClock(840);
+    services.pedometer.emitSteps(3000);
+    expect((await finishRecording(recorder)).splitSeconds).toEqual([400, 400]);
+  });
+
+  it('are interpolated over a suspension whose steps arrive after the next fix', async () => {
+    const { services, recorder } = await setUpWorkout('running');
+    shiftClock(840);
+    services.locationSource.moveNorth(0);
     services.pedometer.emitSteps(3000);
     expect((await finishRecording(recorder)).splitSeconds).toEqual([400, 400]);
   });
