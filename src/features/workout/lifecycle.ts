@@ -3,5 +3,6 @@ import { getWorkoutRecorder } from './service/workoutRecorder';
 
 export const workoutLifecycle: FeatureLifecycle = {
   startFeature: ({ services }) => getWorkoutRecorder(services).restoreWorkout(),
+  refreshData: ({ services }) => getWorkoutRecorder(services).refreshSensorStatus(),
   stopFeature: ({ services }) => getWorkoutRecorder(services).unloadWorkout(),
 };

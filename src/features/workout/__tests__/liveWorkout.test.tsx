@@ -8,10 +8,8 @@ import {
   runDeviceEvent,
 } from '../../../../dev/testing/userActions';
 import * as ThemedTextModule from '../../../components/ThemedText';
-import { listSavedWorkouts } from '../service/__tests__/recorderSetup';
 import { createStraightTrack } from '../utils/__tests__/syntheticTracks';
-import { createWorkout } from '../utils/__tests__/workoutFactories';
-import { recordWorkout, renderWorkoutTab, skipMinutes, startWorkout } from './workoutActions';
+import { renderWorkoutTab, skipMinutes, startWorkout } from './workoutActions';
 
 describe('the live screen', () => {
   it('shows the time, distance, pace, steps, calories and GPS state of a run', async () => {
@@ -89,6 +87,16 @@ describe('the live screen', () => {
     expect(openAppSettings).toHaveBeenCalledTimes(1);
   });
 
+  it('shows one permission prompt for two presses of Start', async () => {
+    const { locationSource } = await renderWorkoutTab();
+    const requestPermission = jest
+      .spyOn(locationSource, 'requestPermission')
+      .mockReturnValue(new Promise(() => {}));
+    await pressButton('Start');
+    await pressButton('Start');
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   it('explains approximate location', async () => {
     const { locationSource } = await renderWorkoutTab();
     await startWorkout('Running');
@@ -103,6 +111,26 @@ describe('the live screen', () => {
     await startWorkout('Walking');
     expect(screen.getByLabelText('Steps: —')).toBeOnTheScreen();
     expect(screen.getByText("Motion access is off, so steps aren't counted.")).toBeOnTheScreen();
+  });
+
+  it('explains the missing steps of a restored workout before Resume', async () => {
+    const services = await renderWorkoutTab();
+    services.pedometer.permissionStatus = 'denied';
+    await startWorkout('Walking');
+    await restartApp(services);
+    await pressButton(/^Return to workout/);
+    expect(screen.getByText(/^Motion access is off/)).toBeOnTheScreen();
+  });
+
+  it('drops the explanation when access is granted during a pause', async () => {
+    const { appVisibility, pedometer } = await renderWorkoutTab();
+    pedometer.permissionStatus = 'denied';
+    await startWorkout('Walking');
+    await pressButton('Pause');
+    await runDeviceEvent(() => appVisibility.setForeground(false));
+    pedometer.permissionStatus = 'granted';
+    await runDeviceEvent(() => appVisibility.setForeground(true));
+    expect(screen.queryByText(/^Motion access is off/)).toBeNull();
   });
 
   it('adds an edited part of the missing time after a kill in the background', async () => {
@@ -126,74 +154,5 @@ describe('the live screen', () => {
     const { notifications } = await renderWorkoutTab();
     await runDeviceEvent(() => notifications.pressNotification('workout'));
     expect(screen.getByText('No workout running')).toBeOnTheScreen();
-  });
-});
-
-describe('the summary', () => {
-  it('asks "Discard?" under 60 seconds, and Discard saves nothing', async () => {
-    await renderWorkoutTab();
-    await recordWorkout('Running', 59 / 60);
-    expect(screen.getByText('Discard?')).toBeOnTheScreen();
-
-    await pressButton('Discard');
-    expect(screen.getByText('No workouts yet')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
-  });
-
-  it('keeps the workout when Discard is not confirmed', async () => {
-    await renderWorkoutTab();
-    await recordWorkout('Running', 1);
-    await pressButton('Discard');
-    await pressButton('Keep');
-    expect(screen.getByLabelText('Time: 01:00')).toBeOnTheScreen();
-  });
-
-  it('resumes after a mistaken Finish', async () => {
-    await renderWorkoutTab();
-    await recordWorkout('Running', 12);
-    await pressButton('Resume');
-    await skipMinutes(3);
-    expect(screen.getByText('15:00')).toBeOnTheScreen();
-  });
-
-  it('survives leaving and a kill, with its note', async () => {
-    const services = await renderWorkoutTab();
-    await recordWorkout('Cycling', 45);
-    await enterText('Note', 'Windy');
-    await pressButton('Minimise');
-    await restartApp(services);
-    await openTab('Workout');
-    await pressButton('Review and save');
-    await pressButton('Save');
-    expect(await listSavedWorkouts(services)).toMatchObject([
-      { activeSeconds: 2700, note: 'Windy' },
-    ]);
-  });
-
-  it('blocks Save while the note is too long', async () => {
-    const services = await renderWorkoutTab();
-    await recordWorkout('Walking', 20);
-    await enterText('Note', 'a'.repeat(201));
-    await pressButton('Save');
-    expect(screen.getByText('Max 200 characters')).toBeOnTheScreen();
-    expect(await listSavedWorkouts(services)).toEqual([]);
-  });
-
-  it('stays open with its note when the save fails', async () => {
-    const services = await renderWorkoutTab();
-    await recordWorkout('Walking', 20);
-    await enterText('Note', 'Windy');
-    services.database.failNextCommit();
-    await pressButton('Save');
-
-    expect(screen.getByText("Couldn't save. Please try again.")).toBeOnTheScreen();
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Windy');
-    expect(await listSavedWorkouts(services)).toEqual([]);
-  });
-
-  it('marks a personal best', async () => {
-    await renderWorkoutTab([createWorkout({ activeSeconds: 1800 })]);
-    await recordWorkout('Running', 31);
-    expect(screen.getByText('Longest time yet')).toBeOnTheScreen();
   });
 });

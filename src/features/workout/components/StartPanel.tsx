@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Grid } from '../../../components/Grid';
 import type { WorkoutMode } from '../../../constants/workoutModes';
+import { useSystemRequest } from '../../../hooks/useSystemRequest';
 import { WeightSheet } from '../../preferences/components/WeightSheet';
 import { useSettings } from '../../preferences/hooks/useSettings';
 import { DEFAULT_WEIGHT_KG } from '../../preferences/utils/defaultSettings';
@@ -23,6 +24,9 @@ export function StartPanel({ selectedMode, onSelectMode }: StartPanelProps) {
   const { startWorkout } = useSessionActions();
   const [isWeightSheetOpen, setIsWeightSheetOpen] = useState(false);
   const weightKg = storedWeightKg ?? DEFAULT_WEIGHT_KG;
+  const { runRequest: requestStart } = useSystemRequest(() =>
+    startWorkout({ mode: selectedMode, weightKg, strideCm }),
+  );
 
   return (
     <>
@@ -39,11 +43,7 @@ export function StartPanel({ selectedMode, onSelectMode }: StartPanelProps) {
           ))}
         </Grid>
       </View>
-      <Button
-        label="Start"
-        icon={Play}
-        onPress={() => startWorkout({ mode: selectedMode, weightKg, strideCm })}
-      />
+      <Button label="Start" icon={Play} onPress={requestStart} />
       {storedWeightKg === null && (
         <Footnote
           icon={Weight}

@@ -8,6 +8,28 @@ import type { SessionStore } from './sessionStore';
 import { trackSteps } from './stepTracking';
 import { startWorkoutService, stopWorkoutService } from './workoutNotification';
 
+/** Reads the permissions that the open session needs into the store. Never rejects. */
+export async function refreshSensorStatus(
+  { locationSource, pedometer }: Services,
+  store: SessionStore,
+): Promise<void> {
+  const { session } = store.getState();
+  if (!session) return;
+  try {
+    const motion = isStepMode(session.mode) ? await pedometer.getPermission() : null;
+    const location = isGpsMode(session.mode) ? await locationSource.getPermission() : null;
+    const currentState = store.getState();
+    if (currentState.session?.id !== session.id) return;
+
+    // The permission reads "granted" for approximate location too. Only a fix tells them apart.
+    const isApproximate =
+      location === 'granted' && currentState.sensorStatus.location === 'approximate';
+    store.updateSensorStatus({ motion, location: isApproximate ? 'approximate' : location });
+  } catch (error) {
+    logError('refreshSensorStatus', error);
+  }
+}
+
 /** Runs the permitted sensors and the foreground service for one active segment. */
 export function startSegmentSensors(
   services: Services,
@@ -20,23 +42,16 @@ export function startSegmentSensors(
   let stopRouteTracking: Unsubscribe | null = null;
 
   async function startPermittedSensors(): Promise<void> {
-    try {
-      const motion = isStepMode(mode) ? await pedometer.getPermission() : null;
-      const location = isGpsMode(mode) ? await locationSource.getPermission() : null;
-      const { session, sensorStatus } = store.getState();
-      if (isStopped || !session) return;
+    await refreshSensorStatus(services, store);
+    const { session, sensorStatus } = store.getState();
+    if (isStopped || !session) return;
 
-      // The permission reads "granted" for approximate location too. Only a fix tells them apart.
-      const isApproximate = location === 'granted' && sensorStatus.location === 'approximate';
-      store.updateSensorStatus({ motion, location: isApproximate ? 'approximate' : location });
-      if (motion === 'granted') stopStepTracking ??= trackSteps(pedometer, store);
-      if (location === 'granted' && isGpsMode(mode)) {
-        stopRouteTracking ??= trackRoute(locationSource, store, mode);
-      }
-      startWorkoutService(services, session);
-    } catch (error) {
-      logError('startPermittedSensors', error);
+    const { motion, location } = sensorStatus;
+    if (motion === 'granted') stopStepTracking ??= trackSteps(pedometer, store);
+    if (isGpsMode(mode) && (location === 'granted' || location === 'approximate')) {
+      stopRouteTracking ??= trackRoute(locationSource, store, mode);
     }
+    startWorkoutService(services, session);
   }
 
   void startPermittedSensors();

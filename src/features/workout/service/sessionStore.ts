@@ -96,8 +96,10 @@ export function createSessionStore({ appVisibility, clock, database, generateId 
   /** Restores the snapshot, unless a session is already open. */
   async function loadSession(): Promise<void> {
     const snapshot = await snapshotState.readValue(database);
-    if (snapshot && !getState().session)
-      setState({ session: restoreSession(snapshot, getTimeMs()) });
+    if (!snapshot || getState().session) return;
+    setState({ session: restoreSession(snapshot, getTimeMs()) });
+    // Otherwise a second kill would offer the paused time as missing time.
+    void writeSnapshot();
   }
 
   /** Writes a last snapshot and drops the session from memory. */

@@ -4,6 +4,7 @@ import { memoizeByInstance } from '../../../utils/memoizeByInstance';
 import { createRecordedWorkout } from '../utils/workoutRecords';
 import { extendSession, finishSession, pauseSession, resumeSession } from '../utils/workoutSession';
 import { startActiveSegment } from './activeSegment';
+import { refreshSensorStatus } from './segmentSensors';
 import { createSessionStore, type SessionUpdate } from './sessionStore';
 import { syncStepHistory } from './stepTracking';
 import { writeWorkout } from './workoutOperations';
@@ -52,6 +53,7 @@ function createWorkoutRecorder(services: Services) {
         writeWorkout(transaction, services, createRecordedWorkout(session)),
       ),
     discardWorkout: () => store.closeSession(),
+    refreshSensorStatus: () => refreshSensorStatus(services, store),
     restoreWorkout,
     unloadWorkout,
   };

@@ -104,6 +104,13 @@ describe('the offer of missing time', () => {
     expect(await finishRecording(recorder)).toMatchObject({ activeSeconds: 900, steps: 1000 });
   });
 
+  it('does not grow with a second kill', async () => {
+    const services = await setUpSuspendedWalk();
+    services.pedometer.hasHistory = false;
+    await restartRecorder(services, 1500);
+    expect(getSession(await restartRecorder(services, 3600)).missingMinutes).toBe(25);
+  });
+
   it('can be accepted only once', async () => {
     const recorder = await restartRecorder(await setUpSuspendedWalk(), 1500);
     recorder.addMissingMinutes(10);
