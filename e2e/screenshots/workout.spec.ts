@@ -28,6 +28,9 @@ test('a run from Start to its summary', async ({ page, openApp }) => {
   await captureScreen(page, 'workout-summary-end');
   await pressButton(page, 'Discard');
   await captureScreen(page, 'workout-summary-discard');
+  await pressButton(page, 'Keep');
+  await pressButton(page, 'Minimise');
+  await captureScreen(page, 'workout-tab-unsaved');
 });
 
 for (const [scenario, stateName] of [
@@ -63,6 +66,39 @@ test('no workouts', async ({ page, openApp }) => {
   await enterText(page, 'Distance', '1000');
   await pressButton(page, 'Save');
   await captureScreen(page, 'workout-add-invalid');
+});
+
+test('a manual workout and its deletion', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await openTab(page, 'Workout');
+  await pressButton(page, 'Add past workout');
+  await enterText(page, 'Minutes', '40');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'See all');
+  await pressButton(page, /^Running, Today/);
+  await captureScreen(page, 'workout-detail-manual');
+  await pressButton(page, 'Delete workout');
+  await captureScreen(page, 'workout-detail-delete');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'workout-history-empty');
+});
+
+test('a missing workout', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
+  await openTab(page, 'Workout');
+  await page.getByText('See all').waitFor();
+  await page.evaluate(() =>
+    window.previewServices.database.executeStatement('DELETE FROM workouts'),
+  );
+  await pressButton(page, /^Running, Yesterday/);
+  await captureScreen(page, 'workout-detail-missing');
+});
+
+test('a ride', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await startWorkout(page, 'Cycling');
+  await emitRun(page, 250, 6.5);
+  await captureScreen(page, 'workout-live-cycling');
 });
 
 test('denied sensors and a kill in the background', async ({ page, openApp }) => {

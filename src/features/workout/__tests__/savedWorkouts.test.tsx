@@ -8,7 +8,7 @@ import {
   pressControl,
 } from '../../../../dev/testing/userActions';
 import { listSavedWorkouts } from '../service/__tests__/recorderSetup';
-import { readWorkout } from '../service/workoutRepository';
+import { deleteWorkoutRow, readWorkout } from '../service/workoutRepository';
 import { createWorkout } from '../utils/__tests__/workoutFactories';
 import { renderWorkoutTab } from './workoutActions';
 
@@ -38,6 +38,21 @@ describe('history', () => {
     expect(screen.getAllByText(/^\w+ \d{4}$|workouts? ·/).map(text => text.props.children)).toEqual(
       ['January 2027', '2 workouts · 60 min', 'December 2026', '1 workout · 30 min'],
     );
+  });
+
+  it("leaves the year to the month's title", async () => {
+    await renderWorkoutTab([createWorkout({ date: '2026-12-31' })]);
+    await pressButton('See all');
+    expect(screen.getByText('31 December · 30 min')).toBeOnTheScreen();
+  });
+
+  it('shows its empty state after the last workout is deleted', async () => {
+    await renderWorkoutTab([createWorkout()]);
+    await pressButton('See all');
+    await pressButton(/^Running, Yesterday/);
+    await pressButton('Delete workout');
+    await pressButton('Delete');
+    expect(screen.getByText(/^Every workout you save shows up here/)).toBeOnTheScreen();
   });
 
   it('loads on Retry after a failed read', async () => {
@@ -95,6 +110,13 @@ describe('the detail screen', () => {
     expect(screen.getByText("Couldn't save. Please try again.")).toBeOnTheScreen();
     expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('15');
     expect(await readWorkout(database, 'workout')).toEqual(createWorkout());
+  });
+
+  it('says "Workout not found" for a workout that was deleted after the list loaded', async () => {
+    const { database } = await renderWorkoutTab([createWorkout()]);
+    await deleteWorkoutRow(database, 'workout');
+    await pressButton(/^Running, Yesterday/);
+    expect(screen.getByText('Workout not found')).toBeOnTheScreen();
   });
 
   it('deletes the workout after a confirmation', async () => {

@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
 import { MODE_ICONS } from '../../../constants/workoutModes';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useTheme } from '../../../hooks/useTheme';
 import { useSessionValue } from '../hooks/useWorkoutRecorder';
 import { MODE_NOUNS } from '../utils/workoutModes';
@@ -16,13 +17,16 @@ export function SessionCard() {
   const mode = useSessionValue(session => session.mode);
   const state = useSessionValue(session => session.state);
   const { colors } = useTheme();
+  const { isLargeText, isNarrow } = useResponsiveLayout();
   const { icon: ModeIcon } = MODE_ICONS[mode];
 
   return (
     <Card variant="feature" style={styles.card}>
-      <View aria-hidden style={styles.watermark}>
-        <ModeIcon size={120} color={colors.primary} strokeWidth={1.5} />
-      </View>
+      {!isLargeText && !isNarrow && (
+        <View aria-hidden style={styles.watermark}>
+          <ModeIcon size={120} color={colors.primary} strokeWidth={1.5} />
+        </View>
+      )}
       <ThemedText variant="secondary" weight="medium" color="onFeatureCardSecondary">
         Your {MODE_NOUNS[mode]}
       </ThemedText>

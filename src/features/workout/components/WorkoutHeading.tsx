@@ -11,8 +11,7 @@ import { useServices } from '../../../hooks/useServices';
 import { formatFullDate, formatTimeOfDay } from '../../../utils/dateFormats';
 import { calculateWorkoutPoints } from '../../steps/utils/blessingPoints';
 import type { Workout } from '../types';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { preventLineBreaks } from '../utils/workoutFormats';
 
 interface WorkoutHeadingProps {
   workout: Workout;
@@ -26,8 +25,7 @@ export function WorkoutHeading({ workout, title, personalBests = [] }: WorkoutHe
   const points = calculateWorkoutPoints(workout.activeSeconds);
   const timeRange = [workout.startedAt, workout.endedAt]
     .map(timestamp => formatTimeOfDay(new Date(timestamp), region))
-    .join('–')
-    .replaceAll(' ', NO_BREAK_SPACE);
+    .join('–');
 
   return (
     <View style={styles.heading}>
@@ -36,7 +34,7 @@ export function WorkoutHeading({ workout, title, personalBests = [] }: WorkoutHe
         {title}
       </ThemedText>
       <ThemedText variant="secondary" color="secondaryText" align="center">
-        {formatFullDate(workout.date, today)}, {timeRange}
+        {formatFullDate(workout.date, today)}, {preventLineBreaks(timeRange)}
       </ThemedText>
       <View style={styles.pills}>
         {points > 0 && <StatusPill label={`+${points} blessings`} tone="gold" icon={CloverMark} />}

@@ -43,7 +43,7 @@ export function WorkoutList({ workouts, onEndReached }: WorkoutListProps) {
         <>
           {isFirst && <MonthTitle month={month} />}
           <ListGroupItem isFirst={isFirst} isLast={isLast}>
-            <WorkoutRow workout={workout} />
+            <WorkoutRow workout={workout} hidesYear />
           </ListGroupItem>
         </>
       )}

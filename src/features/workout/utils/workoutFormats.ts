@@ -21,6 +21,11 @@ export function joinFigure({ value, unit }: Figure): string {
   return unit ? `${value} ${unit}` : value;
 }
 
+/** Replaces each space of `text` with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function splitDuration(totalSeconds: number) {
   return {
     hours: Math.floor(totalSeconds / 3600),
