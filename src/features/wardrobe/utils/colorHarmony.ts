@@ -21,18 +21,19 @@ const ADJACENT_COLORS: Partial<Record<ItemColor, ItemColor>> = {
 };
 
 function isColorClash(first: ItemColor, second: ItemColor): boolean {
-  if (NEUTRAL_COLORS.has(first) || NEUTRAL_COLORS.has(second)) return false;
   if (first === second) return first === 'patterned';
   return ADJACENT_COLORS[first] !== second && ADJACENT_COLORS[second] !== first;
 }
 
+/** Lists the colors of `items` that can clash. */
+export function listNonNeutralColors(items: readonly { color: ItemColor }[]): ItemColor[] {
+  return items.map(item => item.color).filter(color => !NEUTRAL_COLORS.has(color));
+}
+
 /** Counts the pairs of `items` whose colors do not go together. */
 export function countColorClashes(items: readonly { color: ItemColor }[]): number {
-  let clashCount = 0;
-  items.forEach((item, index) => {
-    for (const laterItem of items.slice(index + 1)) {
-      if (isColorClash(item.color, laterItem.color)) clashCount += 1;
-    }
-  });
-  return clashCount;
+  const colors = listNonNeutralColors(items);
+  return colors.flatMap((color, index) =>
+    colors.slice(index + 1).filter(laterColor => isColorClash(color, laterColor)),
+  ).length;
 }

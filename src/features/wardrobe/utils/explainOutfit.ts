@@ -52,6 +52,6 @@ export function explainOutfit(
   const meanWarmth = sumNumbers(outfitItems.map(item => item.warmth)) / outfitItems.length;
   return {
     title: `${getWarmthLabel(Math.round(meanWarmth))} and ${describeFormality(outfitItems)}`,
-    sentence: `${capitalizeText(clauses || `it's the closest match left for ${season}`)}.`,
+    sentence: `${capitalizeText(clauses || `it's the best match left for ${season}`)}.`,
   };
 }

@@ -5,9 +5,11 @@ import {
   type ItemType,
   type SuggestionRequest,
 } from '../types';
+import { listNonNeutralColors } from './colorHarmony';
 import {
   compareCombinations,
   mergeCombinations,
+  rankAbsentOuterLayer,
   rankItems,
   type Combination,
 } from './outfitRanking';
@@ -22,7 +24,7 @@ function listFormalityRanges(items: readonly ClothingItem[]): Formality[][] {
 function groupByColors(combinations: readonly Combination[]): Combination[][] {
   const groups = new Map<string, Combination[]>();
   for (const combination of combinations) {
-    const colorKey = combination.items.map(item => item.color).join();
+    const colorKey = listNonNeutralColors(combination.items).sort().join();
     const group = groups.get(colorKey) ?? [];
     group.push(combination);
     groups.set(colorKey, group);
@@ -30,7 +32,7 @@ function groupByColors(combinations: readonly Combination[]): Combination[][] {
   return [...groups.values()];
 }
 
-function findBest(combinations: readonly Combination[]): Combination | undefined {
+function findBestCombination(combinations: readonly Combination[]): Combination | undefined {
   let best: Combination | undefined;
   for (const combination of combinations) {
     if (!best || compareCombinations(combination, best) < 0) best = combination;
@@ -40,14 +42,17 @@ function findBest(combinations: readonly Combination[]): Combination | undefined
 
 /**
  * Color is the only criterion that depends on the rest of the outfit. Among combinations of the
- * same colors, the best therefore stays the best whatever is added, and the others can be dropped.
+ * same non-neutral colors, the best stays the best whatever is added, so the others are dropped.
  */
 function selectBestPerColors(combinations: readonly Combination[]): Combination[] {
-  return groupByColors(combinations).flatMap(group => findBest(group) ?? []);
+  return groupByColors(combinations).flatMap(group => findBestCombination(group) ?? []);
 }
 
-function mergeAllPairs(firsts: readonly Combination[], seconds: readonly Combination[]) {
-  return firsts.flatMap(first => seconds.map(second => mergeCombinations(first, second)));
+function mergeBestPairs(firsts: readonly Combination[], seconds: readonly Combination[]) {
+  const bestSeconds = selectBestPerColors(seconds);
+  return selectBestPerColors(firsts).flatMap(first =>
+    bestSeconds.map(second => mergeCombinations(first, second)),
+  );
 }
 
 function rankItemsOfType(type: ItemType, request: SuggestionRequest): Combination[] {
@@ -78,36 +83,24 @@ function listUnshownBases(request: SuggestionRequest): Combination[] {
   return pairs.concat(rankItemsOfType('dress', request).filter(dress => isUnshown(dress.items)));
 }
 
-/** Returns the best base with shoes and `pinnedOuter`. It does not check formality. */
-function findBestCombination(request: SuggestionRequest, pinnedOuter: ClothingItem | undefined) {
-  const bases = selectBestPerColors(listUnshownBases(request));
-  const outfits = mergeAllPairs(bases, selectBestPerColors(rankItemsOfType('shoes', request)));
-  return findBest(
-    pinnedOuter ? mergeAllPairs(outfits, rankItems([pinnedOuter], request)) : outfits,
+/** Lists outfits among which is the best unshown one. It does not check formality. */
+function listCandidateOutfits(request: SuggestionRequest): Combination[] {
+  const outerLayers = rankItemsOfType('outer', request);
+  return mergeBestPairs(
+    mergeBestPairs(listUnshownBases(request), rankItemsOfType('shoes', request)),
+    outerLayers.length > 0 ? outerLayers : [rankAbsentOuterLayer(request.season)],
   );
-}
-
-function addOuterLayer(outfit: Combination, request: SuggestionRequest): Combination {
-  const layeredOutfits = mergeAllPairs([outfit], rankItemsOfType('outer', request));
-  const validOutfits = layeredOutfits.filter(({ items }) => listFormalityRanges(items).length > 0);
-  return findBest(validOutfits) ?? outfit;
 }
 
 /**
  * Returns the best outfit whose base has not been shown, without visiting every top and bottom pair.
- * `request.items` must already be limited to the season and to what the pins allow. An outer layer
- * is optional, so unless it is pinned it is chosen last, to suit the rest.
+ * `request.items` must already be limited to the season and to what the pins allow.
  */
 export function findBestOutfit(request: SuggestionRequest): ClothingItem[] | undefined {
   const pinnedItems = request.items.filter(item => request.pinnedItemIds.includes(item.id));
-  const pinnedOuter = pinnedItems.find(item => item.type === 'outer');
-
-  const outfit = findBest(
-    listFormalityRanges(pinnedItems).flatMap(range => {
-      const items = request.items.filter(item => range.includes(item.formality));
-      return findBestCombination({ ...request, items }, pinnedOuter) ?? [];
-    }),
-  );
-  if (!outfit) return undefined;
-  return pinnedOuter ? outfit.items : addOuterLayer(outfit, request).items;
+  const outfits = listFormalityRanges(pinnedItems).flatMap(range => {
+    const items = request.items.filter(item => range.includes(item.formality));
+    return listCandidateOutfits({ ...request, items });
+  });
+  return findBestCombination(outfits)?.items;
 }

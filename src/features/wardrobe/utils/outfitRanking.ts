@@ -1,5 +1,5 @@
 import { shiftDate } from '../../../utils/dates';
-import type { ClothingItem, SuggestionRequest } from '../types';
+import type { ClothingItem, Season, SuggestionRequest } from '../types';
 import { countColorClashes } from './colorHarmony';
 import { TARGET_WARMTH } from './seasons';
 
@@ -9,12 +9,10 @@ export interface Combination {
   /** Counts the tops and dresses that were worn today or yesterday. */
   recentWearCount: number;
   warmthDistance: number;
-  /** Counts earlier suggestions of the shoes and the outer layer, so that they vary too. */
-  rotationCount: number;
   /** The sum of `lastWornAt` as epoch milliseconds. An item that was never worn adds 0. */
   lastWornTotalMs: number;
   colorClashCount: number;
-  /** Counts earlier suggestions of all of `items`. */
+  /** Counts earlier suggestions of `items`, so that otherwise equal items alternate. */
   shownCount: number;
 }
 
@@ -23,7 +21,6 @@ export function compareCombinations(first: Combination, second: Combination): nu
   return (
     first.recentWearCount - second.recentWearCount ||
     first.warmthDistance - second.warmthDistance ||
-    first.rotationCount - second.rotationCount ||
     first.lastWornTotalMs - second.lastWornTotalMs ||
     first.colorClashCount - second.colorClashCount ||
     first.shownCount - second.shownCount
@@ -41,18 +38,28 @@ export function rankItems(
     // A dress is compared with a top and a bottom together.
     const weight = type === 'dress' ? 2 : 1;
     const isRecentlyWorn = lastWornAt !== null && lastWornAt >= yesterday;
-    const shownCount = history.shownCountsByItemId.get(id) ?? 0;
     return {
       items: [item],
       recentWearCount: isRecentlyWorn && (type === 'top' || type === 'dress') ? 1 : 0,
       warmthDistance: weight * Math.abs(warmth - TARGET_WARMTH[season]),
-      rotationCount: type === 'shoes' || type === 'outer' ? shownCount : 0,
       lastWornTotalMs: lastWornAt === null ? 0 : weight * Date.parse(lastWornAt),
       colorClashCount: 0,
-      shownCount,
+      shownCount: history.shownCountsByItemId.get(id) ?? 0,
     };
   });
   return combinations.sort(compareCombinations);
+}
+
+/** The absence of an outer layer has warmth 0, so it ranks after every outer layer. */
+export function rankAbsentOuterLayer(season: Season): Combination {
+  return {
+    items: [],
+    recentWearCount: 0,
+    warmthDistance: TARGET_WARMTH[season],
+    lastWornTotalMs: 0,
+    colorClashCount: 0,
+    shownCount: 0,
+  };
 }
 
 export function mergeCombinations(first: Combination, second: Combination): Combination {
@@ -61,7 +68,6 @@ export function mergeCombinations(first: Combination, second: Combination): Comb
     items,
     recentWearCount: first.recentWearCount + second.recentWearCount,
     warmthDistance: first.warmthDistance + second.warmthDistance,
-    rotationCount: first.rotationCount + second.rotationCount,
     lastWornTotalMs: first.lastWornTotalMs + second.lastWornTotalMs,
     colorClashCount: countColorClashes(items),
     shownCount: first.shownCount + second.shownCount,

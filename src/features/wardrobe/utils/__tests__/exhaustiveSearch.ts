@@ -5,6 +5,7 @@ import { countColorClashes } from '../colorHarmony';
 // The rules are restated here, so that the search under test is not its own reference.
 const EXPECTED_TARGET_WARMTH = { spring: 3, summer: 1, autumn: 3, winter: 4 };
 const FORMALITY_LEVELS = { casual: 0, smart: 1, formal: 2 };
+const SLOT_TYPES: ItemType[][] = [['outer'], ['top', 'dress'], ['bottom', 'dress'], ['shoes']];
 const DAY_MS = 86_400_000;
 
 export function filterByTypes(items: readonly ClothingItem[], ...types: ItemType[]) {
@@ -38,18 +39,19 @@ export function listValidOutfits(request: SuggestionRequest): ClothingItem[][] {
 }
 
 /** Returns the ranking criteria in order of priority. Lower is better. */
-export function scoreItems(items: ClothingItem[], { season, today, history }: SuggestionRequest) {
-  const weightedItems = [...items, ...filterByTypes(items, 'dress')];
-  const getWornMs = (item: ClothingItem) => Date.parse(item.lastWornAt ?? '1970-01-01');
-  const getShownCount = (item: ClothingItem) => history.shownCountsByItemId.get(item.id) ?? 0;
-  const yesterdayMs = Date.parse(today) - DAY_MS;
+export function scoreOutfit(outfit: ClothingItem[], { season, today }: SuggestionRequest) {
+  const targetWarmth = EXPECTED_TARGET_WARMTH[season];
+  const [outer, upper, lower, shoes] = SLOT_TYPES.map(types => filterByTypes(outfit, ...types)[0]);
+  const slots = targetWarmth >= 3 ? [outer, upper, lower, shoes] : [upper, lower, shoes];
+  const getAgeDays = (item?: ClothingItem) =>
+    item?.lastWornAt ? (Date.parse(today) - Date.parse(item.lastWornAt)) / DAY_MS : Infinity;
+  const wornAgesDays = slots.map(getAgeDays).filter(Number.isFinite);
   return [
-    filterByTypes(items, 'top', 'dress').filter(item => getWornMs(item) >= yesterdayMs).length,
-    sumNumbers(weightedItems.map(item => Math.abs(item.warmth - EXPECTED_TARGET_WARMTH[season]))),
-    sumNumbers(filterByTypes(items, 'shoes', 'outer').map(getShownCount)),
-    sumNumbers(weightedItems.map(getWornMs)),
-    countColorClashes(items),
-    sumNumbers(items.map(getShownCount)),
+    getAgeDays(upper) <= 1 ? 1 : 0,
+    sumNumbers(slots.map(item => Math.abs((item?.warmth ?? 0) - targetWarmth))),
+    wornAgesDays.length,
+    -sumNumbers(wornAgesDays),
+    countColorClashes(outfit),
   ];
 }
 
@@ -58,5 +60,5 @@ function compareScores(first: number[], second: number[]): number {
 }
 
 export function findBestScore(outfits: ClothingItem[][], request: SuggestionRequest) {
-  return outfits.map(outfit => scoreItems(outfit, request)).sort(compareScores)[0];
+  return outfits.map(outfit => scoreOutfit(outfit, request)).sort(compareScores)[0];
 }

@@ -35,5 +35,5 @@ it('names a pinned item first', () => {
 it('claims no criterion that the outfit fails', () => {
   const dress = createItem('Dress', 'dress', { warmth: 1, color: 'red', lastWornAt: '2027-01-20' });
   const shoes = createItem('Flats', 'shoes', { color: 'green', lastWornAt: '2027-01-21' });
-  expect(getSentence([dress, shoes])).toBe("It's the closest match left for winter.");
+  expect(getSentence([dress, shoes])).toBe("It's the best match left for winter.");
 });

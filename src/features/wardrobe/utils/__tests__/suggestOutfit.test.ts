@@ -95,13 +95,30 @@ describe('the ranking', () => {
     expect(suggestSecondNames(items)).toEqual(['Tee', 'Skirt', 'Boots']);
   });
 
-  it('rotates shoes of equal warmth', () => {
-    const loafers = createItem('Loafers', 'shoes', { lastWornAt: '2027-01-10' });
-    expect(suggestSecondNames([SHIRT, JEANS, loafers, BOOTS])).toContain('Loafers');
+  it('alternates shoes that tie on every criterion', () => {
+    const items = [SHIRT, JEANS, BOOTS, createItem('Loafers', 'shoes')];
+    expect(suggestSecondNames(items)).toContain('Loafers');
   });
 
-  it('does not rotate to shoes of a worse warmth', () => {
-    const sandals = createItem('Sandals', 'shoes', { warmth: 1 });
-    expect(suggestSecondNames([SHIRT, JEANS, sandals, BOOTS])).toContain('Boots');
+  it.each<Partial<ClothingItem>>([{ warmth: 1 }, { lastWornAt: '2027-01-10' }, { color: 'red' }])(
+    'keeps the best shoes rather than alternate with ones of %j',
+    worseValues => {
+      const skirt = createItem('Skirt', 'bottom', { color: 'green' });
+      const loafers = createItem('Loafers', 'shoes', worseValues);
+      expect(suggestSecondNames([SHIRT, skirt, loafers, BOOTS])).toContain('Boots');
+    },
+  );
+
+  it('prefers shoes whose color goes with the only coat', () => {
+    const coat = createItem('Coat', 'outer', { color: 'green' });
+    const heels = createItem('Heels', 'shoes', { color: 'red' });
+    expect(suggestNames([coat, SHIRT, JEANS, heels, BOOTS])).toContain('Boots');
+  });
+
+  it('prefers, in winter, an outfit that can take a coat', () => {
+    const coat = createItem('Coat', 'outer', { formality: 'formal', lastWornAt: '2027-01-10' });
+    const gown = createItem('Gown', 'dress', { formality: 'formal' });
+    const flats = createItem('Flats', 'shoes', { formality: 'smart' });
+    expect(suggestNames([SHIRT, JEANS, coat, gown, flats])).toEqual(['Coat', 'Gown', 'Flats']);
   });
 });
