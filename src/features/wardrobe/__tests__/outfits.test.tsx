@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { createFakeJpeg } from '../../../../dev/fakes/FakeImageProcessor';
 import { US_REGION } from '../../../../dev/testing/regions';
 import { pressButton, pressControl } from '../../../../dev/testing/userActions';
 import { chooseFromLibrary, listSuggestedNames, openWardrobe } from './wardrobeActions';
@@ -51,12 +53,37 @@ describe('the suggestion', () => {
     expect(listSuggestedNames()).toEqual(['Shirt', 'Jeans', 'Boots']);
   });
 
+  it('stops calling an item unworn after Mark worn', async () => {
+    await openSuggestion([SHIRT, JEANS, BOOTS]);
+    await pressButton('Mark worn');
+    expect(
+      screen.getByText('The warmth suits winter, and the colours go together.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is announced to a screen reader on Another', async () => {
+    await openSuggestion([SHIRT, TEE, JEANS, BOOTS]);
+    await pressButton('Another');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Tee, Jeans, Boots',
+    );
+  });
+
   it('appears as soon as the missing type is added', async () => {
     const services = await openSuggestion([SHIRT, BOOTS]);
     await pressButton('Add item');
     await chooseFromLibrary(services);
     await pressButton('Save');
     expect(listSuggestedNames()).toEqual(['Shirt', 'Black bottom', 'Boots']);
+  });
+
+  it('does not start over while the rest of a photo batch is saved', async () => {
+    const services = await openSuggestion([SHIRT, JEANS]);
+    await pressButton('Add item');
+    await chooseFromLibrary(services, [createFakeJpeg(1), createFakeJpeg(2)]);
+    await pressButton('Save');
+    await pressButton('Save');
+    expect(screen.queryByText(/Starting over/)).toBeNull();
   });
 
   it('explains a formality clash', async () => {

@@ -25,12 +25,12 @@ export function useOutfitSuggestion(items: readonly ClothingItem[], initialPinne
     const pinnedSeason = pinnedItem && findSuggestibleSeason(pinnedItem, currentSeason);
     return createRequest(pinnedSeason ?? currentSeason, pinnedItemIds);
   });
-  // The user has added an item that the last request was missing.
-  if (items.length !== request.items.length) {
+  const suggestion = useMemo(() => suggestOutfit(request), [request]);
+  // An added item may be the one that the request was missing.
+  if (suggestion.status !== 'found' && items !== request.items) {
     setRequest(createRequest(request.season, pinnedItemIds));
   }
 
-  const suggestion = useMemo(() => suggestOutfit(request), [request]);
   useEffect(() => {
     if (suggestion.status === 'found') suggestionHistoryStore.setState(suggestion.nextHistory);
   }, [suggestion]);

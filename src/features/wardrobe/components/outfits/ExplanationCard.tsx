@@ -3,6 +3,7 @@ import { Card } from '../../../../components/Card';
 import { IconCircle } from '../../../../components/IconCircle';
 import { ThemedText } from '../../../../components/ThemedText';
 import { SPACING } from '../../../../constants/spacing';
+import { useCurrentDate } from '../../../../hooks/useCurrentDate';
 import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
 import type { ClothingItem, SuggestionRequest } from '../../types';
 import { explainOutfit } from '../../utils/explainOutfit';
@@ -15,9 +16,10 @@ interface ExplanationCardProps {
 
 export function ExplanationCard({ items, request }: ExplanationCardProps) {
   const { isLargeText } = useResponsiveLayout();
-  const { title, sentence } = explainOutfit(items, request);
+  const today = useCurrentDate();
+  const { title, sentence } = explainOutfit(items, { ...request, today });
   return (
-    <Card accessible aria-live="polite" style={styles.card}>
+    <Card accessible style={styles.card}>
       {!isLargeText && <IconCircle {...SEASON_ICONS[request.season]} />}
       <View style={styles.texts}>
         <ThemedText variant="secondary" weight="semibold">

@@ -1,7 +1,5 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { SegmentedControl } from '../../../../components/forms/SegmentedControl';
-import { Notice } from '../../../../components/Notice';
 import { KeyboardFooter } from '../../../../components/screen/KeyboardFooter';
 import { ScreenScrollView } from '../../../../components/screen/ScreenScrollView';
 import { SPACING } from '../../../../constants/spacing';
@@ -16,10 +14,8 @@ import {
 } from '../../types';
 import { createOptions } from '../../utils/itemLabels';
 import { AddItemFlow } from '../form/AddItemFlow';
-import { Collage } from './Collage';
-import { ExplanationCard } from './ExplanationCard';
 import { NoOutfitState } from './NoOutfitState';
-import { PinnableTile } from './PinnableTile';
+import { SuggestedOutfitDetails } from './SuggestedOutfitDetails';
 import { SuggestionActions } from './SuggestionActions';
 
 /** Returns the attributes of an item that would help to resolve `failure`. */
@@ -52,23 +48,13 @@ export function SuggestionView({ items, initialPinnedId }: SuggestionViewProps) 
           }}
         />
         {suggestion.status === 'found' ? (
-          <>
-            {suggestion.hasRestarted && (
-              <Notice tone="action" icon={RotateCcw} title="You've seen them all. Starting over." />
-            )}
-            <Collage
-              gap={SPACING.sm}
-              tiles={suggestion.items.map(item => (
-                <PinnableTile
-                  key={item.id}
-                  item={item}
-                  isPinned={pinnedItemIds.includes(item.id)}
-                  onPress={() => togglePin(item.id)}
-                />
-              ))}
-            />
-            <ExplanationCard items={suggestion.items} request={request} />
-          </>
+          <SuggestedOutfitDetails
+            outfit={suggestion}
+            request={request}
+            storedItems={items}
+            pinnedItemIds={pinnedItemIds}
+            onTogglePin={togglePin}
+          />
         ) : (
           <NoOutfitState
             failure={suggestion}
