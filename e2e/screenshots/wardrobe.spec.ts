@@ -18,6 +18,7 @@ test('grid and filters', async ({ page, openApp }) => {
   await pressButton(page, 'Sort');
   await captureScreen(page, 'wardrobe-grid-sort');
   await pressControl(page, 'radio', 'Least worn first');
+  await captureScreen(page, 'wardrobe-grid-least-worn');
   await pressButton(page, 'Season');
   await captureScreen(page, 'wardrobe-grid-filter');
   await pressControl(page, 'radio', 'All-season');
@@ -41,6 +42,9 @@ test('suggestions and saved outfits', async ({ page, openApp }) => {
   await pressButton(page, 'Another');
   await pressButton(page, 'Save outfit');
   await captureScreen(page, 'wardrobe-suggestion-restarted');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Suggest outfit');
+  await pressButton(page, 'Save outfit');
   await pressButton(page, 'Back');
   await pressButton(page, /^Chelsea boots/);
   await pressButton(page, 'Delete item');

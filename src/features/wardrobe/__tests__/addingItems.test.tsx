@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeJpeg } from '../../../../dev/fakes/FakeImageProcessor';
 import {
@@ -33,7 +34,7 @@ describe('the item form', () => {
     await pressControl('checkbox', 'Winter');
     await pressControl('checkbox', 'Autumn');
     await pressControl('radio', 'Navy');
-    await runDeviceEvent(() => fireEvent(screen.getByLabelText('Warmth'), 'valueChange', 5));
+    await runDeviceEvent(() => fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', 5));
     await pressControl('radio', 'Formal');
     await pressButton('Save');
 
@@ -48,6 +49,24 @@ describe('the item form', () => {
         formality: 'formal',
       },
     ]);
+  });
+
+  it.each([
+    ['increment', '4 · Warm'],
+    ['decrement', '2 · Light'],
+  ])("applies a screen reader's %s action to the warmth", async (actionName, expectedText) => {
+    await openNewItemForm();
+    const slider = screen.getByRole('adjustable', { name: 'Warmth' });
+    await runDeviceEvent(() =>
+      fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }),
+    );
+    expect(slider).toHaveAccessibilityValue({ text: expectedText });
+  });
+
+  it('asks before it discards its only photo', async () => {
+    await openNewItemForm();
+    await pressButton('Close');
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
   });
 
   it('saves one item for two quick presses', async () => {
@@ -152,11 +171,14 @@ describe('the camera', () => {
     expect(openAppSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('explains a session error', async () => {
+  it('offers another attempt after a session error', async () => {
     const { camera } = await openWardrobe();
     await openCamera();
     const cameraView = screen.UNSAFE_getByType(camera.View);
     await runDeviceEvent(() => fireEvent(cameraView, 'error', new Error('Camera is in use')));
     expect(screen.getByText('Camera not available')).toBeOnTheScreen();
+
+    await pressButton('Try again');
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 });

@@ -22,6 +22,24 @@ describe('the grid', () => {
     expect(listTileLabels()).toEqual(['Shirt, not worn yet']);
   });
 
+  it("shows a season's items and the all-season ones", async () => {
+    const vest = createItem('Vest', 'top', { seasons: ['summer'] });
+    await openWardrobe([SHIRT, vest, createItem('Coat', 'outer', { seasons: ['winter'] })]);
+    await pressButton('Season');
+    await pressControl('radio', 'Summer');
+    expect(listTileLabels()).toEqual(['Vest, not worn yet', 'Shirt, not worn yet']);
+  });
+
+  it('sorts by least worn', async () => {
+    await openWardrobe([
+      SHIRT,
+      createItem('Coat', 'outer', { wearCount: 1, lastWornAt: '2027-01-20' }),
+    ]);
+    await pressButton('Sort');
+    await pressControl('radio', 'Least worn first');
+    expect(listTileLabels()).toEqual(['Shirt, not worn yet', 'Coat, worn 1 time, last yesterday']);
+  });
+
   it('shows how often and when each item was worn', async () => {
     await openWardrobe([createItem('Coat', 'outer', { wearCount: 3, lastWornAt: '2027-01-12' })]);
     expect(screen.getByText('9 days ago · 3×')).toBeOnTheScreen();
@@ -37,6 +55,15 @@ describe('the item detail', () => {
     await pressButton('Save');
     await pressButton('Back');
     expect(listTileLabels()).toEqual(['Blouse, not worn yet']);
+  });
+
+  it('updates a default name when the color is corrected', async () => {
+    await openWardrobe([{ ...SHIRT, name: 'Black top' }]);
+    await pressButton(/^Black top/);
+    await pressButton('Edit item');
+    await pressControl('radio', 'Green');
+    await pressButton('Save');
+    expect(screen.getByText('Green top')).toBeOnTheScreen();
   });
 
   it('keeps the edit form and the stored item after a failed write', async () => {

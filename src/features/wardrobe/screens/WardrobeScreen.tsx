@@ -60,6 +60,7 @@ export function WardrobeScreen() {
               {items => (
                 <ItemGrid
                   items={items}
+                  sortOrder={filter.sortOrder}
                   header={
                     <>
                       <SuggestOutfitCard season={season} previewItems={previewItems} />

@@ -20,10 +20,16 @@ const FAILED_TEXTS = {
 
 interface CameraUnavailableStateProps {
   isDenied: boolean;
+  /** Omit it if another attempt cannot succeed. */
+  onRetry?: () => void;
   onOpenLibrary: () => void;
 }
 
-export function CameraUnavailableState({ isDenied, onOpenLibrary }: CameraUnavailableStateProps) {
+export function CameraUnavailableState({
+  isDenied,
+  onRetry,
+  onOpenLibrary,
+}: CameraUnavailableStateProps) {
   const { systemSettings } = useServices();
   const settingsRequest = useSystemRequest(() => systemSettings.openAppSettings());
   const { colors } = useTheme();
@@ -34,10 +40,11 @@ export function CameraUnavailableState({ isDenied, onOpenLibrary }: CameraUnavai
         illustration={<IconCircle icon={CameraOff} color={colors.warningFill} size={72} />}
       >
         {isDenied && <Button label="Open settings" onPress={settingsRequest.runRequest} />}
+        {onRetry && <Button label="Try again" onPress={onRetry} />}
         <Button
           label="Choose from library"
           icon={Images}
-          variant={isDenied ? 'text' : 'primary'}
+          variant={isDenied || onRetry ? 'text' : 'primary'}
           onPress={onOpenLibrary}
         />
       </StateMessage>

@@ -34,8 +34,17 @@ export function Viewfinder({ isCapturing, onShutterPress, onOpenLibrary }: Viewf
     if (cameraRef.current) onShutterPress(cameraRef.current.capturePhoto);
   }
 
-  if (status === 'denied' || status === 'unavailable' || sessionState === 'failed') {
+  if (status === 'denied' || status === 'unavailable') {
     return <CameraUnavailableState isDenied={status === 'denied'} onOpenLibrary={onOpenLibrary} />;
+  }
+  if (sessionState === 'failed') {
+    return (
+      <CameraUnavailableState
+        isDenied={false}
+        onRetry={() => setSessionState('starting')}
+        onOpenLibrary={onOpenLibrary}
+      />
+    );
   }
   return (
     <CameraLayout

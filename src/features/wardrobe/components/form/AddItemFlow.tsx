@@ -77,7 +77,7 @@ export function AddItemFlow({ initialAttributes, onClose }: AddItemFlowProps) {
       photo={<PhotoImage path={draftPath} />}
       // In a series the default name usually suffices, and the keyboard would cover the choices.
       focusesName={batchSize === 1 && finishedFormCount === 0}
-      hasUnsavedPhotos={queuedPaths.length > 0}
+      hasUnsavedPhotos
       renderFooter={handleSubmit => (
         <AddItemActions
           hasQueuedPhotos={queuedPaths.length > 0}

@@ -4,6 +4,7 @@ import { useDatabaseMutation } from '../../../../hooks/useDatabaseMutation';
 import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { updateItem } from '../../service/itemOperations';
 import type { ClothingItem, ItemAttributes } from '../../types';
+import { getDefaultItemName } from '../../utils/itemLabels';
 import { ItemPhoto } from '../photos/ItemPhoto';
 import { PhotoImage } from '../photos/PhotoImage';
 import { ItemFormSheet } from './ItemFormSheet';
@@ -11,6 +12,7 @@ import { ItemFormSheet } from './ItemFormSheet';
 export function EditItemSheet({ item, onClose }: { item: ClothingItem; onClose: () => void }) {
   const { draftPaths, replaceDrafts } = useDraftPhotos();
   const [draftPath = null] = draftPaths;
+  const hasDefaultName = item.name === getDefaultItemName(item.color, item.type);
   const { runMutation } = useDatabaseMutation(updateItem, {
     successMessage: 'Item saved',
     onSuccess: onClose,
@@ -28,7 +30,8 @@ export function EditItemSheet({ item, onClose }: { item: ClothingItem; onClose: 
   return (
     <ItemFormSheet
       title="Edit item"
-      defaultValues={item}
+      // An empty name follows a corrected color or type.
+      defaultValues={hasDefaultName ? { ...item, name: '' } : item}
       photo={
         draftPath ? (
           <PhotoImage path={draftPath} />

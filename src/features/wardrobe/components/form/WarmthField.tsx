@@ -2,10 +2,11 @@ import Slider from '@react-native-community/slider';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sun from 'lucide-react-native/icons/sun';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { FieldLabel } from '../../../../components/forms/FieldLabel';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../constants/spacing';
 import { useTheme } from '../../../../hooks/useTheme';
+import { clampNumber } from '../../../../utils/clampNumber';
 import type { ItemAttributes } from '../../types';
 import { formatWarmth } from '../../utils/itemLabels';
 import { MAX_WARMTH, MIN_WARMTH } from '../../utils/itemSchema';
@@ -14,29 +15,46 @@ export function WarmthField({ control }: { control: Control<ItemAttributes> }) {
   const { colors } = useTheme();
   const { field } = useController({ control, name: 'warmth' });
   const valueText = formatWarmth(field.value);
+
+  function adjustWarmth({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+    field.onChange(clampNumber(field.value + step, MIN_WARMTH, MAX_WARMTH));
+  }
+
   return (
     <View>
       <FieldLabel label="Warmth" valueText={valueText} />
       <View style={styles.row}>
         <Sun size={20} color={colors.secondaryText} />
-        <Slider
-          // The native slider reads this prop, and not aria-label.
-          accessibilityLabel="Warmth"
+        {/* On iOS the native slider's host view hides it from VoiceOver and drops its actions. */}
+        <View
+          accessible
+          // role="slider" sets no trait on iOS.
+          accessibilityRole="adjustable"
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={adjustWarmth}
+          aria-label="Warmth"
           aria-valuemin={MIN_WARMTH}
           aria-valuemax={MAX_WARMTH}
           aria-valuenow={field.value}
-          accessibilityValue={{ text: valueText }}
-          minimumValue={MIN_WARMTH}
-          maximumValue={MAX_WARMTH}
-          step={1}
-          tapToSeek
-          value={field.value}
-          onValueChange={field.onChange}
-          minimumTrackTintColor={colors.action}
-          maximumTrackTintColor={colors.border}
-          thumbTintColor={colors.action}
-          style={styles.slider}
-        />
+          aria-valuetext={valueText}
+          style={styles.track}
+        >
+          <View aria-hidden>
+            <Slider
+              minimumValue={MIN_WARMTH}
+              maximumValue={MAX_WARMTH}
+              step={1}
+              tapToSeek
+              value={field.value}
+              onValueChange={field.onChange}
+              minimumTrackTintColor={colors.action}
+              maximumTrackTintColor={colors.border}
+              thumbTintColor={colors.action}
+              style={styles.slider}
+            />
+          </View>
+        </View>
         <Snowflake size={20} color={colors.secondaryText} />
       </View>
     </View>
@@ -45,5 +63,6 @@ export function WarmthField({ control }: { control: Control<ItemAttributes> }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: -SPACING.sm },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+  track: { flex: 1 },
+  slider: { height: MIN_TOUCH_SIZE },
 });

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { ScreenList } from '../../../../components/screen/ScreenList';
 import { SPACING } from '../../../../constants/spacing';
 import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
-import type { ClothingItem } from '../../types';
+import type { ClothingItem, ItemSortOrder } from '../../types';
 import { ItemTile } from './ItemTile';
 import { NoMatchState } from './NoMatchState';
 
@@ -21,15 +22,23 @@ function getCellStyle(itemIndex: number, columnCount: number): ViewStyle {
 
 interface ItemGridProps {
   items: ClothingItem[];
+  sortOrder: ItemSortOrder;
   header: ReactElement;
   onEndReached: () => void;
 }
 
-export function ItemGrid({ items, header, onEndReached }: ItemGridProps) {
+export function ItemGrid({ items, sortOrder, header, onEndReached }: ItemGridProps) {
   const { isLargeText } = useResponsiveLayout();
   const columnCount = isLargeText ? 2 : 3;
+  const listRef = useRef<FlashListRef<ClothingItem>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [sortOrder]);
+
   return (
     <ScreenList
+      ref={listRef}
       data={items}
       numColumns={columnCount}
       keyExtractor={item => item.id}
