@@ -1,7 +1,14 @@
 import { expect, type Page } from '@playwright/test';
+import { scrollToEnd } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getGarmentPath, providePhotos } from '../support/photoActions';
-import { enterText, openTab, pressButton, reloadPreview } from '../support/previewActions';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  reloadPreview,
+} from '../support/previewActions';
 
 async function createPngFile(page: Page, width: number, height: number) {
   const dataUrl = await page.evaluate(
@@ -12,39 +19,71 @@ async function createPngFile(page: Page, width: number, height: number) {
   return { name: 'photo.png', mimeType: 'image/png', buffer };
 }
 
-test.beforeEach(async ({ page, openApp }) => {
-  await openApp({ scenario: 'empty' });
+async function sortByLeastWorn(page: Page): Promise<void> {
+  await pressButton(page, 'Sort');
+  await pressControl(page, 'radio', 'Least worn first');
+}
+
+test.describe('adding an item', () => {
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp({ scenario: 'empty' });
+    await openTab(page, 'Wardrobe');
+    await pressButton(page, 'Add item');
+  });
+
+  test('a 3,000 × 4,000 photo survives a reload at 960 × 1,280', async ({ page }) => {
+    await providePhotos(page, /^Choose from library/, [await createPngFile(page, 3_000, 4_000)]);
+    await enterText(page, 'Name', 'Raincoat');
+    await pressButton(page, 'Save');
+    await expect(page.getByText('1 item')).toBeVisible();
+
+    await reloadPreview(page);
+    await openTab(page, 'Wardrobe');
+    await pressButton(page, /^Raincoat/);
+
+    const photo = page.getByRole('img', { name: 'Photo of Raincoat' });
+    await expect(photo).toHaveJSProperty('naturalWidth', 960);
+    await expect(photo).toHaveJSProperty('naturalHeight', 1_280);
+  });
+
+  test('an unreadable file is reported, and the other photo opens its form', async ({ page }) => {
+    const textFile = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('notes') };
+    await providePhotos(page, /^Choose from library/, [
+      textFile,
+      await createPngFile(page, 30, 40),
+    ]);
+
+    await expect(page.getByText("Couldn't read 1 of the 2 photos.")).toBeVisible();
+    await expect(page.getByRole('dialog', { name: 'New item', exact: true })).toBeVisible();
+  });
+
+  test('dragging the slider to its start sets warmth 1', async ({ page }) => {
+    await providePhotos(page, /^Choose from library/, [getGarmentPath('white-tee')]);
+    const slider = page.getByRole('slider', { name: 'Warmth' });
+    await slider.dragTo(slider, { targetPosition: { x: 2, y: 10 } });
+
+    await expect(page.getByText('1 · Very light')).toBeVisible();
+  });
+});
+
+test('rows of unequal height do not overlap after sorting', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp({ scenario: 'extreme' });
   await openTab(page, 'Wardrobe');
-  await pressButton(page, 'Add item');
+  await sortByLeastWorn(page);
+
+  const tiles = page.getByRole('button', { name: 'Waterproof' });
+  const getTileEdge = (index: number, edge: 'top' | 'bottom') =>
+    tiles.nth(index).evaluate((tile, name) => tile.getBoundingClientRect()[name], edge);
+  await expect(tiles.first()).toContainText('Not worn yet');
+  expect(await getTileEdge(4, 'top')).toBeGreaterThan(await getTileEdge(1, 'bottom'));
 });
 
-test('a 3,000 × 4,000 photo survives a reload at 960 × 1,280', async ({ page }) => {
-  await providePhotos(page, /^Choose from library/, [await createPngFile(page, 3_000, 4_000)]);
-  await enterText(page, 'Name', 'Raincoat');
-  await pressButton(page, 'Save');
-  await expect(page.getByText('1 item')).toBeVisible();
-
-  await reloadPreview(page);
+test('sorting scrolls the grid back to its start', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
   await openTab(page, 'Wardrobe');
-  await pressButton(page, /^Raincoat/);
+  await scrollToEnd(page);
+  await sortByLeastWorn(page);
 
-  const photo = page.getByRole('img', { name: 'Photo of Raincoat' });
-  await expect(photo).toHaveJSProperty('naturalWidth', 960);
-  await expect(photo).toHaveJSProperty('naturalHeight', 1_280);
-});
-
-test('an unreadable file is reported, and the other photo opens its form', async ({ page }) => {
-  const textFile = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('notes') };
-  await providePhotos(page, /^Choose from library/, [textFile, await createPngFile(page, 30, 40)]);
-
-  await expect(page.getByText("Couldn't read 1 of the 2 photos.")).toBeVisible();
-  await expect(page.getByRole('dialog', { name: 'New item', exact: true })).toBeVisible();
-});
-
-test('dragging the slider to its start sets warmth 1', async ({ page }) => {
-  await providePhotos(page, /^Choose from library/, [getGarmentPath('white-tee')]);
-  const slider = page.getByRole('slider', { name: 'Warmth' });
-  await slider.dragTo(slider, { targetPosition: { x: 2, y: 10 } });
-
-  await expect(page.getByText('1 · Very light')).toBeVisible();
+  await expect(page.getByText('Dress for winter')).toBeInViewport();
 });

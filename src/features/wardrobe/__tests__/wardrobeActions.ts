@@ -7,8 +7,6 @@ import { openTab, pressButton } from '../../../../dev/testing/userActions';
 import type { ClothingItem } from '../types';
 import { createServicesWithItems } from './wardrobeFixtures';
 
-type TestElement = ReturnType<typeof screen.getByRole>;
-
 export async function openWardrobe(items: ClothingItem[] = [], options?: TestOptions) {
   const services = await createServicesWithItems(items, options);
   await launchApp(services);
@@ -21,24 +19,14 @@ export function chooseFromLibrary(services: FakeServices, photos = [createFakeJp
   return pressButton(/^Choose from library/);
 }
 
-function getLabel({ props }: TestElement): string {
-  return String(props.accessibilityLabel);
+function listLabels(role: string, name: RegExp): string[] {
+  return screen.queryAllByRole(role, { name }).map(({ props }) => String(props.accessibilityLabel));
 }
 
-function getCellIndex({ props, parent }: TestElement): number {
-  return parent && props.index === undefined ? getCellIndex(parent) : Number(props.index);
-}
-
-/** FlashList recycles its cells, so their order in the tree is not their order on screen. */
 export function listTileLabels(): string[] {
-  return screen
-    .queryAllByRole('button', { name: /, (not )?worn / })
-    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
-    .map(getLabel);
+  return listLabels('button', /, (not )?worn /);
 }
 
 export function listSuggestedNames(): string[] {
-  return screen
-    .queryAllByRole('checkbox', { name: /^Pin / })
-    .map(tile => getLabel(tile).replace('Pin ', ''));
+  return listLabels('checkbox', /^Pin /).map(label => label.replace('Pin ', ''));
 }

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ScreenList } from '../../../../components/screen/ScreenList';
 import { SPACING } from '../../../../constants/spacing';
 import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
@@ -8,16 +8,26 @@ import type { ClothingItem, ItemSortOrder } from '../../types';
 import { ItemTile } from './ItemTile';
 import { NoMatchState } from './NoMatchState';
 
-const COLUMN_GAP = 9;
+/** The last row is padded with `undefined`. */
+type GridRow = (ClothingItem | undefined)[];
 
-/** FlashList has no column gap, so each cell takes an equal share of the gaps as padding. */
-function getCellStyle(itemIndex: number, columnCount: number): ViewStyle {
-  const columnIndex = itemIndex % columnCount;
-  return {
-    paddingLeft: (COLUMN_GAP * columnIndex) / columnCount,
-    paddingRight: (COLUMN_GAP * (columnCount - 1 - columnIndex)) / columnCount,
-    paddingBottom: SPACING.md,
-  };
+/** FlashList's `numColumns` lets rows overlap when one of two equally tall cells shrinks. */
+function splitIntoRows(items: readonly ClothingItem[], columnCount: number): GridRow[] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_row, rowIndex) =>
+    Array.from({ length: columnCount }, (_, index) => items[rowIndex * columnCount + index]),
+  );
+}
+
+function renderRow({ item: row }: { item: GridRow }) {
+  return (
+    <View style={styles.row}>
+      {row.map((item, columnIndex) => (
+        <View key={columnIndex} style={styles.cell}>
+          {item && <ItemTile item={item} />}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 interface ItemGridProps {
@@ -28,9 +38,9 @@ interface ItemGridProps {
 }
 
 export function ItemGrid({ items, sortOrder, header, onEndReached }: ItemGridProps) {
-  const { isLargeText } = useResponsiveLayout();
-  const columnCount = isLargeText ? 2 : 3;
-  const listRef = useRef<FlashListRef<ClothingItem>>(null);
+  const columnCount = useResponsiveLayout().isLargeText ? 2 : 3;
+  const rows = useMemo(() => splitIntoRows(items, columnCount), [items, columnCount]);
+  const listRef = useRef<FlashListRef<GridRow>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -39,14 +49,8 @@ export function ItemGrid({ items, sortOrder, header, onEndReached }: ItemGridPro
   return (
     <ScreenList
       ref={listRef}
-      data={items}
-      numColumns={columnCount}
-      keyExtractor={item => item.id}
-      renderItem={({ item, index }) => (
-        <View style={getCellStyle(index, columnCount)}>
-          <ItemTile item={item} />
-        </View>
-      )}
+      data={rows}
+      renderItem={renderRow}
       ListHeaderComponent={header}
       ListEmptyComponent={NoMatchState}
       hasFloatingButton
@@ -54,3 +58,8 @@ export function ItemGrid({ items, sortOrder, header, onEndReached }: ItemGridPro
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 9, paddingBottom: SPACING.md },
+  cell: { flex: 1 },
+});

@@ -9,13 +9,16 @@ import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
 import { updateItemFilter } from '../../store/itemFilterStore';
 
 export function NoMatchState() {
-  const { isShort } = useResponsiveLayout();
+  const { isLargeText, isShort } = useResponsiveLayout();
+  const isCompact = isLargeText || isShort;
   return (
-    <View style={!isShort && styles.container}>
+    <View style={!isCompact && styles.container}>
       <StateMessage
-        illustration={<IconCircle icon={SearchX} color={ACCENT_COLORS.blue} size={72} />}
+        illustration={
+          !isCompact && <IconCircle icon={SearchX} color={ACCENT_COLORS.blue} size={72} />
+        }
         title="No matching clothes"
-        message="Nothing in your wardrobe fits these filters yet."
+        message="Try another season or type."
       >
         <Button
           label="Clear filters"
