@@ -75,7 +75,7 @@ export interface SavedOutfit extends Outfit {
   items: ClothingItem[];
 }
 
-/** What has been suggested since the app started. */
+/** What has been suggested today, since the app started. */
 export interface SuggestionHistory {
   /** The item ids of each base: a top and a bottom, in that order, or a dress. */
   shownBases: readonly (readonly string[])[];

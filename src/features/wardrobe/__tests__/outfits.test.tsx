@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createFakeJpeg } from '../../../../dev/fakes/FakeImageProcessor';
 import { US_REGION } from '../../../../dev/testing/regions';
-import { pressButton, pressControl } from '../../../../dev/testing/userActions';
+import { pressButton, pressControl, runDeviceEvent } from '../../../../dev/testing/userActions';
 import { chooseFromLibrary, listSuggestedNames, openWardrobe } from './wardrobeActions';
 import { BOOTS, createItem, JEANS, SHIRT } from './wardrobeFixtures';
 
@@ -29,6 +29,16 @@ describe('the suggestion', () => {
 
     await pressButton('Another');
     expect(screen.getByText("You've seen them all. Starting over.")).toBeOnTheScreen();
+  });
+
+  it('offers the best outfit again on the next day without a restart', async () => {
+    const { appVisibility } = await openSuggestion([SHIRT, TEE, JEANS, BOOTS]);
+    await pressButton('Back');
+    await runDeviceEvent(() => appVisibility.setForeground(false));
+    jest.setSystemTime(new Date('2027-01-22T08:00:00'));
+    await runDeviceEvent(() => appVisibility.setForeground(true));
+    await pressButton('Suggest outfit');
+    expect(listSuggestedNames()).toEqual(['Shirt', 'Jeans', 'Boots']);
   });
 
   it('keeps a pinned item on Another', async () => {

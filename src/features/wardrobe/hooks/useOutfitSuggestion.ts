@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
-import { suggestionHistoryStore } from '../store/suggestionHistoryStore';
+import { getSuggestionHistory, setSuggestionHistory } from '../store/suggestionHistoryStore';
 import type { ClothingItem, Season, SuggestionRequest } from '../types';
 import { findSuggestibleSeason, isSuggestible } from '../utils/seasons';
 import { suggestOutfit } from '../utils/suggestOutfit';
@@ -16,7 +16,7 @@ export function useOutfitSuggestion(items: readonly ClothingItem[], initialPinne
   const [pinnedItemIds, setPinnedItemIds] = useState(initialPinnedId ? [initialPinnedId] : []);
 
   function createRequest(season: Season, pinnedIds: string[]): SuggestionRequest {
-    const history = suggestionHistoryStore.getState();
+    const history = getSuggestionHistory(today);
     return { items, season, today, pinnedItemIds: pinnedIds, history };
   }
 
@@ -32,8 +32,8 @@ export function useOutfitSuggestion(items: readonly ClothingItem[], initialPinne
   }
 
   useEffect(() => {
-    if (suggestion.status === 'found') suggestionHistoryStore.setState(suggestion.nextHistory);
-  }, [suggestion]);
+    if (suggestion.status === 'found') setSuggestionHistory(request.today, suggestion.nextHistory);
+  }, [request.today, suggestion]);
 
   /** Releases the pins on items that do not suit `season`. */
   function suggestForSeason(season: Season): void {
