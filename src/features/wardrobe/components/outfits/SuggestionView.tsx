@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { SegmentedControl } from '../../../../components/forms/SegmentedControl';
 import { KeyboardFooter } from '../../../../components/screen/KeyboardFooter';
 import { ScreenScrollView } from '../../../../components/screen/ScreenScrollView';
-import { SPACING } from '../../../../constants/spacing';
 import { BottomClearanceContext } from '../../../../hooks/useBottomClearance';
 import { useOutfitSuggestion } from '../../hooks/useOutfitSuggestion';
 import {
