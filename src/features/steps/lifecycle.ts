@@ -8,10 +8,8 @@ export const stepsLifecycle = {
     getLiveStepCounter(runtime).enableCounting();
   },
   async refreshData(runtime) {
-    await Promise.all([
-      getHealthSync(runtime).syncSteps(),
-      getLiveStepCounter(runtime).refreshCounter(),
-    ]);
+    await getHealthSync(runtime).syncSteps();
+    await getLiveStepCounter(runtime).refreshCounter();
   },
   updateDerivedData: runtime => getLiveStepCounter(runtime).refreshCounter(),
   async stopFeature(runtime) {

@@ -31,7 +31,7 @@ async function startSimulation(seed: number): Promise<Simulation> {
   await flushPromises();
   return {
     random: createRandomSource(seed),
-    model: { data: createDataModel(), isHealthConnected: true, session: null },
+    model: { data: createDataModel(), isHealthConnected: true, liveSteps: 0, session: null },
     services,
     runtime,
     operationIndex: 0,

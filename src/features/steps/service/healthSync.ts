@@ -5,6 +5,7 @@ import { memoizeByInstance } from '../../../utils/memoizeByInstance';
 import { hasHealthAccess } from '../utils/hasHealthAccess';
 import { readHealthStore, saveHealthReadResult } from './healthImport';
 import { healthAccessRequestedState, lastAccessStatusState } from './healthSyncState';
+import { getLiveStepCounter } from './liveStepCounter';
 
 const SYNC_TIMEOUT_MS = 3_000;
 
@@ -59,6 +60,9 @@ class HealthSync {
         this.minValidSyncId = syncId;
         return saveHealthReadResult(transaction, services, result);
       });
+      if (result.totals && syncId >= this.minValidSyncId) {
+        getLiveStepCounter(this.runtime).handleSavedSync(result.readDate);
+      }
       if (hasChanges) await this.runtime.notifyCommit();
       this.setStale(syncId, false);
     } catch (error) {

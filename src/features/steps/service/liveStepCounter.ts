@@ -16,13 +16,15 @@ import { readStepDay } from './stepDays';
 const SAVE_DELAY_MS = 3_000;
 
 /**
- * Health stores lag by minutes, so in the foreground this adds the pedometer's steps to the stored
- * count. The result is saved like a health total: the higher count wins, and none is added twice.
+ * Health stores lag by minutes, so in the foreground this adds the pedometer's steps to a baseline:
+ * the stored count at subscription. The result is saved like a health total, so the higher one wins.
  */
 class LiveStepCounter {
   readonly store = createStore<{ total: DailyStepTotal | null }>(() => ({ total: null }));
   private isEnabled = false;
   private goalSteps = Infinity;
+  /** The date of the sync that the baseline includes, or `null` before a foreground's first sync. */
+  private baselineSyncDate: LocalDate | null = null;
   private subscriptions: Unsubscribe[] = [];
   private saveTimeoutId: ReturnType<typeof setTimeout> | null = null;
 
@@ -35,12 +37,23 @@ class LiveStepCounter {
   /** Releases the pedometer and discards the total, including unsaved steps. */
   disableCounting(): void {
     this.isEnabled = false;
-    this.removeSubscriptions();
     this.cancelScheduledSave();
+    this.pauseCounting();
     this.store.setState({ total: null });
   }
 
-  /** Subscribes or unsubscribes as access allows, and continues from a higher stored count. */
+  /**
+   * Subscribes again after the first sync of each foreground and date. Later syncs keep the
+   * baseline, because a watch can report steps that the pedometer is still to deliver.
+   */
+  handleSavedSync(syncDate: LocalDate): void {
+    if (syncDate === this.baselineSyncDate) return;
+    this.pauseCounting();
+    this.baselineSyncDate = syncDate;
+    this.refreshCounter().catch(error => logError('refreshCounter', error));
+  }
+
+  /** Subscribes or unsubscribes as access allows, and reloads the goal. */
   async refreshCounter(): Promise<void> {
     const { appVisibility, clock, database, pedometer } = this.runtime.services;
     const isPermitted =
@@ -51,11 +64,11 @@ class LiveStepCounter {
     // This must be the last await: the read is queued either before a data replacement, and then
     // resolves while counting is disabled, or after it.
     const { date, steps, goalSteps } = await readStepDay(database, getCurrentDate(clock));
-    if (!this.isEnabled || !appVisibility.isForeground()) return;
+    if (!this.isEnabled || !appVisibility.isForeground()) return this.pauseCounting();
 
     this.goalSteps = goalSteps;
-    this.setTotal({ date, steps: Math.max(steps, this.getLiveSteps(date)) });
     if (this.subscriptions.length > 0) return;
+    this.setTotal({ date, steps: Math.max(steps, this.getLiveSteps(date)) });
     this.subscriptions = [
       pedometer.subscribeToSteps(stepIncrement => this.addSteps(stepIncrement)),
       appVisibility.subscribe(isForeground => {
@@ -105,13 +118,10 @@ class LiveStepCounter {
   }
 
   private pauseCounting(): void {
-    this.removeSubscriptions();
-    void this.flushTotal();
-  }
-
-  private removeSubscriptions(): void {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.subscriptions = [];
+    this.baselineSyncDate = null;
+    void this.flushTotal();
   }
 
   private cancelScheduledSave(): void {

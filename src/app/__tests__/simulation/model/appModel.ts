@@ -1,5 +1,6 @@
 import type { FakeServices } from '../../../../../dev/fakes/createFakeServices';
 import { raiseSteps, summarizeActivity, type ActivityModel } from './activityModel';
+import { getToday } from './calendar';
 import {
   createLedgerModel,
   postRecurringExpenses,
@@ -21,6 +22,8 @@ export interface DataModel {
 export interface Model {
   data: DataModel;
   isHealthConnected: boolean;
+  /** The latest baseline plus the pedometer's steps since. */
+  liveSteps: number;
   /** The unsaved workout. `endTimeMs` is `null` while it runs. */
   session: { date: string; startTimeMs: number; endTimeMs: number | null; steps: number } | null;
 }
@@ -44,6 +47,10 @@ export function importHealthSteps(model: Model, services: FakeServices): void {
   for (const [date, steps] of Object.entries(services.healthStore.stepsByDate)) {
     raiseSteps(model.data.activity, date, steps);
   }
+}
+
+export function resetLiveBaseline(model: Model): void {
+  model.liveSteps = model.data.activity.stepsByDate[getToday()] ?? 0;
 }
 
 /** Applies the effect of `runtime.refreshData`. */

@@ -3,7 +3,13 @@ import { createBackupFile } from '../../../../features/backup/service/exportFile
 import { prepareRestore } from '../../../../features/backup/service/prepareRestore';
 import { deleteAllData, restoreData } from '../../../../features/backup/service/replaceUserData';
 import { flushPromises, restartProcess } from '../appProcess';
-import { addSessionSteps, createDataModel, refreshModel, stopSession } from '../model/appModel';
+import {
+  addSessionSteps,
+  createDataModel,
+  refreshModel,
+  resetLiveBaseline,
+  stopSession,
+} from '../model/appModel';
 import type { OperationKinds, Simulation } from '../types';
 import { pickOptionalElement } from './randomInputs';
 import { MAX_WRITE_DELAY_MS } from './stepOperations';
@@ -21,8 +27,9 @@ async function runWithPendingWrites(simulation: Simulation, replaceData: () => P
   services.pedometer.emitSteps(1);
   addSessionSteps(model, 1);
 
-  // Even a failed replacement stops the workout and dismisses Undo.
+  // Even a failed replacement stops the workout, resets the live count and dismisses Undo.
   stopSession(model);
+  resetLiveBaseline(model);
   simulation.undoOperation = null;
   try {
     await replaceData();
@@ -67,6 +74,7 @@ export const BACKUP_OPERATIONS: OperationKinds = {
         updateModel() {
           model.data = structuredClone(backup.data);
           refreshModel(model, services);
+          resetLiveBaseline(model);
         },
       };
     },

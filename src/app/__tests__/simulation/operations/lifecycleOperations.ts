@@ -1,5 +1,5 @@
 import { flushPromises, restartProcess } from '../appProcess';
-import { refreshModel, stopSession } from '../model/appModel';
+import { refreshModel, resetLiveBaseline, stopSession } from '../model/appModel';
 import { addDays, getToday } from '../model/calendar';
 import type { Operation, OperationKinds, Simulation } from '../types';
 
@@ -19,13 +19,20 @@ function changeHealthStore({ random, services: { healthStore } }: Simulation): v
 }
 
 /** Creates an operation whose `runInApp` ends in `runtime.refreshData`. */
-function createRefresh(simulation: Simulation, runInApp: Operation['runInApp']): Operation {
+function createRefresh(
+  simulation: Simulation,
+  runInApp: Operation['runInApp'],
+  { keepsLiveBaseline = false } = {},
+): Operation {
   changeHealthStore(simulation);
   return {
     runInApp,
     notifiesOwnCommit: true,
     recoverFromFailure: () => simulation.runtime.refreshData(),
-    updateModel: () => refreshModel(simulation.model, simulation.services),
+    updateModel() {
+      refreshModel(simulation.model, simulation.services);
+      if (!keepsLiveBaseline) resetLiveBaseline(simulation.model);
+    },
   };
 }
 
@@ -41,7 +48,8 @@ function setClockToMidnight(dayOffset: number): void {
 export const LIFECYCLE_OPERATIONS: OperationKinds = {
   syncSteps: {
     weight: 15,
-    createOperation: simulation => createRefresh(simulation, simulation.runtime.refreshData),
+    createOperation: simulation =>
+      createRefresh(simulation, simulation.runtime.refreshData, { keepsLiveBaseline: true }),
   },
 
   passMidnight: {

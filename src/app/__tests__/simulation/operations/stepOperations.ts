@@ -2,7 +2,12 @@ import { changeGoal } from '../../../../features/health/service/changeGoal';
 import { connectHealthData } from '../../../../features/steps/service/healthSync';
 import { flushPromises } from '../appProcess';
 import { raiseSteps } from '../model/activityModel';
-import { addSessionSteps, canReadHealthStore, importHealthSteps } from '../model/appModel';
+import {
+  addSessionSteps,
+  canReadHealthStore,
+  importHealthSteps,
+  resetLiveBaseline,
+} from '../model/appModel';
 import { getToday } from '../model/calendar';
 import type { OperationKinds, Simulation } from '../types';
 
@@ -30,7 +35,8 @@ export const STEP_OPERATIONS: OperationKinds = {
         updateModel() {
           addSessionSteps(model, stepCount);
           if (!canReadHealthStore(model, services)) return;
-          raiseSteps(activity, getToday(), (activity.stepsByDate[getToday()] ?? 0) + stepCount);
+          model.liveSteps += stepCount;
+          raiseSteps(activity, getToday(), model.liveSteps);
         },
       };
     },
@@ -58,6 +64,7 @@ export const STEP_OPERATIONS: OperationKinds = {
         updateModel() {
           model.isHealthConnected = true;
           importHealthSteps(model, services);
+          resetLiveBaseline(model);
         },
       };
     },

@@ -5,7 +5,7 @@ import {
   type TestOptions,
 } from '../../../../../dev/testing/createTestServices';
 import type { Runtime } from '../../../../types/runtime';
-import { TODAY } from '../../__tests__/stepFixtures';
+import { delayNextHealthReply, TODAY } from '../../__tests__/stepFixtures';
 import { stepsLifecycle } from '../../lifecycle';
 import { readStepDay } from '../stepDays';
 
@@ -70,12 +70,11 @@ test('does not count unsaved live steps again when the health store reports them
   expect(await readStoredSteps()).toBe(8_532);
 });
 
-test('continues from a health total that overtakes the live count', async () => {
+test('does not add steps that the health store reported before the pedometer did', async () => {
   await startCounting();
+  await syncHealthTotal(8_532);
   await emitStepsAndWaitForSave(100);
-  await syncHealthTotal(9_200);
-  await emitStepsAndWaitForSave(10);
-  expect(await readStoredSteps()).toBe(9_210);
+  expect(await readStoredSteps()).toBe(8_532);
 });
 
 test('splits steps at midnight, including unsaved ones', async () => {
@@ -103,6 +102,37 @@ test('takes a new baseline on foreground', async () => {
   await syncHealthTotal(8_932);
   await emitStepsAndWaitForSave(10);
   expect(await readStoredSteps()).toBe(8_942);
+});
+
+test("takes the baseline from a foreground's first sync, even after its timeout", async () => {
+  await startCounting();
+  services.appVisibility.setForeground(false);
+  services.appVisibility.setForeground(true);
+  const releaseReply = delayNextHealthReply(services);
+  void syncHealthTotal(8_932);
+  await jest.advanceTimersByTimeAsync(10_000);
+  releaseReply();
+  await jest.advanceTimersByTimeAsync(0);
+  await emitStepsAndWaitForSave(10);
+  expect(await readStoredSteps()).toBe(8_942);
+});
+
+test("counts from the stored count when a foreground's sync fails", async () => {
+  await startCounting();
+  services.appVisibility.setForeground(false);
+  services.appVisibility.setForeground(true);
+  services.healthStore.waitBeforeReply = () => Promise.reject(new Error('IO_EXCEPTION'));
+  await stepsLifecycle.refreshData(runtime);
+  await emitStepsAndWaitForSave(10);
+  expect(await readStoredSteps()).toBe(8_442);
+});
+
+test('takes a new baseline on a new date', async () => {
+  await startCounting();
+  jest.setSystemTime(new Date('2027-01-22T00:01:00'));
+  await syncHealthTotal(40);
+  await emitStepsAndWaitForSave(10);
+  expect(await readStoredSteps('2027-01-22')).toBe(50);
 });
 
 test('subscribes once during overlapping refreshes', async () => {
