@@ -21,10 +21,11 @@ export async function readAdviceInput(
   const restStartTime = subHours(currentTime, REST_DURATION_HOURS);
   // An unsaved workout counts, so that no workout prompt arrives in the middle of it.
   const { session } = getWorkoutRecorder(services).getState();
+  const workoutDates = [session?.date, await readLatestWorkoutDate(executor)];
   return {
     today,
     stepDays: await listStepDays(executor, getTrailingRange(today, ADVICE_DAY_COUNT + 1)),
-    latestWorkoutDate: session?.date ?? (await readLatestWorkoutDate(executor)),
+    latestWorkoutDate: workoutDates.filter(Boolean).sort().at(-1) ?? null,
     recentReadings: await listReadingsSince(executor, restStartTime.toISOString()),
   };
 }

@@ -1,4 +1,5 @@
 import { createTestServices } from '../../../../../dev/testing/createTestServices';
+import { getWorkoutRecorder } from '../../../workout/service/workoutRecorder';
 import { storeReading, storeSteps, storeWorkout } from '../../__tests__/healthFixtures';
 import { listAdvice } from '../adviceRepository';
 import { updateHealthData } from '../derivedData';
@@ -29,6 +30,19 @@ test('advice that no longer holds is deleted', async () => {
   const services = await createTestServices();
   await updateHealthData(services);
   await storeWorkout(services, '2027-01-21');
+
+  await updateHealthData(services);
+
+  expect(await listAdvice(services.database)).toEqual([]);
+});
+
+test('an old unsaved workout does not hide a later saved one', async () => {
+  const services = await createTestServices({ currentTime: '2027-01-10T09:41:00' });
+  const recorder = getWorkoutRecorder(services);
+  recorder.startWorkout({ mode: 'walking', weightKg: 70, strideCm: 70 });
+  recorder.finishWorkout();
+  jest.setSystemTime(new Date('2027-01-21T09:41:00'));
+  await storeWorkout(services, '2027-01-20');
 
   await updateHealthData(services);
 
