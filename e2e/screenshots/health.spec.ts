@@ -65,6 +65,14 @@ test('Health with little data', async ({ page, openApp }) => {
   await captureScreen(page, 'health-reports-empty');
 });
 
+test('Health with health access off', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty', healthPermission: 'denied' });
+  await openTab(page, 'Health');
+  await captureScreen(page, 'health-tab-denied');
+  await scrollToEnd(page);
+  await captureScreen(page, 'health-tab-denied-end');
+});
+
 test('Health without advice, and refused prompts', async ({ page, openApp }) => {
   await openApp({ scenario: 'sample', stepCount: 1_200, notificationPermission: 'denied' });
   await openTab(page, 'Health');

@@ -116,6 +116,23 @@ for (const [readMode, state] of [
   });
 }
 
+test('a pending read on Steps', async ({ page, openApp }) => {
+  await openApp({});
+  for (const buttonName of ['Get started', 'Connect health data', 'Allow motion access']) {
+    await pressButton(page, buttonName);
+  }
+  // Only the balance stays pending, because leaving first launch needs the other reads.
+  await page.evaluate(() => {
+    const { database } = window.previewServices;
+    const queryRows = database.queryRows.bind(database);
+    database.queryRows = (sql, parameters) =>
+      sql.includes('AS balance') ? new Promise(() => {}) : queryRows(sql, parameters);
+  });
+  await pressButton(page, 'Start walking');
+  await page.getByRole('tab', { name: 'Steps' }).waitFor();
+  await captureScreen(page, 'steps-tab-loading');
+});
+
 test('a failed read on Steps', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty' });
   await setReadMode(page, 'failing');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
-import { launchApp } from '../../../../dev/testing/renderApp';
+import { launchApp, renderApp } from '../../../../dev/testing/renderApp';
 import { enterText, openTab, pressButton, pressControl } from '../../../../dev/testing/userActions';
 import { listGoalHistory } from '../../goals/service/goalRepository';
 import { storeSteps, storeWorkout } from './healthFixtures';
@@ -22,6 +22,13 @@ test('the three cards show the progress towards the default goals', async () => 
   expect(screen.getByLabelText('Steps today: 8,432 of 10,000')).toBeOnTheScreen();
   expect(screen.getByLabelText('Workouts this week: 2 of 3')).toBeOnTheScreen();
   expect(screen.getByLabelText('Active minutes: 75 of 150')).toBeOnTheScreen();
+});
+
+test('Health explains the missing steps while health access is off', async () => {
+  await renderApp({ healthPermission: 'denied' });
+  await openTab('Health');
+
+  expect(screen.getByText('Health access off')).toBeOnTheScreen();
 });
 
 test('the editor states the bounds and the recent average', async () => {

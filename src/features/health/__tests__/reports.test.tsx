@@ -22,6 +22,12 @@ test('before the first report, Health says when it arrives', async () => {
   expect(screen.getByText('Your first one arrives on Monday 25 January.')).toBeOnTheScreen();
 });
 
+test('without data, Health promises no date for the first report', async () => {
+  await openHealthWithSteps({});
+
+  expect(screen.getByText(/^They start after your first steps/)).toBeOnTheScreen();
+});
+
 test('a weekly report shows the metrics of its week', async () => {
   const services = await createTestServices();
   await storeSteps(services, { '2027-01-05': 8_000, '2027-01-11': 5_120, '2027-01-16': 12_480 });

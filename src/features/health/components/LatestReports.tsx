@@ -11,7 +11,13 @@ import { formatFirstReportMessage } from '../utils/reportFormats';
 import { REPORT_PERIODS } from '../utils/reportPeriods';
 import { ReportRow } from './ReportRow';
 
-export function LatestReports({ summaries }: { summaries: readonly ReportSummary[] }) {
+interface LatestReportsProps {
+  summaries: readonly ReportSummary[];
+  /** Whether any steps, workout or reading is stored. Until then, no report has a due date. */
+  hasReportData: boolean;
+}
+
+export function LatestReports({ summaries, hasReportData }: LatestReportsProps) {
   const navigation = useNavigation();
   const today = useCurrentDate();
   const hasReports = summaries.length > 0;
@@ -30,7 +36,11 @@ export function LatestReports({ summaries }: { summaries: readonly ReportSummary
         ) : (
           <ListRow
             title="No reports yet"
-            subtitle={formatFirstReportMessage(REPORT_PERIODS, today)}
+            subtitle={
+              hasReportData
+                ? formatFirstReportMessage(REPORT_PERIODS, today)
+                : 'They start after your first steps, workout or reading.'
+            }
             leading={<IconCircle icon={CalendarClock} color={ACCENT_COLORS.blue} />}
           />
         )}

@@ -2,7 +2,7 @@ import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { listAdvice } from '../service/adviceRepository';
 import { listGoalProgress } from '../service/listGoalProgress';
-import { listReportSummaries } from '../service/reportRepository';
+import { findFirstDataDate, listReportSummaries } from '../service/reportRepository';
 import { REPORT_PERIODS } from '../utils/reportPeriods';
 
 const LATEST_REPORT_BOUNDS = { limit: 4, offset: 0 };
@@ -13,5 +13,6 @@ export function useHealthOverview() {
     goals: await listGoalProgress(database, today),
     adviceList: await listAdvice(database),
     latestReports: await listReportSummaries(database, REPORT_PERIODS, LATEST_REPORT_BOUNDS),
+    hasReportData: (await findFirstDataDate(database)) !== null,
   }));
 }

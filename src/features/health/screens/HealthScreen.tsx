@@ -9,6 +9,7 @@ import { SPACING } from '../../../constants/spacing';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { formatDate } from '../../../utils/dateFormats';
 import { getWeekRange } from '../../../utils/dates';
+import { HealthAccessNotice } from '../../steps/components/HealthAccessNotice';
 import { AdviceList } from '../components/AdviceList';
 import { GoalCard } from '../components/GoalCard';
 import { GoalSheet } from '../components/GoalSheet';
@@ -25,7 +26,7 @@ export function HealthScreen() {
   return (
     <Screen header={<TabHeader title="Health" overline={overline} />}>
       <QueryContent query={overviewQuery} skeletonHeights={[64, 64, 64, 124, 240]}>
-        {({ goals, adviceList, latestReports }) => (
+        {({ goals, adviceList, latestReports, hasReportData }) => (
           <ScreenScrollView>
             <View style={styles.goals}>
               {goals.map(progress => (
@@ -36,9 +37,10 @@ export function HealthScreen() {
                 />
               ))}
             </View>
+            <HealthAccessNotice />
             <SectionTitle title="Advice" />
             <AdviceList adviceList={adviceList} />
-            <LatestReports summaries={latestReports} />
+            <LatestReports summaries={latestReports} hasReportData={hasReportData} />
           </ScreenScrollView>
         )}
       </QueryContent>
