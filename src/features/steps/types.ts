@@ -1,3 +1,4 @@
+import type { WorkoutMode } from '../../constants/workoutModes';
 import type { LocalDate } from '../../types/calendar';
 
 export interface StepDay {
@@ -23,7 +24,7 @@ export type HealthAccessStatus =
 export interface WorkoutActivity {
   id: string;
   date: LocalDate;
-  mode: string;
+  mode: WorkoutMode;
   activeSeconds: number;
   /** 0 if the pedometer measured none. */
   steps: number;

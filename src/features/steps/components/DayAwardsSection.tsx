@@ -1,10 +1,10 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import Target from 'lucide-react-native/icons/target';
 import Thermometer from 'lucide-react-native/icons/thermometer';
-import Timer from 'lucide-react-native/icons/timer';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { ACCENT_COLORS } from '../../../constants/colors';
+import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
 import { formatFullDate } from '../../../utils/dateFormats';
@@ -24,14 +24,12 @@ interface DayAwardsSectionProps {
 }
 
 function WorkoutRow({ workout: { mode, activeSeconds } }: { workout: WorkoutActivity }) {
-  const modeLabel = mode.charAt(0).toUpperCase() + mode.slice(1);
   const points = calculateWorkoutPoints(activeSeconds);
   return (
     <PointsRow
-      title={`${modeLabel}, ${Math.floor(activeSeconds / 60)} min`}
+      title={`${MODE_TITLES[mode]}, ${Math.floor(activeSeconds / 60)} min`}
       subtitle={points === 0 ? 'Too short to earn points' : undefined}
-      icon={Timer}
-      color={ACCENT_COLORS.orange}
+      {...MODE_ICONS[mode]}
       points={points}
     />
   );
