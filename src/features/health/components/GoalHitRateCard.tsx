@@ -7,7 +7,7 @@ import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../hooks/useTheme';
 import { formatDate } from '../../../utils/dateFormats';
-import { pluralizeNoun } from '../../../utils/text';
+import { formatDayCount } from '../../../utils/text';
 import { formatStepCount } from '../../steps/utils/stepFormats';
 import type { ReportPeriod, StepMetrics } from '../types';
 
@@ -39,7 +39,7 @@ export function GoalHitRateCard({ metrics, period }: GoalHitRateCardProps) {
       </ProgressRing>
       <View accessible style={styles.texts}>
         <ThemedText variant="headline" align={textAlign}>
-          Goal met on {goalDayCount} of {stepDayCount} {pluralizeNoun(stepDayCount, 'day')}
+          Goal met on {goalDayCount} of {formatDayCount(stepDayCount)}
         </ThemedText>
         <ThemedText variant="secondary" color="secondaryText" align={textAlign}>
           Best day: {bestDayName}, {formatStepCount(bestDay.steps, region)}

@@ -5,6 +5,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/lists/ListRow';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
 import type { ReportSummary } from '../types';
 import { formatReportSummary, formatReportTitle } from '../utils/reportFormats';
@@ -18,12 +19,13 @@ export function ReportRow({ summary }: { summary: ReportSummary }) {
   const navigation = useNavigation();
   const { region } = useServices();
   const today = useCurrentDate();
+  const { isNarrow } = useResponsiveLayout();
   const { period, periodStart } = summary;
   return (
     <ListRow
       title={formatReportTitle(summary, today)}
       subtitle={formatReportSummary(summary, region)}
-      leading={<IconCircle {...PERIOD_ICONS[period]} />}
+      leading={isNarrow ? undefined : <IconCircle {...PERIOD_ICONS[period]} />}
       hasChevron
       onPress={() => navigation.navigate('Report', { period, periodStart })}
     />

@@ -29,7 +29,7 @@ export function formatReportSummary(
   { avgSteps, totalWorkouts, readingCount }: ReportSummary,
   region: Region,
 ): string {
-  const workouts = `${totalWorkouts} ${pluralizeNoun(totalWorkouts, 'workout')}`;
+  const workouts = `${totalWorkouts}\u00A0${pluralizeNoun(totalWorkouts, 'workout')}`;
   if (avgSteps !== null) {
     const steps = `${formatStepCount(avgSteps, region)} a day`;
     return totalWorkouts > 0 ? `${steps} · ${workouts}` : steps;

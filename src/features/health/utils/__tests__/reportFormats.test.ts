@@ -16,9 +16,9 @@ const EMPTY_SUMMARY: ReportSummary = {
 };
 
 test.each([
-  [{ avgSteps: 8_840, totalWorkouts: 3 }, '8,840 steps a day · 3 workouts'],
+  [{ avgSteps: 8_840, totalWorkouts: 3 }, '8,840 steps a day · 3\u00A0workouts'],
   [{ avgSteps: 8_840 }, '8,840 steps a day'],
-  [{ totalWorkouts: 1 }, '1 workout'],
+  [{ totalWorkouts: 1 }, '1\u00A0workout'],
   [{ readingCount: 2 }, '2 readings'],
   [{}, 'Not enough data'],
 ])('the summary of %j is "%s"', (metrics, expectedText) => {
