@@ -12,7 +12,7 @@ export interface StepDay {
 }
 
 /** `health` includes the live count, which continues from the health store's total. */
-export type StepSource = 'health' | 'workout';
+export type StepCountSource = 'health' | 'workout';
 
 export type BlessingReason = 'steps_tier' | 'goal_met' | 'workout';
 

@@ -51,6 +51,20 @@ describe('Blessings', () => {
   });
 });
 
+test('Blessings marks step points that reached the daily cap', async () => {
+  await renderApp({ stepCount: 26_000 });
+  await pressButton('Blessings: 25');
+  expect(screen.getByText('Daily maximum')).toBeOnTheScreen();
+});
+
+test('Blessings shows a workout of 45 s as "under 1 min"', async () => {
+  const services = await createTestServices();
+  await storeWorkout(services, { activeSeconds: 45 });
+  await launchApp(services);
+  await pressButton(/^Blessings/);
+  expect(screen.getByText('Running, under 1 min')).toBeOnTheScreen();
+});
+
 describe('Step history', () => {
   function getRow(title: string) {
     return within(screen.UNSAFE_getByProps({ title }));

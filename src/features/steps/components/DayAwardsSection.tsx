@@ -8,11 +8,13 @@ import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
 import { formatFullDate } from '../../../utils/dateFormats';
+import { formatNumber } from '../../../utils/numberFormats';
 import type { StepDay, WorkoutActivity } from '../types';
 import {
   calculateStepPoints,
   calculateWorkoutPoints,
   GOAL_MET_POINTS,
+  MAX_DAILY_STEP_POINTS,
 } from '../utils/blessingPoints';
 import { formatStepCount } from '../utils/stepFormats';
 import { PointsRow } from './PointsRow';
@@ -24,10 +26,13 @@ interface DayAwardsSectionProps {
 }
 
 function WorkoutRow({ workout: { mode, activeSeconds } }: { workout: WorkoutActivity }) {
+  const { region } = useServices();
+  const minutes = Math.floor(activeSeconds / 60);
+  const minutesText = minutes > 0 ? formatNumber(minutes, region) : 'under 1';
   const points = calculateWorkoutPoints(activeSeconds);
   return (
     <PointsRow
-      title={`${MODE_TITLES[mode]}, ${Math.floor(activeSeconds / 60)} min`}
+      title={`${MODE_TITLES[mode]}, ${minutesText} min`}
       subtitle={points === 0 ? 'Too short to earn points' : undefined}
       {...MODE_ICONS[mode]}
       points={points}
@@ -39,15 +44,17 @@ export function DayAwardsSection({ day, workouts, isSickDay }: DayAwardsSectionP
   const { region } = useServices();
   const today = useCurrentDate();
   const isToday = day.date === today;
+  const stepPoints = calculateStepPoints(day.steps);
   return (
     <>
       <SectionTitle title={formatFullDate(day.date, today)} detail={`${day.points} earned`} />
       <ListGroup>
         <PointsRow
           title={formatStepCount(day.steps, region)}
+          subtitle={stepPoints === MAX_DAILY_STEP_POINTS ? 'Daily maximum' : undefined}
           icon={Footprints}
           color={ACCENT_COLORS.blue}
-          points={calculateStepPoints(day.steps)}
+          points={stepPoints}
         />
         {day.isGoalMet ? (
           <PointsRow

@@ -1,12 +1,12 @@
 import { queryOptionalRow, queryRequiredRow } from '../../../database/queries';
 import type { SqlExecutor } from '../../../services/Database';
 import type { DateRange, LocalDate, Timestamp } from '../../../types/calendar';
-import type { StepSource } from '../types';
+import type { StepCountSource } from '../types';
 
 interface DailyStepsRow {
   date: LocalDate;
   steps: number;
-  source: StepSource;
+  source: StepCountSource;
   pointsAwarded: number;
 }
 

@@ -1,10 +1,10 @@
-import type { StepSource } from '../types';
+import type { StepCountSource } from '../types';
 
 export const MAX_DAILY_STEPS = 200_000;
 
 interface StepCount {
   steps: number;
-  source: StepSource;
+  source: StepCountSource;
 }
 
 /**

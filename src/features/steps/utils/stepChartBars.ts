@@ -9,12 +9,19 @@ import { formatDayResult, formatStepCount } from './stepFormats';
 import { summarizeByMonth } from './summarizeStepDays';
 
 const WEEK_DAY_COUNT = 7;
+const LABEL_PRECISION_STEPS = 100;
+
+/** Rounds down, so that 9,986 steps do not read as a goal of 10,000 met. */
+function formatStepLabel(steps: number, region: Region): string {
+  if (steps === 0) return '–';
+  const roundedSteps = steps < 1_000 ? steps : steps - (steps % LABEL_PRECISION_STEPS);
+  return formatCompactNumber(roundedSteps, region);
+}
 
 function getWeekLabels({ date, steps }: StepDay, today: LocalDate, region: Region) {
-  const valueLabel = steps > 0 ? formatCompactNumber(steps, region) : '–';
   return {
     axisLabel: date === today ? 'Today' : formatDate(date, 'EEE'),
-    valueLabel: date > today ? undefined : valueLabel,
+    valueLabel: date > today ? undefined : formatStepLabel(steps, region),
   };
 }
 
