@@ -2,6 +2,7 @@ import { insertRows } from '../../../database/queries';
 import type { ProgressListener } from '../../../services/Archiver';
 import type { SqlExecutor } from '../../../services/Database';
 import { sumNumbers } from '../../../utils/sumNumbers';
+import { normalizeSearchText } from '../../ledger/utils/normalizeSearchText';
 import type { RowsByTable, TableName, TableRow } from '../types';
 import { EXPORTED_TABLE_NAMES } from '../utils/exportFormat';
 import { InvalidRowError, type RowLocation } from '../utils/restoreErrors';
@@ -10,6 +11,11 @@ import { deleteExportedRows, listColumns } from './tableRepository';
 
 /** At most what `insertRows` sends in one statement, so that a rejected batch inserts no row. */
 const BATCH_ROW_COUNT = 500;
+
+/** The file's `searchText` is stale if its `note` was edited. */
+function updateSearchText(expense: TableRow): void {
+  expense.searchText = normalizeSearchText(String(expense.note));
+}
 
 async function insertRow(transaction: SqlExecutor, row: TableRow, location: RowLocation) {
   try {
@@ -60,6 +66,7 @@ export async function replaceTables(
         .map((value, offset) =>
           parseRow(value, columns, { tableName, rowIndex: startIndex + offset }),
         );
+      if (tableName === 'expenses') rows.forEach(updateSearchText);
       await insertBatch(transaction, tableName, rows, startIndex);
       insertedRowCount += rows.length;
       onProgress(insertedRowCount / totalRowCount);

@@ -3,6 +3,7 @@ import { createFakeJpeg } from '../../../../../dev/fakes/FakeImageProcessor';
 import { createTestServices } from '../../../../../dev/testing/createTestServices';
 import { healthAccessRequestedState } from '../../../steps/service/healthSyncState';
 import {
+  changeRow,
   createJsonFile,
   createSampleBackup,
   createServicesWithData,
@@ -66,6 +67,14 @@ describe('a JSON restore', () => {
     await restoreFile(services, createJsonFile());
 
     expect((await readUserData(services)).photos).toEqual({ 'dress.jpg': createFakeJpeg(3) });
+  });
+
+  it('derives searchText from an edited note', async () => {
+    const services = await createTestServices();
+
+    await restoreFile(services, createJsonFile(changeRow('expenses', 0, { note: 'Dîner' })));
+
+    expect((await readUserData(services)).tables.expenses[0]?.searchText).toBe('diner');
   });
 
   it('keeps the health connection', async () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { createTestRuntime } from '../../../../../dev/testing/createTestRuntime';
+import { normalizeSearchText } from '../../../ledger/utils/normalizeSearchText';
 import {
   changeRow,
   changeTables,
@@ -41,7 +42,9 @@ const noteArbitrary = fc.string({
 const userDataArbitrary = fc
   .record({
     expenses: fc.array(
-      fc.record({ amountCents: fc.integer({ min: 1, max: 999_999_999 }), note: noteArbitrary }),
+      fc
+        .record({ amountCents: fc.integer({ min: 1, max: 999_999_999 }), note: noteArbitrary })
+        .map(expense => ({ ...expense, searchText: normalizeSearchText(expense.note) })),
     ),
     readings: fc.array(
       fc.record({
