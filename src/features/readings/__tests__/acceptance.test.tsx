@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { GERMAN_REGION } from '../../../../dev/testing/regions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
@@ -28,6 +29,15 @@ it('saves 37.8 °C with an amber feverish label', async () => {
 
   expect(screen.getByText('37.8 °C')).toHaveStyle({ color: '#975400' });
   expect(screen.getByText('Feverish · Today, 09:41')).toBeOnTheScreen();
+});
+
+it('announces a feverish temperature to screen readers', async () => {
+  await renderApp();
+  await pressButton('Add reading');
+
+  await enterText('Temperature', '37.3');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Feverish');
 });
 
 it('shows a temperature with a decimal comma after a restart', async () => {

@@ -1,8 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Thermometer from 'lucide-react-native/icons/thermometer';
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { announceAlert } from '../../../components/announceAlert';
 import { FormLargeNumberField } from '../../../components/forms/FormLargeNumberField';
 import { IconButton } from '../../../components/IconButton';
 import { StatusPill } from '../../../components/StatusPill';
@@ -24,6 +26,10 @@ export function TemperatureField({ control, autoFocus }: TemperatureFieldProps) 
   const { region } = useServices();
   const { field, fieldState } = useController({ control, name: 'tempC' });
   const hasFever = isFeverish(parseTemperature(field.value));
+
+  useEffect(() => {
+    if (hasFever) announceAlert('Feverish');
+  }, [hasFever]);
 
   function adjustTemperature(offsetC: number) {
     field.onChange(adjustTemperatureText(field.value, offsetC, region));
@@ -59,7 +65,7 @@ export function TemperatureField({ control, autoFocus }: TemperatureFieldProps) 
         </View>
       </View>
       {!fieldState.error && (
-        <View aria-live="polite" style={styles.caption}>
+        <View style={styles.caption}>
           {hasFever ? (
             <StatusPill label="Feverish" tone="warning" icon={Thermometer} />
           ) : (
@@ -76,7 +82,8 @@ export function TemperatureField({ control, autoFocus }: TemperatureFieldProps) 
 const styles = StyleSheet.create({
   field: { alignItems: 'center' },
   row: { width: '100%', maxWidth: 310, flexDirection: 'row' },
-  button: { marginTop: SPACING.md },
-  input: { flex: 1 },
+  button: { marginTop: SPACING.md, zIndex: 1 },
+  // The field keeps its sides free of digits, so they can lie under the buttons.
+  input: { flex: 1, marginHorizontal: -36 },
   caption: { minHeight: 28, justifyContent: 'center' },
 });
