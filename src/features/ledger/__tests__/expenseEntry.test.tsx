@@ -13,7 +13,7 @@ import { launchLedger, startExpense } from './ledgerActions';
 import {
   createExpense,
   createLedgerServices,
-  getCategory,
+  readCategoryByName,
   listStoredExpenses,
 } from './ledgerFixtures';
 
@@ -127,7 +127,7 @@ test('saves an unchanged date that is later than today', async () => {
 
 test('keeps the archived category of an edited expense selectable', async () => {
   await createExpense(services, { note: 'Lunch', categoryName: 'Food' });
-  await removeCategory(services, await getCategory(services, 'Food'));
+  await removeCategory(services, await readCategoryByName(services, 'Food'));
   await launchLedger(services);
   await pressButton(/^Lunch/);
 

@@ -16,7 +16,7 @@ export async function createLedgerServices(options?: TestOptions): Promise<FakeS
   return services;
 }
 
-export async function getCategory({ database }: Services, name: string): Promise<Category> {
+export async function readCategoryByName({ database }: Services, name: string): Promise<Category> {
   const category = findCategoryByName(await listCategories(database), name);
   if (!category) throw new Error(`No category has name "${name}"`);
   return category;
@@ -31,7 +31,7 @@ export async function createExpense(
   services: Services,
   { categoryName = 'Food', ...input }: Partial<ExpenseInput> & { categoryName?: string } = {},
 ): Promise<Expense> {
-  const { id: categoryId } = await getCategory(services, categoryName);
+  const { id: categoryId } = await readCategoryByName(services, categoryName);
   const { length: rowIndex } = await listStoredExpenses(services);
   const defaults = { amountCents: 1_000, categoryId, date: null, note: '', frequency: null };
   await addExpense(services, { ...defaults, ...input });

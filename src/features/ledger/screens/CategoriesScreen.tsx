@@ -8,11 +8,11 @@ import { StackHeader } from '../../../components/screen/StackHeader';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { CategoryBadge } from '../components/CategoryBadge';
 import { CategorySheet } from '../components/CategorySheet';
-import { useCategories } from '../hooks/useCategories';
+import { useExpenseCategories } from '../hooks/useExpenseCategories';
 import type { Category } from '../types';
 
 export function CategoriesScreen() {
-  const query = useCategories();
+  const query = useExpenseCategories();
   const [sheet, setSheet] = useState<{ category?: Category } | null>(null);
 
   return (

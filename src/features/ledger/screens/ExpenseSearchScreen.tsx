@@ -11,13 +11,13 @@ import { SPACING } from '../../../constants/spacing';
 import { EditExpenseSheet } from '../components/EditExpenseSheet';
 import { SearchResults } from '../components/SearchResults';
 import { SearchSuggestions } from '../components/SearchSuggestions';
-import { useCategories } from '../hooks/useCategories';
+import { useExpenseCategories } from '../hooks/useExpenseCategories';
 import { useDebouncedSearchText } from '../hooks/useDebouncedSearchText';
 import type { Expense } from '../types';
 import { MAX_NOTE_LENGTH } from '../utils/formSchemas';
 
 export function ExpenseSearchScreen() {
-  const categoriesQuery = useCategories();
+  const categoriesQuery = useExpenseCategories();
   const [inputText, setInputText] = useState('');
   const [editedExpense, setEditedExpense] = useState<Expense | null>(null);
   const searchText = useDebouncedSearchText(inputText.trim());

@@ -1,5 +1,9 @@
 import type { FakeServices } from '../../../../../dev/fakes/createFakeServices';
-import { createExpense, createLedgerServices, getCategory } from '../../__tests__/ledgerFixtures';
+import {
+  createExpense,
+  createLedgerServices,
+  readCategoryByName,
+} from '../../__tests__/ledgerFixtures';
 import { createInitialCategories, removeCategory, saveCategory } from '../categoryOperations';
 import { listCategories } from '../categoryRepository';
 
@@ -16,7 +20,7 @@ async function listNames() {
 }
 
 async function removeCategoryByName(name: string) {
-  await removeCategory(services, await getCategory(services, name));
+  await removeCategory(services, await readCategoryByName(services, name));
 }
 
 test('starts with the eight default categories', async () => {
@@ -40,11 +44,11 @@ test('appends a new category', async () => {
 });
 
 test('changes the name, the color and the icon of a category', async () => {
-  const { id } = await getCategory(services, 'Other');
+  const { id } = await readCategoryByName(services, 'Other');
 
   await saveCategory(services, { id, name: 'Gifts', color: '#EF4444', icon: 'gift' });
 
-  expect(await getCategory(services, 'Gifts')).toMatchObject({
+  expect(await readCategoryByName(services, 'Gifts')).toMatchObject({
     id,
     color: '#EF4444',
     icon: 'gift',
@@ -64,7 +68,7 @@ test('archives a category that an expense uses', async () => {
 
   await removeCategoryByName('Food');
 
-  expect(await getCategory(services, 'Food')).toMatchObject({ archived: 1 });
+  expect(await readCategoryByName(services, 'Food')).toMatchObject({ archived: 1 });
 });
 
 test('reactivates an archived category when its name is added', async () => {
@@ -73,7 +77,7 @@ test('reactivates an archived category when its name is added', async () => {
 
   await saveCategory(services, { name: 'food', ...APPEARANCE });
 
-  expect(await getCategory(services, 'food')).toMatchObject({ id: categoryId, archived: 0 });
+  expect(await readCategoryByName(services, 'food')).toMatchObject({ id: categoryId, archived: 0 });
 });
 
 test('rejects removing the last active category', async () => {

@@ -4,7 +4,7 @@ import {
   createBudget,
   createExpense,
   createLedgerServices,
-  getCategory,
+  readCategoryByName,
   listAlertTitles,
   listStoredExpenses,
 } from '../../__tests__/ledgerFixtures';
@@ -86,7 +86,7 @@ describe('restoreExpense', () => {
     await restoreExpense(services, snapshot);
 
     expect(await listStoredExpenses(services)).toEqual([expense]);
-    expect(await getCategory(services, 'Kids')).toMatchObject({ archived: 1 });
+    expect(await readCategoryByName(services, 'Kids')).toMatchObject({ archived: 1 });
   });
 
   test('restores an occurrence whose recurring expense was stopped', async () => {

@@ -3,7 +3,7 @@ import {
   createBudget,
   createExpense,
   createLedgerServices,
-  getCategory,
+  readCategoryByName,
   listAlertTitles,
   listStoredExpenses,
 } from '../../__tests__/ledgerFixtures';
@@ -147,5 +147,5 @@ test('archives a category that only a recurring expense uses', async () => {
 
   await removeCategory(services, category);
 
-  expect(await getCategory(services, 'Kids')).toMatchObject({ archived: 1 });
+  expect(await readCategoryByName(services, 'Kids')).toMatchObject({ archived: 1 });
 });

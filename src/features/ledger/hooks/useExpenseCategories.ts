@@ -2,6 +2,6 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { listCategories } from '../service/categoryRepository';
 
 /** Includes archived categories. */
-export function useCategories() {
+export function useExpenseCategories() {
   return useDatabaseQuery(['categories'], listCategories);
 }
