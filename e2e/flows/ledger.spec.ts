@@ -32,13 +32,13 @@ test('an expense takes three taps, and its budget warning survives a reload', as
   await expect(page.getByRole('button', { name: 'Housing, $850.00' })).toBeVisible();
 });
 
-test('an empty month has an add button in view on a short screen', async ({ page, openApp }) => {
-  await page.setViewportSize({ width: 360, height: 640 });
+test('an empty month has its add button in view on a short screen', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await openApp({ scenario: 'empty' });
 
   await openTab(page, 'Ledger');
 
-  await expect(page.getByRole('button', { name: 'Add first expense' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Add expense' })).toBeInViewport({ ratio: 1 });
 });
 
 test('tapping a pie slice filters the list', async ({ page, openApp }) => {

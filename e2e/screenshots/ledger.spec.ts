@@ -32,6 +32,7 @@ test('a new ledger, up to an exceeded budget', async ({ page, openApp }) => {
   await enterText(page, 'Monthly limit', '1000');
   await captureScreen(page, 'ledger-budget-denied');
   await saveForm(page);
+  await captureScreen(page, 'ledger-month-empty-with-budget');
 
   await pressButton(page, 'Add expense');
   await enterText(page, 'Amount', '12.345');

@@ -28,10 +28,10 @@ function LegendRow({ label, totalCents, color }: LegendRowProps) {
       ) : (
         <Plus size={MARKER_SIZE} color={colors.action} strokeWidth={4} />
       )}
-      <ThemedText variant="secondary" color={color ? 'text' : 'action'} style={styles.label}>
+      <ThemedText variant="secondary" color={color ? 'text' : 'action'}>
         {label}
       </ThemedText>
-      <ThemedText variant="secondary" weight="semibold">
+      <ThemedText variant="secondary" weight="semibold" style={styles.amount}>
         {formatMoney(totalCents)}
       </ThemedText>
     </View>
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: RADIUS.pill },
-  label: { flexGrow: 1 },
+  amount: { marginLeft: 'auto' },
 });

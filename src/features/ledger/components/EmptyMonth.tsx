@@ -3,7 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { StateMessage } from '../../../components/states/StateMessage';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { ILLUSTRATION_ICONS } from './categoryIcons';
+
+const TITLE = 'No expenses this month';
 
 interface EmptyMonthProps {
   offersImport: boolean;
@@ -12,13 +16,9 @@ interface EmptyMonthProps {
 
 export function EmptyMonth({ offersImport, onAddExpense }: EmptyMonthProps) {
   const navigation = useNavigation();
-  return (
-    <EmptyState
-      icon={ReceiptText}
-      smallIcons={ILLUSTRATION_ICONS}
-      title="No expenses this month"
-      message="Add what you spend and your charts will fill in as you go."
-    >
+  const { isShort } = useResponsiveLayout();
+  const buttons = (
+    <>
       <Button label="Add expense" icon={Plus} onPress={onAddExpense} />
       {offersImport && (
         <Button
@@ -28,6 +28,24 @@ export function EmptyMonth({ offersImport, onAddExpense }: EmptyMonthProps) {
           onPress={() => navigation.navigate('CsvImport')}
         />
       )}
+    </>
+  );
+
+  // On a short screen, the illustration would push the buttons under the tab bar.
+  if (isShort)
+    return (
+      <StateMessage title={TITLE} message="Your charts will fill in as you go." illustration={null}>
+        {buttons}
+      </StateMessage>
+    );
+  return (
+    <EmptyState
+      title={TITLE}
+      message="Add what you spend and your charts will fill in as you go."
+      icon={ReceiptText}
+      smallIcons={ILLUSTRATION_ICONS}
+    >
+      {buttons}
     </EmptyState>
   );
 }

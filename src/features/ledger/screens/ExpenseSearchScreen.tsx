@@ -30,7 +30,7 @@ export function ExpenseSearchScreen() {
             label="Search expenses"
             isLabelHidden
             icon={Search}
-            placeholder="Note, category or amount"
+            placeholder="Note, category, amount"
             value={inputText}
             onChangeText={setInputText}
             maxLength={MAX_NOTE_LENGTH}

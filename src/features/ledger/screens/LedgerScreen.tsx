@@ -17,14 +17,14 @@ import { openLedgerSheet } from '../store/ledgerSheetStore';
 
 export function LedgerScreen() {
   const navigation = useNavigation();
-  const { isShort, isLargeText } = useResponsiveLayout();
+  const { isLargeText } = useResponsiveLayout();
   const { query, loadNextPage } = useLedgerMonth();
   // Remains available after a failed reload, so an open form keeps its values.
   const [latestOverview] = query.data ?? [];
   const listRef = useMonthListRef(latestOverview);
   const isEmptyMonth = latestOverview?.expenseCount === 0;
-  // On a short screen or with large text, the empty state's own button is outside the viewport.
-  const hasFloatingButton = !isEmptyMonth || isShort || isLargeText;
+  // With large text, the empty state's own button is outside the viewport.
+  const hasFloatingButton = !isEmptyMonth || isLargeText;
 
   const headerActions = (
     <>
