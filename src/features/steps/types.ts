@@ -26,6 +26,4 @@ export interface WorkoutActivity {
   date: LocalDate;
   mode: WorkoutMode;
   activeSeconds: number;
-  /** 0 if the pedometer measured none. */
-  steps: number;
 }

@@ -68,6 +68,8 @@ export interface WorkoutSession extends SessionOptions {
   segment: { startedAtMs: number; steps: number };
   /** `null` until the pedometer runs. */
   steps: number | null;
+  /** The value that `steps` had reached by the end of each date. */
+  cumulativeStepsByDate: Record<LocalDate, number>;
   /** The value of `activeMs` at the latest step measurement. */
   stepsActiveMs: number;
   /** The steps that GPS did not cover, which count as distance. */

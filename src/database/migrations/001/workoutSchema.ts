@@ -29,4 +29,13 @@ export const WORKOUT_SCHEMA = [
     activeSeconds INTEGER NOT NULL CHECK (activeSeconds > 0),
     PRIMARY KEY (workoutId, kilometre)
   ) STRICT, WITHOUT ROWID`,
+
+  // Divides a workout's steps among the dates on which the pedometer measured them.
+  `CREATE TABLE workoutSteps (
+    workoutId TEXT NOT NULL REFERENCES workouts (id) ON DELETE CASCADE,
+    date TEXT NOT NULL CHECK (date IS date(date)),
+    steps INTEGER NOT NULL CHECK (steps > 0),
+    PRIMARY KEY (workoutId, date)
+  ) STRICT, WITHOUT ROWID`,
+  'CREATE INDEX workoutStepsByDate ON workoutSteps (date)',
 ];

@@ -49,6 +49,7 @@ it('has the columns that FORMAT_VERSION stands for', async () => {
     workouts:
       'id TEXT, mode TEXT, source TEXT, date TEXT, startedAt TEXT, endedAt TEXT, activeSeconds INTEGER, steps INTEGER, distanceM INTEGER, routeDistanceM INTEGER, kcal INTEGER, weightKg REAL, note TEXT',
     workoutSplits: 'workoutId TEXT, kilometre INTEGER, activeSeconds INTEGER',
+    workoutSteps: 'workoutId TEXT, date TEXT, steps INTEGER',
     categories: 'id TEXT, name TEXT, color TEXT, icon TEXT, sortOrder INTEGER, archived INTEGER',
     recurringExpenses:
       'id TEXT, amountCents INTEGER, categoryId TEXT, note TEXT, frequency TEXT, anchorDate TEXT, nextDueDate TEXT',

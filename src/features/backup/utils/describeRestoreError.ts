@@ -76,6 +76,7 @@ const ROW_LABELS: Record<TableName, string> = {
   blessingLedger: 'Blessing',
   workouts: 'Workout',
   workoutSplits: 'Workout split',
+  workoutSteps: 'Workout step count',
   categories: 'Category',
   recurringExpenses: 'Repeating expense',
   expenses: 'Expense',

@@ -15,6 +15,7 @@ export const EXPORTED_TABLE_NAMES = [
   'blessingLedger',
   'workouts',
   'workoutSplits',
+  'workoutSteps',
   'categories',
   'recurringExpenses',
   'expenses',

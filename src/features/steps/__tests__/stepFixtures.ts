@@ -36,11 +36,12 @@ export function storeWorkout(
   services: FakeServices,
   { date = TODAY, activeSeconds = 1_800, steps }: WorkoutValues,
 ): Promise<void> {
+  const workoutId = services.generateId();
   const startedAt = `${date}T07:00:00.000Z`;
   return services.database.runTransaction(async transaction => {
     await insertRows(transaction, 'workouts', [
       {
-        id: services.generateId(),
+        id: workoutId,
         mode: 'running',
         date,
         startedAt,
@@ -52,6 +53,7 @@ export function storeWorkout(
         note: '',
       },
     ]);
+    if (steps) await insertRows(transaction, 'workoutSteps', [{ workoutId, date, steps }]);
     await recalculateDailyTotals(transaction, services, date);
   });
 }

@@ -10,7 +10,7 @@ import { calculateAwards } from '../utils/blessingPoints';
 import { selectStepCount } from '../utils/selectStepCount';
 import { listBlessingEntries, replaceBlessingEntry } from './blessingLedgerRepository';
 import { readDailyStepsByDate, saveDailySteps } from './dailyStepsRepository';
-import { listWorkoutActivities } from './workoutActivityRepository';
+import { listWorkoutActivities, listWorkoutStepTotals } from './workoutActivityRepository';
 
 const MAX_DATE: LocalDate = '9999-12-31';
 const EMPTY_ROW = { steps: 0, source: 'workout', pointsAwarded: 0 } as const;
@@ -19,6 +19,10 @@ function groupByDate<Row extends { date: LocalDate }>(rows: readonly Row[]): Map
   const rowsByDate = new Map<LocalDate, Row[]>();
   for (const row of rows) rowsByDate.set(row.date, [...(rowsByDate.get(row.date) ?? []), row]);
   return rowsByDate;
+}
+
+function mapStepsByDate(totals: readonly DailyStepTotal[]): Map<LocalDate, number> {
+  return new Map(totals.map(total => [total.date, total.steps]));
 }
 
 /** Writes only the rows that differ, and resolves with whether there were any. */
@@ -32,8 +36,14 @@ async function recalculateRange(
   const rowsByDate = await readDailyStepsByDate(transaction, range);
   const entriesByDate = groupByDate(await listBlessingEntries(transaction, range));
   const workoutsByDate = groupByDate(await listWorkoutActivities(transaction, range));
-  const healthStepsByDate = new Map(healthTotals.map(total => [total.date, total.steps]));
-  const dates = [...rowsByDate.keys(), ...workoutsByDate.keys(), ...healthStepsByDate.keys()];
+  const workoutStepsByDate = mapStepsByDate(await listWorkoutStepTotals(transaction, range));
+  const healthStepsByDate = mapStepsByDate(healthTotals);
+  const dates = [
+    ...rowsByDate.keys(),
+    ...workoutsByDate.keys(),
+    ...workoutStepsByDate.keys(),
+    ...healthStepsByDate.keys(),
+  ];
   const updatedAt = getCurrentTimestamp(services.clock);
   let hasChanges = false;
 
@@ -42,7 +52,7 @@ async function recalculateRange(
     const workouts = workoutsByDate.get(date) ?? [];
     const { steps, source } = selectStepCount(storedRow, [
       { source: 'health', steps: healthStepsByDate.get(date) ?? 0 },
-      { source: 'workout', steps: sumNumbers(workouts.map(workout => workout.steps)) },
+      { source: 'workout', steps: workoutStepsByDate.get(date) ?? 0 },
     ]);
     const goalSteps = findGoalOnDate(goalHistory, 'daily_steps', date).target;
     const awards = calculateAwards({ steps, goalSteps, workouts });

@@ -1,6 +1,7 @@
 import type { Services } from '../../../services/Services';
 import type { Unsubscribe } from '../../../types/subscription';
 import { memoizeByInstance } from '../../../utils/memoizeByInstance';
+import { listSessionDailySteps } from '../utils/sessionDailySteps';
 import { createRecordedWorkout } from '../utils/workoutRecords';
 import { extendSession, finishSession, pauseSession, resumeSession } from '../utils/workoutSession';
 import { startActiveSegment } from './activeSegment';
@@ -50,7 +51,12 @@ function createWorkoutRecorder(services: Services) {
     setNote: (note: string) => store.updateSession(session => ({ ...session, note })),
     saveWorkout: () =>
       store.closeSession((transaction, session) =>
-        writeWorkout(transaction, services, createRecordedWorkout(session)),
+        writeWorkout(
+          transaction,
+          services,
+          createRecordedWorkout(session),
+          listSessionDailySteps(session),
+        ),
       ),
     discardWorkout: () => store.closeSession(),
     refreshSensorStatus: () => refreshSensorStatus(services, store),

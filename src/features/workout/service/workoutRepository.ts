@@ -1,5 +1,6 @@
 import { insertRows, queryOptionalRow, queryRequiredRow } from '../../../database/queries';
 import type { SqlExecutor } from '../../../services/Database';
+import type { DailyStepTotal } from '../../../services/HealthStore';
 import type { DateRange, LocalDate } from '../../../types/calendar';
 import type { PageBounds } from '../../../types/paging';
 import type { Workout, WorkoutMaximums, WorkoutTotals, WorkoutWithSplits } from '../types';
@@ -21,7 +22,25 @@ export async function insertWorkouts(
   await insertRows(executor, 'workoutSplits', splitRows);
 }
 
-/** The foreign key deletes the workout's splits too. */
+export function insertWorkoutSteps(
+  executor: SqlExecutor,
+  workoutId: string,
+  totals: readonly DailyStepTotal[],
+): Promise<void> {
+  const rows = totals.map(total => ({ workoutId, ...total }));
+  return insertRows(executor, 'workoutSteps', rows);
+}
+
+export function listWorkoutSteps(
+  executor: SqlExecutor,
+  workoutId: string,
+): Promise<DailyStepTotal[]> {
+  return executor.queryRows('SELECT date, steps FROM workoutSteps WHERE workoutId = ?', [
+    workoutId,
+  ]);
+}
+
+/** The foreign keys delete the workout's splits and daily steps too. */
 export function deleteWorkoutRow(executor: SqlExecutor, id: string): Promise<void> {
   return executor.executeStatement('DELETE FROM workouts WHERE id = ?', [id]);
 }

@@ -1,5 +1,7 @@
+import { toLocalDate } from '../../../utils/dates';
 import { sumNumbers } from '../../../utils/sumNumbers';
 import type { WorkoutSession } from '../types';
+import { recordStepsUntilDate } from './sessionDailySteps';
 
 /** Fixes arrive each second. This much active time without an accepted one is a lost signal. */
 export const GPS_TIMEOUT_MS = 15_000;
@@ -28,12 +30,17 @@ export function addRouteDistance(session: WorkoutSession, distanceM: number): Wo
 export function raiseSegmentSteps(session: WorkoutSession, segmentSteps: number): WorkoutSession {
   const { segment } = session;
   const batchSteps = Math.max(0, segmentSteps - segment.steps);
-  return {
+  const raisedSession = {
     ...addStepDistance(session, batchSteps),
     steps: (session.steps ?? 0) + batchSteps,
     stepsActiveMs: session.activeMs,
     segment: { ...segment, steps: segment.steps + batchSteps },
   };
+  return recordStepsUntilDate(
+    raisedSession,
+    toLocalDate(new Date(session.updatedAtMs)),
+    segmentSteps,
+  );
 }
 
 /**

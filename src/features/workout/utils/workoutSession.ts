@@ -22,6 +22,7 @@ export function createSession(id: string, options: SessionOptions, timeMs: numbe
     activeMs: 0,
     segment: { startedAtMs: timeMs, steps: 0 },
     steps: null,
+    cumulativeStepsByDate: {},
     stepsActiveMs: 0,
     strideSteps: 0,
     routeDistanceM: null,

@@ -4,8 +4,8 @@ interface ModelWorkout {
   note: string;
   date: string;
   activeSeconds: number;
-  /** The pedometer's count, so 0 for a typed workout. */
-  steps: number;
+  /** The pedometer's counts, so empty for a typed workout. */
+  stepsByDate: Record<string, number>;
 }
 
 export interface ActivityModel {
@@ -21,8 +21,13 @@ export function raiseSteps({ stepsByDate }: ActivityModel, date: string, steps: 
 
 export function addWorkout(activity: ActivityModel, workout: ModelWorkout): void {
   activity.workouts.push(workout);
-  const workoutsOnDate = activity.workouts.filter(({ date }) => date === workout.date);
-  raiseSteps(activity, workout.date, sumNumbers(workoutsOnDate.map(({ steps }) => steps)));
+  for (const date of Object.keys(workout.stepsByDate)) {
+    raiseSteps(
+      activity,
+      date,
+      sumNumbers(activity.workouts.map(({ stepsByDate }) => stepsByDate[date] ?? 0)),
+    );
+  }
 }
 
 function calculatePointsByDate({ stepsByDate, stepGoals, workouts }: ActivityModel) {

@@ -25,7 +25,12 @@ export interface Model {
   /** The latest baseline plus the pedometer's steps since. */
   liveSteps: number;
   /** The unsaved workout. `endTimeMs` is `null` while it runs. */
-  session: { date: string; startTimeMs: number; endTimeMs: number | null; steps: number } | null;
+  session: {
+    date: string;
+    startTimeMs: number;
+    endTimeMs: number | null;
+    stepsByDate: Record<string, number>;
+  } | null;
 }
 
 export function createDataModel(): DataModel {
@@ -60,7 +65,8 @@ export function refreshModel(model: Model, services: FakeServices): void {
 }
 
 export function addSessionSteps({ session }: Model, stepCount: number): void {
-  if (session?.endTimeMs === null) session.steps += stepCount;
+  if (session?.endTimeMs !== null) return;
+  session.stepsByDate[getToday()] = (session.stepsByDate[getToday()] ?? 0) + stepCount;
 }
 
 export function stopSession({ session }: Model): void {

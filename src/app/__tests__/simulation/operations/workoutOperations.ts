@@ -20,7 +20,7 @@ function createRandomWorkout({ operationIndex, random }: Simulation) {
   const mode = random.pickElement(STEP_MODES);
   const fields = { note: String(operationIndex), activeSeconds: 60 * random.getInteger(1, 20) };
   return {
-    workout: { ...fields, date, steps: 0 },
+    workout: { ...fields, date, stepsByDate: {} },
     input: { ...fields, mode, startTime: new Date(`${date}T00:00`), distanceM: 2_000 },
   };
 }
@@ -46,7 +46,12 @@ export const WORKOUT_OPERATIONS: OperationKinds = {
         runInApp: async () => getWorkoutRecorder(services).startWorkout(options),
         notifiesOwnCommit: true,
         updateModel() {
-          model.session = { date: getToday(), startTimeMs: Date.now(), endTimeMs: null, steps: 0 };
+          model.session = {
+            date: getToday(),
+            startTimeMs: Date.now(),
+            endTimeMs: null,
+            stepsByDate: {},
+          };
         },
       };
     },
@@ -64,12 +69,12 @@ export const WORKOUT_OPERATIONS: OperationKinds = {
       await flushPromises();
       session.endTimeMs ??= Date.now();
 
-      const { date, steps } = session;
+      const { date, stepsByDate } = session;
       const activeSeconds = (session.endTimeMs - session.startTimeMs) / 1_000;
       return {
         runInApp: recorder.saveWorkout,
         updateModel() {
-          addWorkout(model.data.activity, { note, date, activeSeconds, steps });
+          addWorkout(model.data.activity, { note, date, activeSeconds, stepsByDate });
           model.session = null;
         },
       };
@@ -111,7 +116,7 @@ export const WORKOUT_OPERATIONS: OperationKinds = {
         runInApp: () => correctWorkout(simulation.services, { workout: target.row, input }),
         updateModel() {
           activity.workouts.splice(activity.workouts.indexOf(target.workout), 1);
-          addWorkout(activity, { ...workout, steps: target.workout.steps });
+          addWorkout(activity, { ...workout, stepsByDate: target.workout.stepsByDate });
         },
       };
     },

@@ -30,7 +30,7 @@ async function setUpFinishedWalk(currentTime?: string) {
 async function setUpSavedRun() {
   const services = await createTestServices();
   const workout = createWorkout();
-  await writeWorkout(services.database, services, workout);
+  await writeWorkout(services.database, services, workout, [{ date: workout.date, steps: 4890 }]);
   return { services, workout };
 }
 
