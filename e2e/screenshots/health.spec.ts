@@ -7,6 +7,7 @@ import {
   pressButton,
   pressControl,
   reloadPreview,
+  READ_STATES,
   setReadMode,
 } from '../support/previewActions';
 
@@ -92,10 +93,7 @@ test('Health with the largest figures', async ({ page, openApp }) => {
   await captureScreen(page, 'health-report-extreme-end');
 });
 
-for (const [readMode, stateName] of [
-  ['pending', 'loading'],
-  ['failing', 'error'],
-] as const) {
+for (const [readMode, stateName] of READ_STATES) {
   test(`Health in its ${stateName} state`, async ({ page, openApp }) => {
     await openApp({ scenario: 'sample' });
     await setReadMode(page, readMode);

@@ -6,6 +6,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  READ_STATES,
   setReadMode,
 } from '../support/previewActions';
 
@@ -129,10 +130,7 @@ test('a search without matches', async ({ page, openApp }) => {
   await captureScreen(page, 'ledger-search-empty');
 });
 
-for (const [readMode, state] of [
-  ['pending', 'loading'],
-  ['failing', 'error'],
-] as const) {
+for (const [readMode, state] of READ_STATES) {
   test(`the ${state} states`, async ({ page, openApp }) => {
     await openApp({ scenario: 'empty' });
     await setReadMode(page, readMode);

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { HealthAvailability } from '../../src/services/HealthStore';
 import { captureScreen, scrollToEnd } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { pressButton, pressControl, setReadMode } from '../support/previewActions';
+import { pressButton, pressControl, READ_STATES, setReadMode } from '../support/previewActions';
 
 const DAY_MS = 86_400_000;
 
@@ -101,10 +101,7 @@ test('the goal celebration', async ({ page, openApp }) => {
   await captureScreen(page, 'steps-tab-celebration');
 });
 
-for (const [readMode, state] of [
-  ['pending', 'loading'],
-  ['failing', 'error'],
-] as const) {
+for (const [readMode, state] of READ_STATES) {
   test(`${state} states`, async ({ page, openApp }) => {
     await openApp({ scenario: 'empty' });
     await setReadMode(page, readMode);

@@ -6,6 +6,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  READ_STATES,
   setReadMode,
 } from '../support/previewActions';
 
@@ -127,10 +128,7 @@ test('extreme values', async ({ page, openApp }) => {
   await captureScreen(page, 'wardrobe-detail-extreme');
 });
 
-for (const [readMode, stateName] of [
-  ['pending', 'loading'],
-  ['failing', 'error'],
-] as const) {
+for (const [readMode, stateName] of READ_STATES) {
   test(`${stateName} states`, async ({ page, openApp }) => {
     await openApp({ scenario: 'sample' });
     await openTab(page, 'Wardrobe');

@@ -5,6 +5,7 @@ import {
   openTab,
   pressButton,
   reloadPreview,
+  READ_STATES,
   setReadMode,
 } from '../support/previewActions';
 import { emitRun, startWorkout } from '../support/workoutActions';
@@ -126,10 +127,7 @@ test('denied sensors and a kill in the background', async ({ page, openApp }) =>
   await captureScreen(page, 'workout-summary-denied');
 });
 
-for (const [readMode, stateName] of [
-  ['pending', 'loading'],
-  ['failing', 'error'],
-] as const) {
+for (const [readMode, stateName] of READ_STATES) {
   test(`${stateName} states`, async ({ page, openApp }) => {
     await openApp({ scenario: 'sample' });
     await setReadMode(page, readMode);

@@ -48,6 +48,12 @@ export function enterText(page: Page, label: string, text: string): Promise<void
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
 
+/** Each mode for `setReadMode`, with the name of the state that it produces. */
+export const READ_STATES = [
+  ['pending', 'loading'],
+  ['failing', 'error'],
+] as const;
+
 /** Makes later reads hang or fail, so that the next screen shows its loading or error state. */
 export function setReadMode(page: Page, readMode: FakeDatabase['readMode']): Promise<void> {
   return page.evaluate(mode => {

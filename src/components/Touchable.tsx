@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 
-export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
   /** The accessible name. Screen readers do not read the children. */
   label: string;
   onPress: () => void;

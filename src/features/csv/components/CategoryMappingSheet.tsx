@@ -1,12 +1,13 @@
+import { ChoiceList } from '../../../components/lists/ChoiceList';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { ThemedText } from '../../../components/ThemedText';
-import type { Category } from '../../ledger/types';
+import { CategoryBadge } from '../../ledger/components/CategoryBadge';
+import type { Category, CategoryDraft } from '../../ledger/types';
 import { createCategoryDraft, findCategoryByName } from '../../ledger/utils/categoryRules';
 import { useImportPlan } from '../hooks/useImportPlan';
 import type { CategoryMapping } from '../types';
 import { formatExcerpt } from '../utils/formatFields';
 import { toCategoryName } from '../utils/mapCategories';
-import { ChoiceList } from './ChoiceList';
 
 interface CategoryMappingSheetProps {
   mapping: CategoryMapping;
@@ -14,19 +15,25 @@ interface CategoryMappingSheetProps {
   onClose: () => void;
 }
 
+function createChoice({ name, icon, color }: CategoryDraft) {
+  return {
+    value: name,
+    label: name,
+    leading: <CategoryBadge icon={icon} color={color} size={32} />,
+  };
+}
+
 /** Lists the active `categories`, after the file's own category if it is new or archived. */
 function listCategoryChoices(mapping: CategoryMapping, categories: readonly Category[]) {
-  const choices = categories
-    .filter(category => !category.archived)
-    .map(category => ({ value: category.name, label: category.name, badge: category }));
+  const choices = categories.filter(category => !category.archived).map(createChoice);
   const name = toCategoryName(mapping.sourceName);
   const existingCategory = findCategoryByName(categories, name);
   if (existingCategory?.archived === 0) return choices;
 
-  const badge =
+  const category =
     existingCategory ?? (mapping.isNew ? mapping.category : createCategoryDraft(name, categories));
   const detail = existingCategory ? 'A category you deleted' : 'New category';
-  return [{ value: badge.name, label: badge.name, detail, badge }, ...choices];
+  return [{ ...createChoice(category), detail }, ...choices];
 }
 
 export function CategoryMappingSheet({ mapping, categories, onClose }: CategoryMappingSheetProps) {

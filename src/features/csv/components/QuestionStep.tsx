@@ -3,13 +3,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
+import { ChoiceList } from '../../../components/lists/ChoiceList';
 import { StateMessage } from '../../../components/states/StateMessage';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { SPACING } from '../../../constants/spacing';
 import { useImportPlan } from '../hooks/useImportPlan';
 import type { FormatQuestion } from '../types';
 import { FIELD_TITLES, listAnswers } from '../utils/formatFields';
-import { ChoiceList } from './ChoiceList';
 import { ImportPage } from './ImportPage';
 
 interface QuestionStepProps {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ChoiceList } from '../../../components/lists/ChoiceList';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
 import { TitledSection } from '../../../components/lists/TitledSection';
@@ -6,7 +7,6 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { StackHeader } from '../../../components/screen/StackHeader';
-import { ChoiceList } from '../components/ChoiceList';
 import { ImportSummaryCard } from '../components/ImportSummaryCard';
 import { useImportPlan } from '../hooks/useImportPlan';
 import type { CsvFormat, ImportPlan } from '../types';

@@ -1,14 +1,9 @@
+import type { Choice } from '../../../types/choice';
 import { formatDate } from '../../../utils/dateFormats';
 import type { CsvFormat, DateOrder, DecimalMark, FormatQuestion, ImportPlan } from '../types';
 import { HEADER_SEARCH_ROW_COUNT, listColumnCells, listColumnIndexes } from './guessColumns';
 import { parseCsvDate } from './parseCsvDate';
 import { truncateWithEllipsis } from './truncateWithEllipsis';
-
-export interface Choice<Value> {
-  value: Value;
-  label: string;
-  detail?: string;
-}
 
 type FormatChoice = Choice<CsvFormat[keyof CsvFormat]>;
 

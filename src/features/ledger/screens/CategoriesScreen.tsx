@@ -17,7 +17,7 @@ export function CategoriesScreen() {
 
   return (
     <Screen header={<StackHeader title="Categories" />}>
-      <QueryContent query={query} skeletonHeights={[488]}>
+      <QueryContent query={query} skeletonHeights={[54, 54, 54, 54, 54, 54]}>
         {categories => (
           <>
             <ScreenScrollView hasFloatingButton>

@@ -28,7 +28,7 @@ export function RegionSection() {
           title="Seasons"
           icon={Earth}
           iconColor={ACCENT_COLORS.cyan}
-          value={HEMISPHERE_OPTIONS.find(option => option.hemisphere === hemisphere)?.label}
+          value={HEMISPHERE_OPTIONS.find(option => option.value === hemisphere)?.label}
           onPress={() => setOpenSheetName('hemisphere')}
         />
       </ListGroup>

@@ -9,7 +9,7 @@ import {
 
 export type GpsMode = 'running' | 'cycling';
 
-export interface DistanceFilter {
+interface DistanceFilter {
   /** Metres (>= 0) to add for `fix`, or null if the fix was rejected. The first accepted fix returns 0. */
   addFix(fix: LocationFix): number | null;
 }

@@ -1,71 +1,34 @@
-import Check from 'lucide-react-native/icons/check';
-import { StyleSheet, View } from 'react-native';
-import { ListGroup } from '../../../../components/lists/ListGroup';
+import { ChoiceList } from '../../../../components/lists/ChoiceList';
 import { Sheet } from '../../../../components/overlays/Sheet';
-import { ThemedText } from '../../../../components/ThemedText';
-import { Touchable } from '../../../../components/Touchable';
-import { BUTTON_HEIGHT, SPACING } from '../../../../constants/spacing';
-import { useTheme } from '../../../../hooks/useTheme';
+import type { Choice } from '../../../../types/choice';
 
 interface OptionSheetProps<Value> {
   title: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   /** Also follows `onChange`. */
   onClose: () => void;
 }
 
-export function OptionSheet<Value>({
+export function OptionSheet<Value extends string | null>({
   title,
   options,
   value,
   onChange,
   onClose,
 }: OptionSheetProps<Value>) {
-  const { colors } = useTheme();
   return (
     <Sheet title={title} onClose={onClose}>
-      <View role="radiogroup" aria-label={title}>
-        <ListGroup>
-          {options.map(option => {
-            const isSelected = option.value === value;
-            return (
-              <Touchable
-                key={option.label}
-                label={option.label}
-                role="radio"
-                aria-checked={isSelected}
-                onPress={() => {
-                  onChange(option.value);
-                  onClose();
-                }}
-                style={styles.option}
-              >
-                <ThemedText
-                  weight="medium"
-                  color={isSelected ? 'action' : 'text'}
-                  style={styles.label}
-                >
-                  {option.label}
-                </ThemedText>
-                {isSelected && <Check size={20} color={colors.action} />}
-              </Touchable>
-            );
-          })}
-        </ListGroup>
-      </View>
+      <ChoiceList
+        label={title}
+        choices={options}
+        selectedValue={value}
+        onSelect={selectedValue => {
+          onChange(selectedValue);
+          onClose();
+        }}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    minHeight: BUTTON_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  label: { flex: 1 },
-});

@@ -1,22 +1,22 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ListGroup } from '../../../components/lists/ListGroup';
-import { ListRow } from '../../../components/lists/ListRow';
-import { Touchable } from '../../../components/Touchable';
-import { RADIUS } from '../../../constants/spacing';
-import { createStylesHook } from '../../../hooks/createStylesHook';
-import { useTheme } from '../../../hooks/useTheme';
-import { CategoryBadge } from '../../ledger/components/CategoryBadge';
-import type { Choice } from '../utils/formatFields';
+import { RADIUS } from '../../constants/spacing';
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { useTheme } from '../../hooks/useTheme';
+import type { Choice } from '../../types/choice';
+import { Touchable } from '../Touchable';
+import { ListGroup } from './ListGroup';
+import { ListRow } from './ListRow';
 
 interface ChoiceListProps<Value> {
   label: string;
-  choices: readonly (Choice<Value> & { badge?: { icon: string; color: string } })[];
+  choices: readonly (Choice<Value> & { leading?: ReactNode })[];
   selectedValue: Value | undefined;
   onSelect: (value: Value) => void;
 }
 
-export function ChoiceList<Value extends string | number>({
+export function ChoiceList<Value extends string | number | null>({
   label,
   choices,
   selectedValue,
@@ -27,11 +27,11 @@ export function ChoiceList<Value extends string | number>({
   return (
     <View role="radiogroup" aria-label={label}>
       <ListGroup>
-        {choices.map(({ value, label: title, detail, badge }) => {
+        {choices.map(({ value, label: title, detail, leading }) => {
           const isSelected = value === selectedValue;
           return (
             <Touchable
-              key={value}
+              key={String(value)}
               role="radio"
               label={title}
               accessibilityHint={detail}
@@ -41,7 +41,7 @@ export function ChoiceList<Value extends string | number>({
               <ListRow
                 title={title}
                 subtitle={detail}
-                leading={badge && <CategoryBadge icon={badge.icon} color={badge.color} size={32} />}
+                leading={leading}
                 trailing={
                   <View style={[styles.radio, isSelected && styles.selectedRadio]}>
                     {isSelected && <Check size={14} strokeWidth={3} color={colors.onAction} />}
