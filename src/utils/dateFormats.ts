@@ -21,7 +21,7 @@ export function formatDayAndMonth(date: LocalDate, today: LocalDate): string {
 }
 
 /** Returns "Thursday 21 January", with the year if it differs from that of `today`. */
-export function formatFullDate(date: LocalDate, today: LocalDate): string {
+export function formatDateWithWeekday(date: LocalDate, today: LocalDate): string {
   return `${formatDate(date, 'EEEE')} ${formatDayAndMonth(date, today)}`;
 }
 

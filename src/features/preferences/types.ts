@@ -3,7 +3,7 @@ import type { ThemePreference } from '../../services/SystemSettings';
 export type Hemisphere = 'northern' | 'southern';
 
 export interface Settings {
-  /** `null` until the user enters a weight. Calculations then use `DEFAULT_WEIGHT_KG`. */
+  /** `null` until the user enters a weight. Calculations then use `FALLBACK_WEIGHT_KG`. */
   weightKg: number | null;
   strideCm: number;
   theme: ThemePreference;

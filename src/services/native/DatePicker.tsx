@@ -6,7 +6,7 @@ import { logError } from '../../utils/logError';
 import type { DatePickerProps } from '../DatePicker';
 
 /** The library's component reopens the dialog whenever a callback changes, losing the selection. */
-function DatePickerDialog({
+function AndroidDatePicker({
   mode,
   value,
   minimumDate,
@@ -65,4 +65,4 @@ function InlineDatePicker({
 // The library sets the width that UIKit prefers, which can exceed that of the parent.
 const styles = StyleSheet.create({ inlinePicker: { alignSelf: 'center', maxWidth: '100%' } });
 
-export const DatePicker = Platform.OS === 'android' ? DatePickerDialog : InlineDatePicker;
+export const DatePicker = Platform.OS === 'android' ? AndroidDatePicker : InlineDatePicker;

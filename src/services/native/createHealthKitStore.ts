@@ -41,7 +41,7 @@ function callHealthKit<Result>(
   });
 }
 
-function isHealthKitAvailable(): Promise<boolean> {
+function isHealthKitSupported(): Promise<boolean> {
   return callHealthKit((healthKit, callback) => healthKit.isAvailable(callback));
 }
 
@@ -95,7 +95,7 @@ function sumBucketsByDate(buckets: HealthValue[]): DailyStepTotal[] {
 
 export function createHealthKitStore(clock: Clock): HealthStore {
   async function getDailySteps(dayCount: number): Promise<DailyStepTotal[] | 'denied'> {
-    if (!(await isHealthKitAvailable())) {
+    if (!(await isHealthKitSupported())) {
       return 'denied';
     }
     const queryStartTime = getMidnight(clock, 1 - Math.max(dayCount, DENIAL_DAY_COUNT));
@@ -108,9 +108,9 @@ export function createHealthKitStore(clock: Clock): HealthStore {
   }
 
   return {
-    getAvailability: async () => ((await isHealthKitAvailable()) ? 'available' : 'unsupported'),
+    getAvailability: async () => ((await isHealthKitSupported()) ? 'available' : 'unsupported'),
     async requestRead() {
-      if (!(await isHealthKitAvailable())) {
+      if (!(await isHealthKitSupported())) {
         return 'denied';
       }
       await callHealthKit((healthKit, callback) =>

@@ -8,13 +8,13 @@ import { ACCENT_COLORS } from '../../../constants/colors';
 import type { IconComponent } from '../../../types/icon';
 import type { DataSummary } from '../types';
 
-interface SummaryRow {
+interface RecordCountRow {
   label: string;
   icon: IconComponent;
   color: string;
 }
 
-export const SUMMARY_ROWS: Record<keyof DataSummary, SummaryRow> = {
+export const SUMMARY_ROWS: Record<keyof DataSummary, RecordCountRow> = {
   dailySteps: { label: 'Days of steps', icon: Footprints, color: ACCENT_COLORS.blue },
   readings: { label: 'Readings', icon: Thermometer, color: ACCENT_COLORS.pink },
   expenses: { label: 'Expenses', icon: Wallet, color: ACCENT_COLORS.green },

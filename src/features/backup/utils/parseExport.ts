@@ -15,7 +15,7 @@ const MAX_EXPORT_TIME_MS = Date.UTC(9999, 0);
 const appSchema = z.object({ app: z.literal(APP_NAME) });
 const versionSchema = z.object({ formatVersion: z.number().int().positive() });
 
-const bodySchema = z.object({
+const exportContentSchema = z.object({
   encodingCheck: z.string(),
   exportedAt: z
     .string()
@@ -65,7 +65,7 @@ export function parseExport(text: string, sizeBytes: number): ExportDocument {
   const { formatVersion } = parseSections(versionSchema, json);
   if (formatVersion > FORMAT_VERSION) throw new InvalidFileError('newer-format');
 
-  const { encodingCheck, exportedAt, tables } = parseSections(bodySchema, json);
+  const { encodingCheck, exportedAt, tables } = parseSections(exportContentSchema, json);
   if (encodingCheck !== ENCODING_CHECK || hasInvalidBytes(text, sizeBytes)) {
     throw new InvalidFileError('wrong-encoding');
   }

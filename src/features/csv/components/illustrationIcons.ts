@@ -1,7 +1,7 @@
-import { getCategoryIcon } from '../../ledger/components/categoryIcons';
+import { resolveCategoryIcon } from '../../ledger/components/categoryIcons';
 import { DEFAULT_CATEGORIES } from '../../ledger/utils/categoryRules';
 
 export const ILLUSTRATION_ICONS = DEFAULT_CATEGORIES.slice(0, 4).map(({ icon, color }) => ({
-  icon: getCategoryIcon(icon),
+  icon: resolveCategoryIcon(icon),
   color,
 }));

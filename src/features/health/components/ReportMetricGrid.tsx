@@ -3,7 +3,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import Timer from 'lucide-react-native/icons/timer';
 import { CloverMark } from '../../../components/CloverMark';
 import { Grid } from '../../../components/Grid';
-import { MetricTile } from '../../../components/MetricTile';
+import { FigureTile } from '../../../components/FigureTile';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
@@ -18,27 +18,27 @@ export function ReportMetricGrid({ report }: { report: Report }) {
   const temperatureRange = formatTemperatureRange(report, region);
   return (
     <Grid columnCount={isLargeText ? 1 : 2}>
-      <MetricTile
+      <FigureTile
         label="Workouts"
         value={formatNumber(report.totalWorkouts, region)}
         icon={Dumbbell}
         iconColor={ACCENT_COLORS.orange}
       />
-      <MetricTile
+      <FigureTile
         label="Active time"
         value={formatNumber(report.activeMin, region)}
         unit="min"
         icon={Timer}
         iconColor={ACCENT_COLORS.violet}
       />
-      <MetricTile
+      <FigureTile
         label="Temperature"
         value={temperatureRange ?? '—'}
         unit={temperatureRange ? '°C' : undefined}
         icon={Thermometer}
         iconColor={isFeverish(report.tempMax) ? ACCENT_COLORS.amber : ACCENT_COLORS.green}
       />
-      <MetricTile
+      <FigureTile
         label="Blessings"
         value={formatNumber(report.blessingPoints, region)}
         icon={CloverMark}

@@ -1,5 +1,5 @@
 import { IconCircle } from '../../../components/IconCircle';
-import { getCategoryIcon } from './categoryIcons';
+import { resolveCategoryIcon } from './categoryIcons';
 
 interface CategoryBadgeProps {
   icon: string;
@@ -8,5 +8,5 @@ interface CategoryBadgeProps {
 }
 
 export function CategoryBadge({ icon, color, size }: CategoryBadgeProps) {
-  return <IconCircle icon={getCategoryIcon(icon)} color={color} size={size} />;
+  return <IconCircle icon={resolveCategoryIcon(icon)} color={color} size={size} />;
 }

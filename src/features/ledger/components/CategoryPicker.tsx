@@ -5,7 +5,7 @@ import { Grid } from '../../../components/Grid';
 import { SPACING } from '../../../constants/spacing';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import type { Category } from '../types';
-import { getCategoryIcon } from './categoryIcons';
+import { resolveCategoryIcon } from './categoryIcons';
 
 const MAX_GRID_ROW_COUNT = 3;
 
@@ -33,7 +33,7 @@ export function CategoryPicker({ categories, selectedId, onSelect }: CategoryPic
     <OptionTile
       key={id}
       label={name}
-      icon={getCategoryIcon(icon)}
+      icon={resolveCategoryIcon(icon)}
       iconColor={color}
       isSelected={id === selectedId}
       onPress={() => onSelect(id)}

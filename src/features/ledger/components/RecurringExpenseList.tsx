@@ -2,7 +2,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { View } from 'react-native';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
-import { MetricTile } from '../../../components/MetricTile';
+import { FigureTile } from '../../../components/FigureTile';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
@@ -25,7 +25,7 @@ export function RecurringExpenseList({ recurringExpenses, onPress }: RecurringEx
     <ScreenScrollView hasFloatingButton>
       {/* Without a wrapper, the tile would grow to fill the screen. */}
       <View>
-        <MetricTile
+        <FigureTile
           size="large"
           label={`Still due in ${formatDate(month, 'MMMM')}`}
           value={formatMoney(sumUpcomingCents(recurringExpenses, getMonthRange(month)))}

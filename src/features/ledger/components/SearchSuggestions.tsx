@@ -5,7 +5,7 @@ import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { EmptyState } from '../../../components/states/EmptyState';
 import type { Category } from '../types';
-import { getCategoryIcon, ILLUSTRATION_ICONS } from './categoryIcons';
+import { resolveCategoryIcon, ILLUSTRATION_ICONS } from './categoryIcons';
 
 interface SearchSuggestionsProps {
   categories: readonly Category[];
@@ -19,7 +19,12 @@ export function SearchSuggestions({ categories, onSelect }: SearchSuggestionsPro
       <SectionTitle size="small" title="Start with a category" />
       <ChipRow>
         {activeCategories.map(({ id, name, icon }) => (
-          <Chip key={id} label={name} icon={getCategoryIcon(icon)} onPress={() => onSelect(name)} />
+          <Chip
+            key={id}
+            label={name}
+            icon={resolveCategoryIcon(icon)}
+            onPress={() => onSelect(name)}
+          />
         ))}
       </ChipRow>
       <EmptyState

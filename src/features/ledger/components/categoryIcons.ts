@@ -54,7 +54,7 @@ export const CATEGORY_ICONS = [
 ];
 
 /** A restored file can hold an unknown `name`, which gets the generic icon. */
-export function getCategoryIcon(name: string): IconComponent {
+export function resolveCategoryIcon(name: string): IconComponent {
   return CATEGORY_ICONS.find(option => option.name === name)?.Icon ?? Tag;
 }
 

@@ -1,4 +1,4 @@
-import { DEFAULT_WEIGHT_KG } from '../utils/defaultSettings';
+import { FALLBACK_WEIGHT_KG } from '../utils/defaultSettings';
 import { weightSchema } from '../utils/settingsSchemas';
 import { MeasurementSheet } from './MeasurementSheet';
 
@@ -8,7 +8,7 @@ export function WeightSheet({ onClose }: { onClose: () => void }) {
       settingName="weightKg"
       label="Body weight"
       unit="kg"
-      placeholderValue={DEFAULT_WEIGHT_KG}
+      placeholderValue={FALLBACK_WEIGHT_KG}
       keyboardType="decimal-pad"
       description="Used to estimate calories. Workouts you've already saved keep their figures."
       valueSchema={weightSchema}

@@ -2,7 +2,7 @@ import type { Region } from '../../../services/Region';
 import { truncateCodePoints } from '../../../utils/text';
 import type { Settings } from '../types';
 
-export const DEFAULT_WEIGHT_KG = 70;
+export const FALLBACK_WEIGHT_KG = 70;
 export const DEFAULT_STRIDE_CM = 70;
 export const MAX_CURRENCY_LENGTH = 5;
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useServices } from '../../../hooks/useServices';
-import { addReading, editReading } from '../service/readingOperations';
+import { recordReading, editReading } from '../service/readingOperations';
 import type { Reading } from '../types';
 import {
   createReadingSchema,
@@ -22,7 +22,7 @@ export function useReadingForm(reading: Reading | undefined, onSaved: () => void
   });
   const { runMutation } = useDatabaseMutation(
     (services, input: ReadingInput) =>
-      reading ? editReading(services, reading, input) : addReading(services, input),
+      reading ? editReading(services, reading, input) : recordReading(services, input),
     { successMessage: 'Reading saved', onSuccess: onSaved },
   );
   return { control, isDirty: formState.isDirty, submitForm: handleSubmit(runMutation) };

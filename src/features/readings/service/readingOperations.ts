@@ -13,7 +13,7 @@ export function saveReading({ database }: Services, reading: Reading): Promise<v
 }
 
 /** Without a `selectedTime`, the reading is taken at the current time. */
-export function addReading(
+export function recordReading(
   services: Services,
   { selectedTime, ...values }: ReadingInput,
 ): Promise<void> {

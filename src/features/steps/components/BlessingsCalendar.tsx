@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/spacing';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
 import type { LocalDate } from '../../../types/calendar';
-import { formatDate, formatFullDate, formatMonth } from '../../../utils/dateFormats';
+import { formatDate, formatDateWithWeekday, formatMonth } from '../../../utils/dateFormats';
 import {
   countDaysBetween,
   getMonthRange,
@@ -94,7 +94,7 @@ export function BlessingsCalendar({
               key={day.date}
               role="radio"
               aria-checked={day.date === selectedDate}
-              label={`${formatFullDate(day.date, today)}: ${formatDayResult(day, region)}, ${day.points} ${pluralizeNoun(day.points, 'blessing')}`}
+              label={`${formatDateWithWeekday(day.date, today)}: ${formatDayResult(day, region)}, ${day.points} ${pluralizeNoun(day.points, 'blessing')}`}
               onPress={() => onSelect(day.date)}
               style={styles.cell}
             >

@@ -7,7 +7,7 @@ import { ACCENT_COLORS } from '../../../constants/colors';
 import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
-import { formatFullDate } from '../../../utils/dateFormats';
+import { formatDateWithWeekday } from '../../../utils/dateFormats';
 import { formatNumber } from '../../../utils/numberFormats';
 import type { StepDay, WorkoutActivity } from '../types';
 import {
@@ -47,7 +47,10 @@ export function DayAwardsSection({ day, workouts, isSickDay }: DayAwardsSectionP
   const stepPoints = calculateStepPoints(day.steps);
   return (
     <>
-      <SectionTitle title={formatFullDate(day.date, today)} detail={`${day.points} earned`} />
+      <SectionTitle
+        title={formatDateWithWeekday(day.date, today)}
+        detail={`${day.points} earned`}
+      />
       <ListGroup>
         <PointsRow
           title={formatStepCount(day.steps, region)}

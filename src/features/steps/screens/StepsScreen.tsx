@@ -8,8 +8,8 @@ import { QueryContent } from '../../../components/states/QueryContent';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useTheme } from '../../../hooks/useTheme';
-import { formatDate, formatFullDate } from '../../../utils/dateFormats';
-import { LatestReadingCard } from '../../readings/components/LatestReadingCard';
+import { formatDate, formatDateWithWeekday } from '../../../utils/dateFormats';
+import { ReadingsOverviewCard } from '../../readings/components/ReadingsOverviewCard';
 import { BalanceButton } from '../components/BalanceButton';
 import { HealthAccessNotice } from '../components/HealthAccessNotice';
 import { MotionAccessNotice } from '../components/MotionAccessNotice';
@@ -35,7 +35,9 @@ export function StepsScreen() {
         <TabHeader
           title="Steps"
           overline={
-            isNarrow || isLargeText ? formatDate(today, 'EEE d MMM') : formatFullDate(today, today)
+            isNarrow || isLargeText
+              ? formatDate(today, 'EEE d MMM')
+              : formatDateWithWeekday(today, today)
           }
           actions={overviewQuery.data && <BalanceButton balance={overviewQuery.data.balance} />}
         />
@@ -67,7 +69,7 @@ export function StepsScreen() {
               )}
               {isConnected && <MotionAccessNotice />}
               <RecentDaysCard days={recentDays} />
-              <LatestReadingCard />
+              <ReadingsOverviewCard />
             </>
           )}
         </QueryContent>

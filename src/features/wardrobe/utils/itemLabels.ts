@@ -35,7 +35,7 @@ export function getDefaultItemName(color: ItemColor, type: ItemType): string {
   return `${capitalizeText(color)} ${type === 'outer' ? 'outerwear' : type}`;
 }
 
-function formatAge(unitCount: number, unit: string): string {
+function formatElapsedUnits(unitCount: number, unit: string): string {
   return `${unitCount} ${pluralizeNoun(unitCount, unit)} ago`;
 }
 
@@ -44,7 +44,8 @@ export function formatWearAge(wornOn: LocalDate, today: LocalDate): string {
   const ageDays = countDaysBetween(wornOn, today);
   if (ageDays <= 0) return 'today';
   if (ageDays === 1) return 'yesterday';
-  if (ageDays < 2 * DAYS_PER_MONTH) return formatAge(ageDays, 'day');
-  if (ageDays < DAYS_PER_YEAR) return formatAge(Math.floor(ageDays / DAYS_PER_MONTH), 'month');
-  return formatAge(Math.floor(ageDays / DAYS_PER_YEAR), 'year');
+  if (ageDays < 2 * DAYS_PER_MONTH) return formatElapsedUnits(ageDays, 'day');
+  if (ageDays < DAYS_PER_YEAR)
+    return formatElapsedUnits(Math.floor(ageDays / DAYS_PER_MONTH), 'month');
+  return formatElapsedUnits(Math.floor(ageDays / DAYS_PER_YEAR), 'year');
 }

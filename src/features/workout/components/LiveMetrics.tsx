@@ -1,5 +1,5 @@
 import { Grid } from '../../../components/Grid';
-import { MetricTile } from '../../../components/MetricTile';
+import { FigureTile } from '../../../components/FigureTile';
 import type { WorkoutMode } from '../../../constants/workoutModes';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
@@ -11,7 +11,7 @@ import {
   formatDistance,
   formatKcal,
   formatPace,
-  formatSteps,
+  formatStepFigure,
   type Figure,
 } from '../utils/workoutFormats';
 import { calculateKcal } from '../utils/workoutModes';
@@ -35,7 +35,7 @@ function LiveMetricTile({ name }: { name: LiveMetricName }) {
   const { region } = useServices();
   const { isShort } = useResponsiveLayout();
   const figure = useSessionValue(session => formatMetric(name, session, region));
-  return <MetricTile {...METRIC_TILES[name]} {...figure} size={isShort ? 'regular' : 'large'} />;
+  return <FigureTile {...METRIC_TILES[name]} {...figure} size={isShort ? 'regular' : 'large'} />;
 }
 
 function formatMetric(name: LiveMetricName, session: WorkoutSession, region: Region): Figure {
@@ -47,7 +47,7 @@ function formatMetric(name: LiveMetricName, session: WorkoutSession, region: Reg
     case 'speed':
       return formatPace(session.mode, activeSeconds, getSessionDistanceM(session), region);
     case 'steps':
-      return formatSteps(session.steps, region);
+      return formatStepFigure(session.steps, region);
     case 'calories':
       return formatKcal(calculateKcal(session.mode, session.weightKg, activeSeconds), region);
   }

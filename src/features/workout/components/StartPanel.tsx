@@ -8,7 +8,7 @@ import type { WorkoutMode } from '../../../constants/workoutModes';
 import { useSystemRequest } from '../../../hooks/useSystemRequest';
 import { WeightSheet } from '../../preferences/components/WeightSheet';
 import { useSettings } from '../../preferences/hooks/useSettings';
-import { DEFAULT_WEIGHT_KG } from '../../preferences/utils/defaultSettings';
+import { FALLBACK_WEIGHT_KG } from '../../preferences/utils/defaultSettings';
 import { useSessionActions } from '../hooks/useSessionActions';
 import { WORKOUT_MODES } from '../utils/workoutModes';
 import { Footnote } from './Footnote';
@@ -23,7 +23,7 @@ export function StartPanel({ selectedMode, onSelectMode }: StartPanelProps) {
   const { weightKg: storedWeightKg, strideCm } = useSettings();
   const { startWorkout } = useSessionActions();
   const [isWeightSheetOpen, setIsWeightSheetOpen] = useState(false);
-  const weightKg = storedWeightKg ?? DEFAULT_WEIGHT_KG;
+  const weightKg = storedWeightKg ?? FALLBACK_WEIGHT_KG;
   const { runRequest: requestStart } = useSystemRequest(() =>
     startWorkout({ mode: selectedMode, weightKg, strideCm }),
   );
@@ -47,7 +47,7 @@ export function StartPanel({ selectedMode, onSelectMode }: StartPanelProps) {
       {storedWeightKg === null && (
         <Footnote
           icon={Weight}
-          text={`Using ${DEFAULT_WEIGHT_KG} kg for calories until you set your weight.`}
+          text={`Using ${FALLBACK_WEIGHT_KG} kg for calories until you set your weight.`}
           action={{ label: 'Set weight', onPress: () => setIsWeightSheetOpen(true) }}
         />
       )}

@@ -8,7 +8,7 @@ import { SPACING } from '../../../constants/spacing';
 import { MODE_ICONS } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
-import { formatFullDate, formatTimeOfDay } from '../../../utils/dateFormats';
+import { formatDateWithWeekday, formatTimeOfDay } from '../../../utils/dateFormats';
 import { calculateWorkoutPoints } from '../../steps/utils/blessingPoints';
 import type { Workout } from '../types';
 import { preventLineBreaks } from '../utils/workoutFormats';
@@ -34,7 +34,7 @@ export function WorkoutHeading({ workout, title, personalBests = [] }: WorkoutHe
         {title}
       </ThemedText>
       <ThemedText variant="secondary" color="secondaryText" align="center">
-        {formatFullDate(workout.date, today)}, {preventLineBreaks(timeRange)}
+        {formatDateWithWeekday(workout.date, today)}, {preventLineBreaks(timeRange)}
       </ThemedText>
       <View style={styles.pills}>
         {points > 0 && <StatusPill label={`+${points} blessings`} tone="gold" icon={CloverMark} />}

@@ -1,5 +1,5 @@
 import { Grid } from '../../../components/Grid';
-import { MetricTile } from '../../../components/MetricTile';
+import { FigureTile } from '../../../components/FigureTile';
 import { useServices } from '../../../hooks/useServices';
 import type { Workout } from '../types';
 import { explainMissingSteps } from '../utils/sensorMessages';
@@ -7,7 +7,7 @@ import {
   formatDistance,
   formatElapsedTime,
   formatKcal,
-  formatSteps,
+  formatStepFigure,
 } from '../utils/workoutFormats';
 import { Footnote } from './Footnote';
 import { METRIC_TILES } from './metricTiles';
@@ -18,10 +18,10 @@ export function WorkoutStats({ workout }: { workout: Workout }) {
   return (
     <>
       <Grid columnCount={2}>
-        <MetricTile {...METRIC_TILES.time} value={formatElapsedTime(workout.activeSeconds)} />
-        <MetricTile {...METRIC_TILES.distance} {...formatDistance(workout.distanceM, region)} />
-        <MetricTile {...METRIC_TILES.steps} {...formatSteps(workout.steps, region)} />
-        <MetricTile {...METRIC_TILES.calories} {...formatKcal(workout.kcal, region)} />
+        <FigureTile {...METRIC_TILES.time} value={formatElapsedTime(workout.activeSeconds)} />
+        <FigureTile {...METRIC_TILES.distance} {...formatDistance(workout.distanceM, region)} />
+        <FigureTile {...METRIC_TILES.steps} {...formatStepFigure(workout.steps, region)} />
+        <FigureTile {...METRIC_TILES.calories} {...formatKcal(workout.kcal, region)} />
       </Grid>
       {missingStepsText !== null && <Footnote text={missingStepsText} />}
     </>

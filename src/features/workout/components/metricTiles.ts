@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Timer from 'lucide-react-native/icons/timer';
 import { ACCENT_COLORS } from '../../../constants/colors';
 
-/** The fixed props of each metric's `MetricTile`. */
+/** The fixed props of each metric's `FigureTile`. */
 export const METRIC_TILES = {
   time: { label: 'Time', hasShortLabel: true, icon: Timer, iconColor: ACCENT_COLORS.violet },
   distance: {

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '../../../services/Database';
 import type { DailyStepTotal } from '../../../services/HealthStore';
 import type { Services } from '../../../services/Services';
 import { readSettings } from '../../preferences/service/settingsRepository';
-import { DEFAULT_WEIGHT_KG } from '../../preferences/utils/defaultSettings';
+import { FALLBACK_WEIGHT_KG } from '../../preferences/utils/defaultSettings';
 import { recalculateDailyTotals } from '../../steps/service/dailyTotals';
 import type { Workout, WorkoutWithSplits } from '../types';
 import { applyCorrection, createManualWorkout, type WorkoutInput } from '../utils/workoutRecords';
@@ -29,7 +29,7 @@ export async function writeWorkout(
 
 export function addManualWorkout(services: Services, input: WorkoutInput): Promise<void> {
   return services.database.runTransaction(async transaction => {
-    const weightKg = (await readSettings(transaction)).weightKg ?? DEFAULT_WEIGHT_KG;
+    const weightKg = (await readSettings(transaction)).weightKg ?? FALLBACK_WEIGHT_KG;
     const workout = createManualWorkout(services.generateId(), input, weightKg);
     await writeWorkout(transaction, services, workout);
   });

@@ -71,7 +71,7 @@ export function formatDistance(distanceM: number | null, region: Region): Figure
   return { value: formatNumber(distanceM / 1000, region, 2), unit: 'km' };
 }
 
-export function formatSteps(steps: number | null, region: Region): Figure {
+export function formatStepFigure(steps: number | null, region: Region): Figure {
   return steps === null ? MISSING_FIGURE : { value: formatNumber(steps, region) };
 }
 

@@ -1,6 +1,6 @@
 import { queryRequiredRow } from '../../../../database/queries';
 import {
-  addReading,
+  recordReading,
   deleteReading,
   saveReading,
 } from '../../../../features/readings/service/readingOperations';
@@ -9,12 +9,12 @@ import type { OperationKinds } from '../types';
 import { pickOptionalElement } from './randomInputs';
 
 export const READING_OPERATIONS: OperationKinds = {
-  addReading: {
+  recordReading: {
     weight: 10,
     createOperation({ model, operationIndex, random, services }) {
       const reading = { note: String(operationIndex), tempC: random.getInteger(355, 380) / 10 };
       return {
-        runInApp: () => addReading(services, { ...reading, feeling: null, selectedTime: null }),
+        runInApp: () => recordReading(services, { ...reading, feeling: null, selectedTime: null }),
         updateModel: () => model.data.readings.push(reading),
       };
     },

@@ -1,12 +1,12 @@
 import { createTestServices } from '../../../../../dev/testing/createTestServices';
 import { setTimeZone } from '../../../../../dev/testing/setTimeZone';
 import { createReading } from '../../__tests__/createReading';
-import { addReading, editReading, saveReading } from '../readingOperations';
+import { recordReading, editReading, saveReading } from '../readingOperations';
 import { findLatestReading, listReadings } from '../readingRepository';
 
 const INPUT = { tempC: 36.6, feeling: null, note: '', selectedTime: null };
 
-describe('addReading', () => {
+describe('recordReading', () => {
   it.each([
     ['Pacific/Tongatapu', '2027-08-31T00:30', '2027-08-30T11:30:00.000Z'],
     ['America/Anchorage', '2027-08-31T23:30', '2027-09-01T07:30:00.000Z'],
@@ -14,7 +14,7 @@ describe('addReading', () => {
     setTimeZone(timeZone);
     const services = await createTestServices({ currentTime });
 
-    await addReading(services, INPUT);
+    await recordReading(services, INPUT);
 
     expect(await findLatestReading(services.database)).toMatchObject({
       date: '2027-08-31',
@@ -25,7 +25,7 @@ describe('addReading', () => {
   it('stores the note as typed', async () => {
     const services = await createTestServices();
 
-    await addReading(services, { ...INPUT, note: `Fièvre 発熱 🤒 'x' "y" 100%` });
+    await recordReading(services, { ...INPUT, note: `Fièvre 発熱 🤒 'x' "y" 100%` });
 
     expect(await findLatestReading(services.database)).toMatchObject({
       note: `Fièvre 発熱 🤒 'x' "y" 100%`,

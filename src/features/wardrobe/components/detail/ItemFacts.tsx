@@ -5,14 +5,14 @@ import { Grid } from '../../../../components/Grid';
 import { ListGroup } from '../../../../components/lists/ListGroup';
 import { ListRow } from '../../../../components/lists/ListRow';
 import { SectionTitle } from '../../../../components/lists/SectionTitle';
-import { MetricTile } from '../../../../components/MetricTile';
+import { FigureTile } from '../../../../components/FigureTile';
 import { ThemedText } from '../../../../components/ThemedText';
 import { ACCENT_COLORS } from '../../../../constants/colors';
 import { useCurrentDate } from '../../../../hooks/useCurrentDate';
 import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../../hooks/useServices';
 import type { LocalDate } from '../../../../types/calendar';
-import { formatFullDate } from '../../../../utils/dateFormats';
+import { formatDateWithWeekday } from '../../../../utils/dateFormats';
 import { formatNumber } from '../../../../utils/numberFormats';
 import { pluralizeNoun } from '../../../../utils/text';
 import type { ClothingItem } from '../../types';
@@ -35,14 +35,14 @@ export function ItemFacts({ item, wearDates }: ItemFactsProps) {
   return (
     <>
       <Grid columnCount={isLargeText ? 1 : 2}>
-        <MetricTile
+        <FigureTile
           label="Worn"
           value={formatNumber(item.wearCount, region)}
           unit={pluralizeNoun(item.wearCount, 'time')}
           icon={Repeat}
           iconColor={ACCENT_COLORS.violet}
         />
-        <MetricTile
+        <FigureTile
           label="Last worn"
           value={
             item.lastWornAt ? capitalizeText(formatWearAge(item.lastWornAt, today)) : 'Not yet'
@@ -80,7 +80,7 @@ export function ItemFacts({ item, wearDates }: ItemFactsProps) {
           <SectionTitle title="Recently worn" />
           <ListGroup>
             {wearDates.map(date => (
-              <ListRow key={date} title={formatFullDate(date, today)} />
+              <ListRow key={date} title={formatDateWithWeekday(date, today)} />
             ))}
           </ListGroup>
         </>

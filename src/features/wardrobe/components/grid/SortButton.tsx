@@ -5,7 +5,7 @@ import { updateItemFilter } from '../../store/itemFilterStore';
 import type { ItemSortOrder } from '../../types';
 import { OptionSheet } from './OptionSheet';
 
-const SORT_OPTIONS: { value: ItemSortOrder; label: string }[] = [
+const SORT_ORDER_CHOICES: { value: ItemSortOrder; label: string }[] = [
   { value: 'newest', label: 'Newest first' },
   { value: 'leastWorn', label: 'Least worn first' },
 ];
@@ -23,7 +23,7 @@ export function SortButton({ sortOrder }: { sortOrder: ItemSortOrder }) {
       {isOpen && (
         <OptionSheet
           title="Sort"
-          options={SORT_OPTIONS}
+          options={SORT_ORDER_CHOICES}
           value={sortOrder}
           onChange={value => updateItemFilter({ sortOrder: value })}
           onClose={() => setIsOpen(false)}

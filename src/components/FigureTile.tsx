@@ -7,7 +7,7 @@ import { Card } from './Card';
 import { FittedText } from './FittedText';
 import { IconCircle } from './IconCircle';
 
-interface MetricTileProps {
+interface FigureTileProps {
   label: string;
   /** `label` fits beside the icon on a narrow screen. Give all tiles of a grid the same value. */
   hasShortLabel?: boolean;
@@ -18,7 +18,7 @@ interface MetricTileProps {
   size?: 'regular' | 'large';
 }
 
-export function MetricTile({
+export function FigureTile({
   label,
   hasShortLabel = false,
   value,
@@ -26,7 +26,7 @@ export function MetricTile({
   icon,
   iconColor,
   size = 'regular',
-}: MetricTileProps) {
+}: FigureTileProps) {
   const { isLargeText, isNarrow } = useResponsiveLayout();
   const isStacked = isLargeText || (isNarrow && !hasShortLabel);
   return (

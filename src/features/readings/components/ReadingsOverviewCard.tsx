@@ -15,7 +15,7 @@ import { useLatestReading } from '../hooks/useLatestReading';
 import { ReadingSheet } from './ReadingSheet';
 import { ReadingSummary } from './ReadingSummary';
 
-export function LatestReadingCard() {
+export function ReadingsOverviewCard() {
   const navigation = useNavigation();
   const query = useLatestReading();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
