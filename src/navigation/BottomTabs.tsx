@@ -5,6 +5,7 @@ import type { TabRoutes } from '../types/routes';
 import { TABS } from './features';
 import { FloatingTabBar } from './FloatingTabBar';
 import { TAB_BAR_PILL_HEIGHT, useTabBarBottomOffset } from './tabBarGeometry';
+import { TabBarScrim } from './TabBarScrim';
 import { useNotificationRouting } from './useNotificationRouting';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -19,7 +20,10 @@ export function BottomTabs() {
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={tabBarProps => (
-          <FloatingTabBar {...tabBarProps} onAccessoryHeightChange={setAccessoryHeight} />
+          <>
+            <TabBarScrim />
+            <FloatingTabBar {...tabBarProps} onAccessoryHeightChange={setAccessoryHeight} />
+          </>
         )}
       >
         {TABS.map(({ name, getComponent }) => (
