@@ -1,9 +1,10 @@
 import type { LocalDate } from '../../../types/calendar';
 import { countDaysBetween } from '../../../utils/dates';
 import { sumNumbers } from '../../../utils/sumNumbers';
+import { capitalizeText } from '../../../utils/text';
 import type { ClothingItem, Season, SuggestionRequest } from '../types';
 import { countColorClashes } from './colorHarmony';
-import { capitalizeText, formatWearAge, getWarmthLabel } from './itemLabels';
+import { formatWearAge, getWarmthLabel } from './itemLabels';
 import { TARGET_WARMTH } from './seasons';
 
 const MAX_REASON_COUNT = 2;

@@ -1,16 +1,12 @@
 import type { LocalDate } from '../../../types/calendar';
 import { countDaysBetween } from '../../../utils/dates';
-import { pluralizeNoun } from '../../../utils/text';
+import { capitalizeText, pluralizeNoun } from '../../../utils/text';
 import type { Formality, ItemColor, ItemType, SeasonTag } from '../types';
 
 const WARMTH_LABELS = ['Very light', 'Light', 'Mid-weight', 'Warm', 'Very warm'];
 
 const DAYS_PER_MONTH = 30;
 const DAYS_PER_YEAR = 365;
-
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 /** Pairs each stored value with its label, which is the same word capitalized. */
 export function createOptions<Value extends Formality | ItemType | SeasonTag>(

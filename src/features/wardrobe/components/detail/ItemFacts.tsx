@@ -14,9 +14,9 @@ import { useServices } from '../../../../hooks/useServices';
 import type { LocalDate } from '../../../../types/calendar';
 import { formatDateWithWeekday } from '../../../../utils/dateFormats';
 import { formatNumber } from '../../../../utils/numberFormats';
-import { pluralizeNoun } from '../../../../utils/text';
+import { capitalizeText, pluralizeNoun } from '../../../../utils/text';
 import type { ClothingItem } from '../../types';
-import { capitalizeText, formatWarmth, formatWearAge } from '../../utils/itemLabels';
+import { formatWarmth, formatWearAge } from '../../utils/itemLabels';
 import { ColorSwatch } from '../ColorSwatch';
 
 interface ItemFactsProps {

@@ -4,8 +4,8 @@ import { Touchable } from '../../../../components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../../constants/spacing';
 import { createStylesHook } from '../../../../hooks/createStylesHook';
 import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
+import { capitalizeText } from '../../../../utils/text';
 import { ITEM_COLORS, type ItemAttributes } from '../../types';
-import { capitalizeText } from '../../utils/itemLabels';
 import { ColorSwatch } from '../ColorSwatch';
 import { FieldGroup } from './FieldGroup';
 

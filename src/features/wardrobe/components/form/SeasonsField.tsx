@@ -3,8 +3,8 @@ import { useController, type Control } from 'react-hook-form';
 import { Chip } from '../../../../components/Chip';
 import { ChipRow } from '../../../../components/ChipRow';
 import { FieldError } from '../../../../components/forms/FieldError';
+import { capitalizeText } from '../../../../utils/text';
 import { SEASON_TAGS, type ItemAttributes } from '../../types';
-import { capitalizeText } from '../../utils/itemLabels';
 import { toggleSeasonTag } from '../../utils/seasons';
 import { FieldGroup } from './FieldGroup';
 

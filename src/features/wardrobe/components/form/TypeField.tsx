@@ -1,8 +1,8 @@
 import { useController, type Control } from 'react-hook-form';
 import { Chip } from '../../../../components/Chip';
 import { ChipRow } from '../../../../components/ChipRow';
+import { capitalizeText } from '../../../../utils/text';
 import { ITEM_TYPES, type ItemAttributes } from '../../types';
-import { capitalizeText } from '../../utils/itemLabels';
 import { FieldGroup } from './FieldGroup';
 
 export function TypeField({ control }: { control: Control<ItemAttributes> }) {

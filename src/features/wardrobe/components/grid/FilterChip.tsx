@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { Chip } from '../../../../components/Chip';
+import { capitalizeText } from '../../../../utils/text';
 import type { ItemType, SeasonTag } from '../../types';
-import { capitalizeText, createOptions } from '../../utils/itemLabels';
+import { createOptions } from '../../utils/itemLabels';
 import { OptionSheet } from './OptionSheet';
 
 interface FilterChipProps<Value> {

@@ -6,9 +6,9 @@ import { Touchable } from '../../../../components/Touchable';
 import { RADIUS, SPACING } from '../../../../constants/spacing';
 import { useCurrentDate } from '../../../../hooks/useCurrentDate';
 import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
-import { pluralizeNoun } from '../../../../utils/text';
+import { capitalizeText, pluralizeNoun } from '../../../../utils/text';
 import type { ClothingItem } from '../../types';
-import { capitalizeText, formatWearAge } from '../../utils/itemLabels';
+import { formatWearAge } from '../../utils/itemLabels';
 import { ItemPhoto } from '../photos/ItemPhoto';
 import { PHOTO_ASPECT_RATIO } from '../photos/PhotoFrame';
 
