@@ -1,7 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { usePagedDatabaseQuery } from '../../../hooks/usePagedDatabaseQuery';
-import { countItems, findItem, listAllItems, listFilteredItems } from '../service/itemRepository';
+import { useServices } from '../../../hooks/useServices';
+import {
+  countItems,
+  findItem,
+  listAllItems,
+  listFilteredItems,
+  listItemsByIds,
+} from '../service/itemRepository';
 import { listRecentWearDates } from '../service/wearRepository';
 import type { ItemFilter, Season } from '../types';
 
@@ -34,7 +42,17 @@ export function useItemDetail(itemId: string) {
   });
 }
 
-/** The key is unique to each mount, so the first suggestion never comes from stale cached items. */
+export function useItemsByIds(itemIds: readonly string[]) {
+  return useDatabaseQuery(['itemsByIds', itemIds], database => listItemsByIds(database, itemIds));
+}
+
+/** Reads on each mount and `refetch`, but not after a commit, which it would slow down. */
 export function useAllItems() {
-  return useDatabaseQuery(['allItems', useId()], listAllItems);
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['allItems', useId()],
+    queryFn: () => listAllItems(database),
+    staleTime: 'static',
+    gcTime: 0,
+  });
 }

@@ -10,7 +10,11 @@ import { useCurrentSeason } from './useCurrentSeason';
  * Holds the suggestion on screen. Its request is a snapshot, so that pinning an item or marking
  * the outfit worn does not replace it.
  */
-export function useOutfitSuggestion(items: readonly ClothingItem[], initialPinnedId?: string) {
+export function useOutfitSuggestion(
+  items: readonly ClothingItem[],
+  reloadItems: () => Promise<readonly ClothingItem[]>,
+  initialPinnedId?: string,
+) {
   const today = useCurrentDate();
   const currentSeason = useCurrentSeason();
   const [pinnedItemIds, setPinnedItemIds] = useState(initialPinnedId ? [initialPinnedId] : []);
@@ -26,22 +30,18 @@ export function useOutfitSuggestion(items: readonly ClothingItem[], initialPinne
     return createRequest(pinnedSeason ?? currentSeason, pinnedItemIds);
   });
   const suggestion = useMemo(() => suggestOutfit(request), [request]);
-  // An added item may be the one that the request was missing.
-  if (suggestion.status !== 'found' && items !== request.items) {
-    setRequest(createRequest(request.season, pinnedItemIds));
-  }
-
   useEffect(() => {
     if (suggestion.status === 'found') setSuggestionHistory(request.today, suggestion.nextHistory);
   }, [request.today, suggestion]);
 
   /** Releases the pins on items that do not suit `season`. */
-  function suggestForSeason(season: Season): void {
+  async function suggestForSeason(season: Season): Promise<void> {
+    const storedItems = await reloadItems();
     const keptIds = items
       .filter(item => pinnedItemIds.includes(item.id) && isSuggestible(item, season))
       .map(item => item.id);
     setPinnedItemIds(keptIds);
-    setRequest(createRequest(season, keptIds));
+    setRequest({ ...createRequest(season, keptIds), items: storedItems });
   }
 
   function suggestWithoutPins(): void {

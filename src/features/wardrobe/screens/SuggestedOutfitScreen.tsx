@@ -10,7 +10,13 @@ export function SuggestedOutfitScreen({ route }: StackScreenProps<'SuggestedOutf
   return (
     <Screen header={<StackHeader title="Suggested outfit" />}>
       <QueryContent query={query} skeletonHeights={[44, 398, 84]}>
-        {items => <SuggestionView items={items} initialPinnedId={route.params?.pinnedItemId} />}
+        {items => (
+          <SuggestionView
+            items={items}
+            reloadItems={async () => (await query.refetch()).data ?? items}
+            initialPinnedId={route.params?.pinnedItemId}
+          />
+        )}
       </QueryContent>
     </Screen>
   );

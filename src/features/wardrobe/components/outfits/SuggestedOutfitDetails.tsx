@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { announceAlert } from '../../../../components/announceAlert';
 import { Notice } from '../../../../components/Notice';
 import { SPACING } from '../../../../constants/spacing';
-import type { ClothingItem, SuggestedOutfit, SuggestionRequest } from '../../types';
+import { useItemsByIds } from '../../hooks/itemQueries';
+import type { SuggestedOutfit, SuggestionRequest } from '../../types';
 import { Collage } from './Collage';
 import { ExplanationCard } from './ExplanationCard';
 import { PinnableTile } from './PinnableTile';
@@ -13,8 +14,6 @@ const RESTART_MESSAGE = "You've seen them all. Starting over.";
 interface SuggestedOutfitDetailsProps {
   outfit: SuggestedOutfit;
   request: SuggestionRequest;
-  /** Unlike `request.items`, these include the wears recorded since the request. */
-  storedItems: readonly ClothingItem[];
   pinnedItemIds: readonly string[];
   onTogglePin: (itemId: string) => void;
 }
@@ -22,11 +21,12 @@ interface SuggestedOutfitDetailsProps {
 export function SuggestedOutfitDetails({
   outfit,
   request,
-  storedItems,
   pinnedItemIds,
   onTogglePin,
 }: SuggestedOutfitDetailsProps) {
-  const items = outfit.items.map(item => storedItems.find(({ id }) => id === item.id) ?? item);
+  // Unlike `outfit.items`, these include the wears recorded since the request.
+  const { data: storedItems } = useItemsByIds(outfit.items.map(item => item.id));
+  const items = outfit.items.map(item => storedItems?.find(({ id }) => id === item.id) ?? item);
 
   // A screen reader's focus stays on "Another" while the outfit changes.
   useEffect(() => {

@@ -26,12 +26,13 @@ function getNeededAttributes(failure: SuggestionFailure, season: Season): Partia
 
 interface SuggestionViewProps {
   items: readonly ClothingItem[];
+  reloadItems: () => Promise<readonly ClothingItem[]>;
   initialPinnedId?: string;
 }
 
-export function SuggestionView({ items, initialPinnedId }: SuggestionViewProps) {
+export function SuggestionView({ items, reloadItems, initialPinnedId }: SuggestionViewProps) {
   const { request, suggestion, pinnedItemIds, suggestForSeason, suggestWithoutPins, togglePin } =
-    useOutfitSuggestion(items, initialPinnedId);
+    useOutfitSuggestion(items, reloadItems, initialPinnedId);
   const [newItemAttributes, setNewItemAttributes] = useState<Partial<ItemAttributes> | null>(null);
   const { season } = request;
 
@@ -43,14 +44,13 @@ export function SuggestionView({ items, initialPinnedId }: SuggestionViewProps) 
           options={createOptions(SEASONS)}
           value={season}
           onChange={nextSeason => {
-            if (nextSeason !== season) suggestForSeason(nextSeason);
+            if (nextSeason !== season) void suggestForSeason(nextSeason);
           }}
         />
         {suggestion.status === 'found' ? (
           <SuggestedOutfitDetails
             outfit={suggestion}
             request={request}
-            storedItems={items}
             pinnedItemIds={pinnedItemIds}
             onTogglePin={togglePin}
           />
@@ -75,7 +75,10 @@ export function SuggestionView({ items, initialPinnedId }: SuggestionViewProps) 
       {newItemAttributes && (
         <AddItemFlow
           initialAttributes={newItemAttributes}
-          onClose={() => setNewItemAttributes(null)}
+          onClose={() => {
+            setNewItemAttributes(null);
+            void suggestForSeason(season);
+          }}
         />
       )}
     </BottomClearanceContext>
