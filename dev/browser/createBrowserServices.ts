@@ -48,7 +48,8 @@ export async function createBrowserServices(parameters: UrlParameters): Promise<
   if (parameters.scenario) await loadScenario(services, parameters.scenario);
 
   saveDeviceState(services);
-  await Promise.all([storedDatabase.saveSnapshot(), fileSystem.saveChanges()]);
+  if (storedDatabase.isNew)
+    await Promise.all([storedDatabase.saveSnapshot(), fileSystem.saveChanges()]);
   services.database.onCommit = statements =>
     measureStorageTime(async () => {
       // Files go first, so that no stored row refers to a photo that a reload has lost.

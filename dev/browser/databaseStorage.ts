@@ -40,6 +40,7 @@ export async function openStoredDatabase() {
       statements.forEach(({ sql, parameters }) => connection.run(sql, [...parameters]));
       if (needsTransaction) connection.run('COMMIT');
       commitCount += 1;
+      logLength += logEntry.length;
     }
   }
 
