@@ -35,6 +35,8 @@ export function FormScrollView(scrollViewProps: FormScrollViewProps) {
     <ScrollView
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
+      // Lets a hardware keyboard scroll content that has no control.
+      tabIndex={0}
       {...scrollViewProps}
       ref={scrollViewRef}
       onLayout={({ nativeEvent }) => {

@@ -14,10 +14,8 @@ export function ScreenScrollView({
   ...scrollViewProps
 }: ScreenScrollViewProps) {
   const padding = useContentPadding(hasFloatingButton);
-  // tabIndex lets a hardware keyboard scroll content that has no control.
   return (
     <FormScrollView
-      tabIndex={0}
       {...scrollViewProps}
       contentContainerStyle={[styles.content, padding, contentContainerStyle]}
     />

@@ -19,7 +19,12 @@ export function EmptyMonth({ offersImport, onAddExpense }: EmptyMonthProps) {
   const { isShort } = useResponsiveLayout();
   const buttons = (
     <>
-      <Button label="Add expense" icon={Plus} onPress={onAddExpense} />
+      <Button
+        label="Add expense"
+        icon={Plus}
+        size={isShort ? 'small' : 'regular'}
+        onPress={onAddExpense}
+      />
       {offersImport && (
         <Button
           label="Import from a CSV file"
