@@ -110,7 +110,7 @@ export class FakeDatabase implements Database {
 
   private throwInjectedFailure(): never {
     this.clearFailures();
-    throw new Error('database or disk is full');
+    throw new Error('disk I/O error');
   }
 
   private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {

@@ -1,11 +1,17 @@
 import { hashKey, useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { showToast } from '../components/toast/showToast';
+import { STORAGE_FULL_MESSAGE } from '../constants/messages';
 import type { Services } from '../services/Services';
 import { logError } from '../utils/logError';
 import { useRuntime } from './useRuntime';
 
-const DEFAULT_ERROR_MESSAGE = "Couldn't save. Please try again.";
+/** The driver reports no error codes, so SQLITE_FULL is recognized by SQLite's message for it. */
+function getDefaultErrorMessage({ message }: Error): string {
+  return message.includes('database or disk is full')
+    ? STORAGE_FULL_MESSAGE
+    : "Couldn't save. Please try again.";
+}
 
 interface DatabaseMutationOptions<Input, Result> {
   /** Shown in a toast after the commit. */
@@ -44,7 +50,10 @@ export function useDatabaseMutation<Input = void, Result = void>(
     },
     onError: error => {
       logError('mutation', error);
-      showToast({ type: 'error', message: getErrorMessage?.(error) ?? DEFAULT_ERROR_MESSAGE });
+      showToast({
+        type: 'error',
+        message: getErrorMessage?.(error) ?? getDefaultErrorMessage(error),
+      });
     },
     onSettled: (_result, _error, call) => {
       if (pendingCallRef.current === call) pendingCallRef.current = null;

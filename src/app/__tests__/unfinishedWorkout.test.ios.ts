@@ -57,7 +57,7 @@ describe('Delete all during a workout', () => {
   it('keeps the workout, paused, when the commit fails', async () => {
     const { services, runtime, recorder } = await setUpRunningWorkout();
     services.database.failNextCommit();
-    await expect(deleteAllData(runtime)).rejects.toThrow('disk is full');
+    await expect(deleteAllData(runtime)).rejects.toThrow('disk I/O error');
     expect(recorder.getState().session).toMatchObject({ state: 'paused', activeMs: 125_000 });
   });
 });

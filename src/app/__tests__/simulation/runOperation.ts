@@ -3,7 +3,7 @@ import { flushPromises } from './appProcess';
 import type { Operation, Simulation } from './types';
 
 const FAILURE_PROBABILITY = 0.25;
-const INJECTED_ERROR_MESSAGE = 'database or disk is full';
+const INJECTED_ERROR_MESSAGE = 'disk I/O error';
 
 /** The failure does not occur if the operation ends before the chosen write. */
 function injectRandomFailure({ random, services: { database } }: Simulation): void {

@@ -91,6 +91,13 @@ describe('the item form', () => {
     expect(listFilePaths(services)).toEqual([expect.stringMatching(/^\/data\/photos\//)]);
   });
 
+  it('names a full disk as the cause of a failed write', async () => {
+    const { database } = await openNewItemForm();
+    jest.spyOn(database, 'runTransaction').mockRejectedValue(new Error('database or disk is full'));
+    await pressButton('Save');
+    expect(screen.getByText(/Your phone's storage is full/)).toBeOnTheScreen();
+  });
+
   it('leaves no file when it is discarded', async () => {
     const services = await openNewItemForm([createFakeJpeg(1), createFakeJpeg(2)]);
     await pressButton('Close');

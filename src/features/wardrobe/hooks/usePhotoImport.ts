@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { showToast } from '../../../components/toast/showToast';
+import { STORAGE_FULL_MESSAGE } from '../../../constants/messages';
 import { useServices } from '../../../hooks/useServices';
 import { logError } from '../../../utils/logError';
 import { createDraftPhotos, discardTemporaryPhotos, isStorageFull } from '../service/draftPhotos';
 
-const STORAGE_FULL_MESSAGE = "Your phone's storage is full. Free up some space and try again.";
 const SOURCE_FAILURE_MESSAGE = "Couldn't get the photo. Please try again.";
 
 function getUnreadableMessage(failedCount: number, totalCount: number): string {

@@ -83,7 +83,7 @@ it('restores the same plan after its commit has failed', async () => {
   const runtime = createTestRuntime(services);
   const plan = await prepareFile(services, createSampleBackup());
   services.database.failNextCommit();
-  await expect(restoreData(runtime, plan, ignoreProgress)).rejects.toThrow('disk is full');
+  await expect(restoreData(runtime, plan, ignoreProgress)).rejects.toThrow('disk I/O error');
 
   await restoreData(runtime, plan, ignoreProgress);
 

@@ -51,7 +51,7 @@ describe('importExpenses', () => {
   test.each([0, 1, 2])('stores nothing when the write at index %i fails', async writeIndex => {
     services.database.failNextWrite(writeIndex);
 
-    await expect(importLines(services, LINES)).rejects.toThrow('disk is full');
+    await expect(importLines(services, LINES)).rejects.toThrow('disk I/O error');
 
     expect(await listStoredExpenses(services)).toEqual([]);
     expect(await listCategoryNames()).not.toContain('Pets');

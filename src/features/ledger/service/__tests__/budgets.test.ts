@@ -141,7 +141,9 @@ describe('alerts for a limit of 1,000.00 at 80%', () => {
   test('posts nothing when the commit fails', async () => {
     services.database.failNextCommit();
 
-    await expect(createExpense(services, { amountCents: 85_000 })).rejects.toThrow('disk is full');
+    await expect(createExpense(services, { amountCents: 85_000 })).rejects.toThrow(
+      'disk I/O error',
+    );
 
     expect(listAlertTitles(services)).toEqual([]);
   });

@@ -70,7 +70,7 @@ test('posts a date once when the clock goes back and forward again', async () =>
 test('posts a date at the next refresh after a failed commit', async () => {
   await createExpense(services, { date: '2027-01-21', frequency: 'weekly' });
   services.database.failNextCommit();
-  await expect(postOnDate('2027-01-28')).rejects.toThrow('disk is full');
+  await expect(postOnDate('2027-01-28')).rejects.toThrow('disk I/O error');
 
   await postOnDate('2027-01-29');
 

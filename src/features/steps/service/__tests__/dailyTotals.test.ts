@@ -50,7 +50,7 @@ describe('applyStepTotals', () => {
 
   test('stores no steps if their points cannot be written', async () => {
     services.database.failNextWrite(2);
-    await expect(storeSteps(services, { [TODAY]: 8_432 })).rejects.toThrow('disk is full');
+    await expect(storeSteps(services, { [TODAY]: 8_432 })).rejects.toThrow('disk I/O error');
     expect(await readToday()).toMatchObject({ steps: 0, points: 0 });
   });
 });

@@ -58,7 +58,7 @@ describe('addItem', () => {
   it.each([0, 1])('leaves only the draft when write %i fails', async skippedWriteCount => {
     const draftPath = createDraft();
     services.database.failNextWrite(skippedWriteCount);
-    await expect(addItem(services, { attributes, draftPath })).rejects.toThrow('disk is full');
+    await expect(addItem(services, { attributes, draftPath })).rejects.toThrow('disk I/O error');
     expect(listFilePaths(services)).toEqual([SHIRT_PATH, draftPath]);
   });
 
@@ -81,7 +81,7 @@ describe('replaceItemPhoto', () => {
   it.each([0, 1, 2])('keeps only the old photo when write %i fails', async skippedWriteCount => {
     services.database.failNextWrite(skippedWriteCount);
     const replacement = replaceItemPhoto(services, { item: SHIRT, draftPath: createDraft() });
-    await expect(replacement).rejects.toThrow('disk is full');
+    await expect(replacement).rejects.toThrow('disk I/O error');
     expect(await findItem(services.database, 'Shirt')).toEqual(SHIRT);
     expect(listFilePaths(services)).toEqual([SHIRT_PATH]);
   });
@@ -95,7 +95,7 @@ describe('deleteItem', () => {
 
   it('keeps the photo when the commit fails', async () => {
     services.database.failNextCommit();
-    await expect(deleteItem(services, SHIRT)).rejects.toThrow('disk is full');
+    await expect(deleteItem(services, SHIRT)).rejects.toThrow('disk I/O error');
     expect(listFilePaths(services)).toEqual([SHIRT_PATH]);
   });
 });

@@ -62,7 +62,7 @@ describe('saveWorkout', () => {
   it('leaves only the snapshot when the commit fails', async () => {
     const { services, recorder } = await setUpFinishedWalk();
     services.database.failNextCommit();
-    await expect(recorder.saveWorkout()).rejects.toThrow('disk is full');
+    await expect(recorder.saveWorkout()).rejects.toThrow('disk I/O error');
 
     expect(await listSavedWorkouts(services)).toEqual([]);
     expect(await listDailyTotals(services)).toEqual([]);

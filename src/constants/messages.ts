@@ -1,0 +1,2 @@
+export const STORAGE_FULL_MESSAGE =
+  "Your phone's storage is full. Free up some space and try again.";
