@@ -1,20 +1,13 @@
 import { createStore } from 'zustand/vanilla';
-import { defineDeviceState } from '../../../database/deviceState';
 import type { SqlExecutor } from '../../../services/Database';
 import type { Services } from '../../../services/Services';
 import { logError } from '../../../utils/logError';
 import type { RecorderState, SensorStatus, SessionOptions, WorkoutSession } from '../types';
-import {
-  advanceSession,
-  createSession,
-  restoreSession,
-  type SessionSnapshot,
-} from '../utils/workoutSession';
+import { advanceSession, createSession, restoreSession } from '../utils/workoutSession';
+import { createSnapshotStorage } from './snapshotStorage';
 
 const SNAPSHOT_INTERVAL_MS = 10_000;
 const IDLE_STATE: RecorderState = { session: null, sensorStatus: { motion: null, location: null } };
-
-const snapshotState = defineDeviceState<SessionSnapshot | null>('workoutSnapshot', null);
 
 export type SessionStore = ReturnType<typeof createSessionStore>;
 export type SessionUpdate = (session: WorkoutSession, timeMs: number) => WorkoutSession;
@@ -34,6 +27,7 @@ export function hasCrossedSnapshotInterval(
 /** Holds the unsaved workout in memory, and keeps its snapshot in the database current. */
 export function createSessionStore({ appVisibility, clock, database, generateId }: Services) {
   const { getState, getInitialState, setState, subscribe } = createStore(() => IDLE_STATE);
+  const { saveSnapshot, readSnapshot, deleteSnapshot } = createSnapshotStorage(database);
   /** A snapshot that is queued behind the closing transaction would bring the session back. */
   let isClosing = false;
 
@@ -48,9 +42,9 @@ export function createSessionStore({ appVisibility, clock, database, generateId 
     // Only location updates keep JavaScript running on a locked phone.
     const isSuspensionExpected =
       !appVisibility.isForeground() && sensorStatus.location !== 'granted';
-    await snapshotState
-      .writeValue(database, { session, isSuspensionExpected })
-      .catch(error => logError('writeSnapshot', error));
+    await saveSnapshot({ session, isSuspensionExpected }).catch(error =>
+      logError('writeSnapshot', error),
+    );
   }
 
   /** Does nothing while another session is open. */
@@ -85,7 +79,7 @@ export function createSessionStore({ appVisibility, clock, database, generateId 
     try {
       await database.runTransaction(async transaction => {
         await writeSession?.(transaction, session);
-        await snapshotState.writeValue(transaction, null);
+        await deleteSnapshot(transaction);
       });
       setState(IDLE_STATE);
     } finally {
@@ -95,7 +89,7 @@ export function createSessionStore({ appVisibility, clock, database, generateId 
 
   /** Restores the snapshot, unless a session is already open. */
   async function loadSession(): Promise<void> {
-    const snapshot = await snapshotState.readValue(database);
+    const snapshot = await readSnapshot();
     if (!snapshot || getState().session) return;
     setState({ session: restoreSession(snapshot, getTimeMs()) });
     // Otherwise a second kill would offer the paused time as missing time.

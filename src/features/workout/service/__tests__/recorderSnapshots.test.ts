@@ -8,6 +8,15 @@ import {
 } from './recorderSetup';
 
 describe('after a kill', () => {
+  it('restores the splits that an earlier snapshot stored', async () => {
+    const { services } = await setUpWorkout('running', { locationPermission: 'denied' });
+    shiftClock(420);
+    services.pedometer.emitSteps(2000);
+    await jest.advanceTimersByTimeAsync(30_000);
+    const recorder = await restartRecorder(services);
+    expect(getSession(recorder)).toMatchObject({ activeMs: 450_000, splitSeconds: [300] });
+  });
+
   it('restores a running workout paused at its last 10 s snapshot', async () => {
     const { services } = await setUpWorkout('running');
     await jest.advanceTimersByTimeAsync(309_000);
