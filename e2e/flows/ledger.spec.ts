@@ -32,6 +32,20 @@ test('an expense takes three taps, and its budget warning survives a reload', as
   await expect(page.getByRole('button', { name: 'Housing, $850.00' })).toBeVisible();
 });
 
+test('Amount keeps its focus while the list behind the sheet scrolls', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ scenario: 'sample' });
+  await openTab(page, 'Ledger');
+  await pressButton(page, 'Add expense');
+
+  await scrollToEnd(page);
+  await page.keyboard.type('12.50', { delay: 50 });
+
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('12.50');
+});
+
 test('an empty month has its add button in view on a short screen', async ({ page, openApp }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp({ scenario: 'empty' });

@@ -14,7 +14,6 @@ export function ScreenList<Item>({
 }: ScreenListProps<Item>) {
   return (
     <FlashList
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // The default anchors the first visible row, which would hide a row that is saved above it.
       maintainVisibleContentPosition={{ disabled: true }}

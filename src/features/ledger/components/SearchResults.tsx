@@ -41,6 +41,7 @@ export const SearchResults = memo(function SearchResults({
           ref={listRef}
           data={expenses}
           keyExtractor={expense => expense.id}
+          keyboardDismissMode="on-drag"
           onEndReached={loadNextPage}
           ListHeaderComponent={
             total.expenseCount > 0 ? (
