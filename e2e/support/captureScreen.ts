@@ -1,8 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+import { MIN_TOUCH_SIZE } from '../../src/constants/spacing';
 
 /** Longer than every entrance animation. */
 const ANIMATION_DURATION_MS = 800;
+
+const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
+const CONTROL_SELECTOR = `input, textarea, ${CONTROL_ROLES.map(role => `[role="${role}"]`).join()}`;
 
 async function finishAnimations(page: Page): Promise<void> {
   await page.evaluate(
@@ -23,11 +27,27 @@ async function listAccessibilityViolations(page: Page): Promise<string[]> {
     );
 }
 
-/** Writes output/screenshots/PROJECT/`name`.png, and fails on a serious accessibility violation. */
+/** Uses layout sizes, so a control that is scaled or partly scrolled away counts in full. */
+function listSmallTouchTargets(page: Page): Promise<string[]> {
+  return page.locator(CONTROL_SELECTOR).evaluateAll(
+    (controls: HTMLElement[], minSize) =>
+      controls
+        .filter(control => control.offsetParent && !control.closest('[aria-hidden="true"]'))
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+        .map(control => `${control.ariaLabel}: ${control.offsetWidth} × ${control.offsetHeight}`),
+    MIN_TOUCH_SIZE,
+  );
+}
+
+/**
+ * Writes output/screenshots/PROJECT/`name`.png. Fails on a serious accessibility violation, and on
+ * a control smaller than `MIN_TOUCH_SIZE`.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await finishAnimations(page);
   await page.screenshot({ path: `output/screenshots/${test.info().project.name}/${name}.png` });
   expect.soft(await listAccessibilityViolations(page), `axe-core on ${name}`).toEqual([]);
+  expect.soft(await listSmallTouchTargets(page), `touch targets on ${name}`).toEqual([]);
 }
 
 /** Scrolls every vertical scroll view to its end. */
