@@ -1,5 +1,5 @@
 import { setImmediate as waitForMacrotask } from 'node:timers/promises';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, getDefaultNormalizer, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import type { DatePickerProps } from '../../src/services/DatePicker';
 import { clampNumber } from '../../src/utils/clampNumber';
@@ -48,6 +48,19 @@ export function pressButton(name: string | RegExp): Promise<void> {
 
 export function openTab(name: string): Promise<void> {
   return pressControl('tab', name);
+}
+
+/** Steps through a chart as a screen reader does, until the column with `description` is selected. */
+export async function selectChartValue(description: string): Promise<void> {
+  const getSelector = () => screen.getByRole('adjustable', { name: 'Chart value' });
+  const normalizeText = getDefaultNormalizer();
+  do {
+    await runDeviceEvent(() =>
+      fireEvent(getSelector(), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } }),
+    );
+    if (normalizeText(getSelector().props['aria-valuetext']) === description) return;
+  } while (getSelector().props['aria-valuenow'] > 0);
+  throw new Error(`The chart has no column with description "${description}"`);
 }
 
 export function pressAndroidBack(): Promise<void> {

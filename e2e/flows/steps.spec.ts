@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { tapChartBar } from '../support/chartActions';
 import { test } from '../support/fixtures';
-import { pressButton, reloadPreview } from '../support/previewActions';
+import { reloadPreview } from '../support/previewActions';
 
 test('live steps and their points survive a reload', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty', stepCount: 8_432 });
@@ -15,6 +16,6 @@ test('live steps and their points survive a reload', async ({ page, openApp }) =
 
 test('tapping a bar shows its value', async ({ page, openApp }) => {
   await openApp({ scenario: 'sample' });
-  await pressButton(page, /^Wed 20 Jan/);
+  await tapChartBar(page, 6, 7);
   await expect(page.getByText('Wed 20 Jan: 10,610 steps, goal met')).toBeInViewport({ ratio: 1 });
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { captureScreen, scrollToEnd } from '../support/captureScreen';
+import { tapChartBar } from '../support/chartActions';
 import { test } from '../support/fixtures';
 import {
   enterText,
@@ -75,7 +76,7 @@ for (const [scenario, state] of [
     await pressButton(page, 'Show spending by category');
     await captureScreen(page, `ledger-breakdown-${state}`);
     await pressButton(page, /^(Food|Supermarkets), \d+ expenses/);
-    await pressButton(page, /^20 January: /);
+    await tapChartBar(page, 20, 31);
     await scrollToEnd(page);
     await captureScreen(page, `ledger-month-filtered-${state}`);
 

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { HealthAvailability } from '../../src/services/HealthStore';
 import { captureScreen, scrollToEnd } from '../support/captureScreen';
+import { tapChartBar } from '../support/chartActions';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl, READ_STATES, setReadMode } from '../support/previewActions';
 
@@ -30,7 +31,7 @@ for (const scenario of ['sample', 'extreme'] as const) {
     await expect(page.getByText('Goal reached!', { exact: true })).toBeHidden();
     await captureScreen(page, `steps-tab-${state}`);
     await scrollToEnd(page);
-    await pressButton(page, /^Sat 16 Jan/);
+    await tapChartBar(page, 2, 7);
     await captureScreen(page, `steps-tab-${state}-end`);
 
     await pressButton(page, /^Blessings/);
@@ -47,7 +48,7 @@ for (const scenario of ['sample', 'extreme'] as const) {
     await pressButton(page, /^Step history/);
     await captureScreen(page, `steps-history-${state}-week`);
     await pressControl(page, 'radio', 'Month');
-    await pressButton(page, /^Tue 12 Jan/);
+    await tapChartBar(page, 12, 31);
     await captureScreen(page, `steps-history-${state}-month`);
     await pressControl(page, 'radio', 'Year');
     await pressButton(page, 'Previous year');

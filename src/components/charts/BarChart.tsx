@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { BarChartLabels } from './BarChartLabels';
 import { BarChartPlot } from './BarChartPlot';
 import type { ChartBar } from './ChartBar';
-import { ChartColumns } from './ChartColumns';
+import { ChartSelector } from './ChartSelector';
 import { ChartTooltip } from './ChartTooltip';
 
 interface BarChartProps {
@@ -14,7 +14,7 @@ interface BarChartProps {
   /** Draws a dashed line at this value. */
   goalValue?: number;
   selectedKey: string | null;
-  /** Receives `null` when the selected bar is pressed again. */
+  /** Receives `null` when the selection is cleared. */
   onSelect: (key: string | null) => void;
 }
 
@@ -22,18 +22,16 @@ export function BarChart({ selectedKey, onSelect, ...plotProps }: BarChartProps)
   const { bars } = plotProps;
   const selectedIndex = bars.findIndex(bar => bar.key === selectedKey);
   const selectedBar = bars[selectedIndex];
-  const columns = bars.map(bar => ({
-    ...bar,
-    widthFraction: 1 / bars.length,
-    isDisabled: bar.isFuture,
-  }));
+  const columns = bars
+    .filter(bar => !bar.isFuture)
+    .map(bar => ({ ...bar, widthFraction: 1 / bars.length }));
 
   return (
     <View style={styles.chart}>
       <BarChartLabels bars={bars} labelName="valueLabel" isInvisible={selectedBar !== undefined} />
       <View>
         <BarChartPlot {...plotProps} selectedBar={selectedBar} />
-        <ChartColumns columns={columns} selectedKey={selectedKey} onSelect={onSelect} />
+        <ChartSelector columns={columns} selectedKey={selectedKey} onSelect={onSelect} />
         {selectedBar && (
           <ChartTooltip
             text={selectedBar.description}

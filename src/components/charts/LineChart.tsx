@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/spacing';
 import { TEXT_VARIANTS } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 import { ThemedText } from '../ThemedText';
-import { ChartColumns } from './ChartColumns';
+import { ChartSelector } from './ChartSelector';
 import { ChartTooltip } from './ChartTooltip';
 import { calculatePointColumns, type AxisLabel } from './lineChartGeometry';
 import {
@@ -42,7 +42,7 @@ export function LineChart({ axisLabels, thresholdLabel, ...plotProps }: LineChar
       </View>
       <View>
         <LineChartPlot {...plotProps} selectedPoint={selectedPoint} />
-        <ChartColumns
+        <ChartSelector
           columns={calculatePointColumns(points)}
           horizontalMargin={PLOT_PADDING}
           selectedKey={selectedKey}

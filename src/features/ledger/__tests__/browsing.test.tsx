@@ -8,6 +8,7 @@ import {
   pressButton,
   pressControl,
   runDeviceEvent,
+  selectChartValue,
 } from '../../../../dev/testing/userActions';
 import { SEARCH_DEBOUNCE_MS } from '../hooks/useDebouncedSearchText';
 import { removeExpense } from '../service/expenseRemoval';
@@ -72,7 +73,7 @@ describe('a ledger with history', () => {
   });
 
   test('filters the list by the pressed bar', async () => {
-    await pressButton('20 January: $4.20');
+    await selectChartValue('20 January: $4.20');
 
     expect(screen.getByText('Cafe latte')).toBeOnTheScreen();
     expect(screen.queryByText('Bus')).toBeNull();
@@ -89,7 +90,7 @@ describe('a ledger with history', () => {
   });
 
   test('says that no expense matches the bar of a day without spending', async () => {
-    await pressButton('19 January: $0.00');
+    await selectChartValue('19 January: $0.00');
 
     expect(screen.getByText('No matching expenses')).toBeOnTheScreen();
   });
@@ -105,7 +106,7 @@ describe('a ledger with history', () => {
 
   test('jumps to a month from the twelve-month chart', async () => {
     await pressButton('January 2027');
-    await pressButton('October 2026: $4.50');
+    await selectChartValue('October 2026: $4.50');
     await pressButton('Go to October 2026');
 
     expect(screen.getByRole('heading', { name: '5 October 2026' })).toBeOnTheScreen();

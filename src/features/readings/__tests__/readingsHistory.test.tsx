@@ -6,6 +6,7 @@ import {
   pressButton,
   pressControl,
   runDeviceEvent,
+  selectChartValue,
 } from '../../../../dev/testing/userActions';
 import { insertRows } from '../../../database/queries';
 import { findLatestReading } from '../service/readingRepository';
@@ -115,10 +116,10 @@ it('summarizes the temperatures of the selected period', async () => {
   expect(screen.getByLabelText('Temperature, last 30 days: 36.4–38.2 °C')).toBeOnTheScreen();
 });
 
-it('shows the value of a pressed chart point', async () => {
+it('shows the value of a selected chart point', async () => {
   await openHistory([FEVER_READING]);
 
-  await pressButton('Yesterday, 19:30: 38.2 °C');
+  await selectChartValue('Yesterday, 19:30: 38.2 °C');
 
   expect(screen.getByText('Yesterday, 19:30: 38.2 °C')).toBeOnTheScreen();
 });
