@@ -17,6 +17,16 @@ test('a saved goal survives a reload', async ({ page, openApp }) => {
   await expect(page.getByLabel('Steps today: 8,432 of 9,500')).toBeVisible();
 });
 
+test('a press on the title of a switch row toggles the switch', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await openTab(page, 'Health');
+  await pressButton(page, /^Workouts this week/);
+
+  await page.getByText('Track this goal').click();
+
+  await expect(page.getByRole('switch', { name: 'Track this goal' })).not.toBeChecked();
+});
+
 test('scrolling the reports list loads the oldest report', async ({ page, openApp }) => {
   await openApp({ scenario: 'baseline' });
   await openTab(page, 'Health');

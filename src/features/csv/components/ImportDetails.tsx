@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Tag from 'lucide-react-native/icons/tag';
-import { Toggle } from '../../../components/forms/Toggle';
 import { DisclosureRow } from '../../../components/lists/DisclosureRow';
 import { ListGroup } from '../../../components/lists/ListGroup';
-import { ListRow } from '../../../components/lists/ListRow';
+import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { TitledSection } from '../../../components/lists/TitledSection';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { useServices } from '../../../hooks/useServices';
@@ -68,17 +67,12 @@ export function ImportDetails({ plan }: { plan: ImportPlan }) {
           />
         )}
         {overrides.map(({ option, title, subtitle }) => (
-          <ListRow
+          <SwitchRow
             key={option}
             title={title}
             subtitle={subtitle}
-            trailing={
-              <Toggle
-                label={title}
-                value={options[option]}
-                onChange={value => changeOptions({ [option]: value })}
-              />
-            }
+            value={options[option]}
+            onChange={value => changeOptions({ [option]: value })}
           />
         ))}
       </ListGroup>

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { FormLargeNumberField } from '../../../components/forms/FormLargeNumberField';
-import { Toggle } from '../../../components/forms/Toggle';
 import { ListGroup } from '../../../components/lists/ListGroup';
-import { ListRow } from '../../../components/lists/ListRow';
+import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { ThemedText } from '../../../components/ThemedText';
@@ -37,12 +36,7 @@ export function GoalSheet({ progress: { goal, recentAverage }, onClose }: GoalSh
     >
       {kind !== 'daily_steps' && (
         <ListGroup>
-          <ListRow
-            title="Track this goal"
-            trailing={
-              <Toggle label="Track this goal" value={form.isActive} onChange={form.setActive} />
-            }
-          />
+          <SwitchRow title="Track this goal" value={form.isActive} onChange={form.setActive} />
         </ListGroup>
       )}
       {form.isActive && (
