@@ -1,8 +1,6 @@
-import { endOfDay } from 'date-fns/endOfDay';
-import { parseISO } from 'date-fns/parseISO';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { DateAndTimeFields } from '../../../components/forms/DateAndTimeFields';
 import { FieldError } from '../../../components/forms/FieldError';
 import { FieldLabel } from '../../../components/forms/FieldLabel';
 import { OptionTile } from '../../../components/forms/OptionTile';
@@ -10,7 +8,6 @@ import { TextField } from '../../../components/forms/TextField';
 import { Grid } from '../../../components/Grid';
 import { SPACING } from '../../../constants/spacing';
 import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
 import { inferStartTime, type WorkoutFormValues } from '../utils/workoutForm';
@@ -86,8 +83,6 @@ function DurationPartInput({ control, part }: FieldProps & { part: keyof typeof 
 
 export function StartTimeField({ control }: FieldProps) {
   const { clock } = useServices();
-  const today = useCurrentDate();
-  const { isLargeText } = useResponsiveLayout();
   const { field } = useController({ control, name: 'startTime', rules: TIMING_RULES });
   const duration = useWatch({ control, name: 'duration' });
   const value = field.value ?? inferStartTime(duration, clock.getCurrentTime());
@@ -95,16 +90,7 @@ export function StartTimeField({ control }: FieldProps) {
   return (
     <View style={styles.field}>
       <FieldLabel label="Started" />
-      <Grid columnCount={isLargeText ? 1 : 2} gap={SPACING.sm}>
-        <DateTimeField
-          label="Date"
-          mode="date"
-          value={value}
-          maximumDate={endOfDay(parseISO(today))}
-          onChange={field.onChange}
-        />
-        <DateTimeField label="Start time" mode="time" value={value} onChange={field.onChange} />
-      </Grid>
+      <DateAndTimeFields timeLabel="Start time" value={value} onChange={field.onChange} />
     </View>
   );
 }
