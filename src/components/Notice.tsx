@@ -8,6 +8,7 @@ import type { IconComponent } from '../types/icon';
 import { ThemedText } from './ThemedText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { LiveRegion } from './LiveRegion';
 
 interface NoticeProps {
   tone: Tone;
@@ -23,7 +24,10 @@ export function Notice({ tone, icon: Icon, title, message, action, onDismiss }: 
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <LiveRegion
+      spokenText={[title, message].filter(Boolean).join('. ')}
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+    >
       <View style={styles.row}>
         <Icon size={20} color={colors[foreground]} />
         <View style={styles.texts}>
@@ -51,7 +55,7 @@ export function Notice({ tone, icon: Icon, title, message, action, onDismiss }: 
         )}
       </View>
       {action && <Button {...action} variant="card" size="small" />}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -1,8 +1,8 @@
 import { requestConfirmation } from '../../../components/overlays/requestConfirmation';
 import { showToast } from '../../../components/toast/showToast';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { deleteAllData } from '../service/replaceUserData';
-import { useExclusiveAction } from './useExclusiveAction';
 import { useProgressTask } from './useProgressTask';
 import { useSuccessFeedback } from './useSuccessFeedback';
 
@@ -28,7 +28,7 @@ async function confirmDeletion(): Promise<boolean> {
 
 export function useDeleteAllData() {
   const runtime = useRuntime();
-  const runAction = useExclusiveAction();
+  const { runAction } = useExclusiveAction();
   const showSuccess = useSuccessFeedback();
   const { progress, runTask } = useProgressTask();
 
@@ -42,6 +42,6 @@ export function useDeleteAllData() {
   return {
     progress,
     startDeletion: () =>
-      runAction("Couldn't delete your data. Please try again.", confirmAndDelete),
+      runAction(confirmAndDelete, { errorMessage: "Couldn't delete your data. Please try again." }),
   };
 }

@@ -1,9 +1,9 @@
 import { requestConfirmation } from '../../../components/overlays/requestConfirmation';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { recordBackup } from '../service/backupHistory';
 import { createBackupFile, createExportFile } from '../service/exportFiles';
 import { isWithinRestoreLimits } from '../service/restoreLimits';
-import { useExclusiveAction } from './useExclusiveAction';
 import { useProgressTask } from './useProgressTask';
 import { useSuccessFeedback } from './useSuccessFeedback';
 
@@ -22,7 +22,7 @@ function confirmOversizedShare(): Promise<boolean> {
 export function useFileExports() {
   const runtime = useRuntime();
   const { services } = runtime;
-  const runAction = useExclusiveAction();
+  const { runAction } = useExclusiveAction();
   const showSuccess = useSuccessFeedback();
   const { progress, runTask } = useProgressTask();
 
@@ -53,7 +53,7 @@ export function useFileExports() {
 
   return {
     progress,
-    startExport: () => runAction(ERROR_MESSAGE, shareExport),
-    startBackup: () => runAction(ERROR_MESSAGE, shareBackup),
+    startExport: () => runAction(shareExport, { errorMessage: ERROR_MESSAGE }),
+    startBackup: () => runAction(shareBackup, { errorMessage: ERROR_MESSAGE }),
   };
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { announceAlert } from '../../../components/announceAlert';
 import { requestConfirmation } from '../../../components/overlays/requestConfirmation';
 import { showToast } from '../../../components/toast/showToast';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { logError } from '../../../utils/logError';
 import { prepareRestore } from '../service/prepareRestore';
@@ -11,7 +12,6 @@ import { restoreData } from '../service/replaceUserData';
 import type { RestorePlan } from '../types';
 import { describeRestoreError, type ErrorDescription } from '../utils/describeRestoreError';
 import { hasRecords } from '../utils/hasRecords';
-import { useExclusiveAction } from './useExclusiveAction';
 import { useProgressTask } from './useProgressTask';
 import { useSuccessFeedback } from './useSuccessFeedback';
 
@@ -32,7 +32,7 @@ export function useRestoreFlow() {
   const navigation = useNavigation();
   const runtime = useRuntime();
   const { services } = runtime;
-  const runAction = useExclusiveAction();
+  const { runAction } = useExclusiveAction();
   const showSuccess = useSuccessFeedback();
   const { progress, runTask } = useProgressTask();
   const [step, setStep] = useState<RestoreStep>({ name: 'intro' });
@@ -75,8 +75,11 @@ export function useRestoreFlow() {
   return {
     step,
     progress,
-    chooseFile: () => runAction("Couldn't open your files. Please try again.", pickAndCheckFile),
+    chooseFile: () =>
+      runAction(pickAndCheckFile, { errorMessage: "Couldn't open your files. Please try again." }),
     startRestore: (plan: RestorePlan) =>
-      runAction("Couldn't restore. Nothing was changed.", () => confirmAndRestore(plan)),
+      runAction(() => confirmAndRestore(plan), {
+        errorMessage: "Couldn't restore. Nothing was changed.",
+      }),
   };
 }

@@ -2,6 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { FittedText } from '../../../components/FittedText';
+import { LiveRegion } from '../../../components/LiveRegion';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
 import { useServices } from '../../../hooks/useServices';
@@ -24,8 +25,10 @@ export function ImportSummaryCard({ plan }: { plan: ImportPlan }) {
   const { region } = useServices();
   const { isUpdating } = useImportPlan();
   const formatMoney = useMoneyFormatter();
+  const totalText = formatMoney(plan.totalCents);
+  const countText = `${formatExpenseCount(plan.expenses.length, region)} to import`;
   return (
-    <Card variant="feature" accessible aria-live="polite" style={styles.card}>
+    <Card variant="feature" accessible style={styles.lines}>
       <View style={styles.file}>
         {isUpdating ? (
           <ActivityIndicator aria-label="Updating" color={colors.onFeatureCard} />
@@ -42,10 +45,12 @@ export function ImportSummaryCard({ plan }: { plan: ImportPlan }) {
           {plan.file.name}
         </ThemedText>
       </View>
-      <FittedText text={formatMoney(plan.totalCents)} color="onFeatureCard" />
-      <ThemedText variant="headline" color="onFeatureCard">
-        {formatExpenseCount(plan.expenses.length, region)} to import
-      </ThemedText>
+      <LiveRegion spokenText={`${totalText}. ${countText}`} style={styles.lines}>
+        <FittedText text={totalText} color="onFeatureCard" />
+        <ThemedText variant="headline" color="onFeatureCard">
+          {countText}
+        </ThemedText>
+      </LiveRegion>
       {plan.dateRange && (
         <ThemedText variant="secondary" color="onFeatureCardSecondary">
           {formatPeriod(plan.dateRange)}
@@ -56,7 +61,7 @@ export function ImportSummaryCard({ plan }: { plan: ImportPlan }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xxs },
+  lines: { gap: SPACING.xxs },
   file: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xs },
   fileName: { flex: 1 },
 });

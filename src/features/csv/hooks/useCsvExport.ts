@@ -1,29 +1,22 @@
-import { useMutation } from '@tanstack/react-query';
 import { showToast } from '../../../components/toast/showToast';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useServices } from '../../../hooks/useServices';
-import { logError } from '../../../utils/logError';
 import { exportExpenses } from '../service/exportExpenses';
+
+const ERROR_MESSAGE = "Couldn't export. Check your free space and try again.";
 
 export function useCsvExport() {
   const services = useServices();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => exportExpenses(services),
-    onSuccess: result => {
-      if (result === 'shared') showToast({ message: 'Expenses shared' });
-      if (result === 'empty') showToast({ type: 'error', message: 'No expenses to export yet' });
-    },
-    onError: error => {
-      logError('exportExpenses', error);
-      showToast({
-        type: 'error',
-        message: "Couldn't export. Check your free space and try again.",
-      });
-    },
-  });
+  const { runAction, isPending } = useExclusiveAction();
 
-  function startExport(): void {
-    if (!isPending) mutate();
+  async function shareExpenses() {
+    const result = await exportExpenses(services);
+    if (result === 'shared') showToast({ message: 'Expenses shared' });
+    if (result === 'empty') showToast({ type: 'error', message: 'No expenses to export yet' });
   }
 
-  return { startExport, isExporting: isPending };
+  return {
+    startExport: () => runAction(shareExpenses, { errorMessage: ERROR_MESSAGE }),
+    isExporting: isPending,
+  };
 }

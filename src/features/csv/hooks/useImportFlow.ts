@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { announceAlert } from '../../../components/announceAlert';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useServices } from '../../../hooks/useServices';
-import { useSystemRequest } from '../../../hooks/useSystemRequest';
 import { logError } from '../../../utils/logError';
 import { createImportPlan, DEFAULT_IMPORT_OPTIONS } from '../service/createImportPlan';
 import { importExpenses } from '../service/importOperations';
@@ -18,6 +18,7 @@ type ImportStep =
 
 export function useImportFlow() {
   const services = useServices();
+  const { runAction } = useExclusiveAction();
   const [step, setStep] = useState<ImportStep>({ name: 'intro' });
   const isMountedRef = useRef(false);
 
@@ -29,7 +30,7 @@ export function useImportFlow() {
     };
   }, []);
 
-  const { runRequest: chooseFile } = useSystemRequest(async () => {
+  async function pickAndReadFile() {
     const pickedFile = await services.fileSharing.pickFile();
     if (!pickedFile) return;
     setStep({ name: 'reading' });
@@ -45,7 +46,7 @@ export function useImportFlow() {
       setStep({ name: 'rejected', error });
       announceAlert(error.title);
     }
-  });
+  }
 
   const { runMutation: startImport, isPending } = useDatabaseMutation(importExpenses, {
     getErrorMessage: () => "Couldn't import. Nothing was added.",
@@ -59,7 +60,7 @@ export function useImportFlow() {
   return {
     step,
     isImporting: isPending && step.name === 'preview',
-    chooseFile,
+    chooseFile: () => runAction(pickAndReadFile),
     startImport,
     restartFlow: () => setStep({ name: 'intro' }),
   };

@@ -11,9 +11,9 @@ import { requestConfirmation } from '../../../components/overlays/requestConfirm
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
+import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
 import { usePermission } from '../../../hooks/usePermission';
 import { useServices } from '../../../hooks/useServices';
-import { useSystemRequest } from '../../../hooks/useSystemRequest';
 import { formatMonth } from '../../../utils/dateFormats';
 import { toLocalMonth } from '../../../utils/dates';
 import { useSettings } from '../../preferences/hooks/useSettings';
@@ -33,10 +33,10 @@ interface BudgetSheetProps {
 }
 
 export function BudgetSheet({ overview: { month, budget }, onClose }: BudgetSheetProps) {
-  const { region, systemSettings } = useServices();
+  const { region } = useServices();
   const { currency } = useSettings();
   const notificationPermission = usePermission('notifications');
-  const settingsRequest = useSystemRequest(() => systemSettings.openAppSettings());
+  const openSettingsAction = useOpenSettingsAction();
   const isFinishedMonth = month < toLocalMonth(useCurrentDate());
   const hasLimit = budget.limitCents > 0;
 
@@ -113,7 +113,7 @@ export function BudgetSheet({ overview: { month, budget }, onClose }: BudgetShee
           tone="neutral"
           icon={BellOff}
           message="Notifications are off, so alerts show only in the Ledger."
-          action={{ label: 'Open settings', onPress: settingsRequest.runRequest }}
+          action={openSettingsAction}
         />
       )}
     </Sheet>

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
+import { LiveRegion } from '../../../components/LiveRegion';
 import { useServices } from '../../../hooks/useServices';
 import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
 import type { SpendingTotal } from '../types';
@@ -9,13 +9,12 @@ import { formatExpenseCount } from '../utils/spendingFormats';
 export function MatchSummary({ expenseCount, totalCents }: SpendingTotal) {
   const { region } = useServices();
   const formatMoney = useMoneyFormatter();
+  const title =
+    expenseCount > 0 ? formatExpenseCount(expenseCount, region) : 'No matching expenses';
+  const detail = expenseCount > 0 ? `Total ${formatMoney(totalCents)}` : undefined;
   return (
-    <View aria-live="polite">
-      <SectionTitle
-        size="small"
-        title={expenseCount > 0 ? formatExpenseCount(expenseCount, region) : 'No matching expenses'}
-        detail={expenseCount > 0 ? `Total ${formatMoney(totalCents)}` : undefined}
-      />
-    </View>
+    <LiveRegion spokenText={detail ? `${title}. ${detail}` : title}>
+      <SectionTitle size="small" title={title} detail={detail} />
+    </LiveRegion>
   );
 }

@@ -7,8 +7,8 @@ import Watch from 'lucide-react-native/icons/watch';
 import { CloverMark } from '../../../components/CloverMark';
 import { Notice } from '../../../components/Notice';
 import { ACCENT_COLORS } from '../../../constants/colors';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { useSystemRequest } from '../../../hooks/useSystemRequest';
 import { useHealthAccess } from '../../steps/hooks/useHealthAccess';
 import { connectHealthData } from '../../steps/service/healthSync';
 import type { HealthAccessStatus } from '../../steps/types';
@@ -53,16 +53,17 @@ const UNAVAILABLE_MESSAGES: Partial<Record<HealthAccessStatus, string>> = {
 export function HealthPermissionPage({ pageNavigation }: { pageNavigation: PageNavigation }) {
   const runtime = useRuntime();
   const { status, action } = useHealthAccess();
-  const { runRequest, isPending } = useSystemRequest(
-    () => connectHealthData(runtime),
-    pageNavigation.goForward,
-  );
+  const { runAction, isPending } = useExclusiveAction();
   const unavailableMessage = status && UNAVAILABLE_MESSAGES[status];
+
+  function requestAccess() {
+    runAction(() => connectHealthData(runtime), { onSuccess: pageNavigation.goForward });
+  }
 
   function getPrimaryAction() {
     if (status === 'install-required' && action) return action;
     if (status === 'unsupported') return { label: 'Continue', onPress: pageNavigation.goForward };
-    return { label: 'Connect health data', onPress: runRequest, isBusy: isPending };
+    return { label: 'Connect health data', onPress: requestAccess, isBusy: isPending };
   }
 
   return (

@@ -5,8 +5,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import { ACCENT_COLORS } from '../../../constants/colors';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useServices } from '../../../hooks/useServices';
-import { useSystemRequest } from '../../../hooks/useSystemRequest';
 import type { PageNavigation } from '../types';
 import { HighlightList } from './HighlightList';
 import { OnboardingPage } from './OnboardingPage';
@@ -41,10 +41,12 @@ const HIGHLIGHTS = [
 
 export function MotionPermissionPage({ pageNavigation }: { pageNavigation: PageNavigation }) {
   const { pedometer } = useServices();
-  const { runRequest, isPending } = useSystemRequest(
-    () => pedometer.requestPermission(),
-    pageNavigation.goForward,
-  );
+  const { runAction, isPending } = useExclusiveAction();
+
+  function requestAccess() {
+    runAction(() => pedometer.requestPermission(), { onSuccess: pageNavigation.goForward });
+  }
+
   return (
     <OnboardingPage
       pageNavigation={pageNavigation}
@@ -52,7 +54,7 @@ export function MotionPermissionPage({ pageNavigation }: { pageNavigation: PageN
       smallIcons={SMALL_ICONS}
       title="See every step live"
       message="Let Cloverpace count steps with your phone's motion sensor."
-      primaryAction={{ label: 'Allow motion access', onPress: runRequest, isBusy: isPending }}
+      primaryAction={{ label: 'Allow motion access', onPress: requestAccess, isBusy: isPending }}
     >
       <HighlightList highlights={HIGHLIGHTS} />
     </OnboardingPage>

@@ -1,6 +1,7 @@
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
 import { usePermission, type PermissionServiceName } from '../../../hooks/usePermission';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { useSystemRequest } from '../../../hooks/useSystemRequest';
 import { PermissionCard, type PermissionDescription } from './PermissionCard';
 
 const UNAVAILABLE_HINT = "This phone doesn't have it, or it's switched off for every app.";
@@ -12,9 +13,13 @@ interface DevicePermissionCardProps extends PermissionDescription {
 export function DevicePermissionCard({ serviceName, ...description }: DevicePermissionCardProps) {
   const runtime = useRuntime();
   const { status, requestPermission } = usePermission(serviceName);
-  // The refresh starts the work that was waiting for this permission.
-  const prompt = useSystemRequest(requestPermission, () => void runtime.refreshData());
-  const settingsLink = useSystemRequest(() => runtime.services.systemSettings.openAppSettings());
+  const { runAction } = useExclusiveAction();
+  const openSettingsAction = useOpenSettingsAction();
+
+  function showPrompt() {
+    // The refresh starts the work that was waiting for this permission.
+    runAction(requestPermission, { onSuccess: () => void runtime.refreshData() });
+  }
 
   return (
     <PermissionCard
@@ -22,9 +27,7 @@ export function DevicePermissionCard({ serviceName, ...description }: DevicePerm
       status={status}
       hint={status === 'unavailable' ? UNAVAILABLE_HINT : undefined}
       action={
-        status === 'undetermined'
-          ? { label: 'Allow', onPress: prompt.runRequest }
-          : { label: 'Open settings', onPress: settingsLink.runRequest }
+        status === 'undetermined' ? { label: 'Allow', onPress: showPrompt } : openSettingsAction
       }
     />
   );

@@ -1,8 +1,8 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { Platform } from 'react-native';
 import { ACCENT_COLORS } from '../../../constants/colors';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useServices } from '../../../hooks/useServices';
-import { useSystemRequest } from '../../../hooks/useSystemRequest';
 import type { PermissionStatus } from '../../../services/Permission';
 import { useHealthAccess } from '../../steps/hooks/useHealthAccess';
 import type { HealthAccessStatus } from '../../steps/types';
@@ -30,7 +30,8 @@ const CARD_STATES: Record<HealthAccessStatus, { status: PermissionStatus; hint?:
 export function HealthPermissionCard() {
   const { healthStore } = useServices();
   const { status, action } = useHealthAccess();
-  const { runRequest: openHealthSettings } = useSystemRequest(() => healthStore.openSettings());
+  const { runAction } = useExclusiveAction();
+  const openHealthSettings = () => runAction(() => healthStore.openSettings());
   const cardState = status && CARD_STATES[status];
 
   return (

@@ -1,9 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-import { showToast } from '../../../components/toast/showToast';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { LabeledAction } from '../../../types/action';
-import { logError } from '../../../utils/logError';
 import { connectHealthData } from '../service/healthSync';
 import { readHealthAccessStatus } from '../service/healthSyncState';
 import type { HealthAccessStatus } from '../types';
@@ -26,23 +24,16 @@ interface HealthAccess {
 export function useHealthAccess(): HealthAccess {
   const runtime = useRuntime();
   const { data: status } = useDatabaseQuery(['healthAccessStatus'], readHealthAccessStatus);
-
-  const { mutate, isPending } = useMutation({
-    mutationFn: async () => {
-      if (status === 'not-requested') await connectHealthData(runtime);
-      else await runtime.services.healthStore.openSettings();
-    },
-    onError: error => {
-      logError('changeHealthAccess', error);
-      showToast({
-        type: 'error',
-        message: `Couldn't open ${HEALTH_STORE_NAME}. Please try again.`,
-      });
-    },
-  });
+  const { runAction } = useExclusiveAction();
 
   function changeHealthAccess() {
-    if (!isPending) mutate();
+    runAction(
+      () =>
+        status === 'not-requested'
+          ? connectHealthData(runtime)
+          : runtime.services.healthStore.openSettings(),
+      { errorMessage: `Couldn't open ${HEALTH_STORE_NAME}. Please try again.` },
+    );
   }
 
   const label = status && ACTION_LABELS[status];

@@ -1,12 +1,14 @@
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
 import { usePermission } from '../../../hooks/usePermission';
-import { useServices } from '../../../hooks/useServices';
 import type { LabeledAction } from '../../../types/action';
 import { motionNoticeDismissedState } from '../service/motionNoticeState';
 
 export function useMotionNotice() {
-  const { systemSettings } = useServices();
+  const { runAction } = useExclusiveAction();
+  const openSettingsAction = useOpenSettingsAction();
   const { status, requestPermission } = usePermission('pedometer');
   const { data: isDismissed = true } = useDatabaseQuery(['motionNoticeDismissed'], database =>
     motionNoticeDismissedState.readValue(database),
@@ -17,8 +19,8 @@ export function useMotionNotice() {
 
   const action: LabeledAction =
     status === 'denied'
-      ? { label: 'Open motion settings', onPress: () => void systemSettings.openAppSettings() }
-      : { label: 'Allow motion access', onPress: () => void requestPermission() };
+      ? { ...openSettingsAction, label: 'Open motion settings' }
+      : { label: 'Allow motion access', onPress: () => runAction(requestPermission) };
   const isVisible = !isDismissed && (status === 'undetermined' || status === 'denied');
   return { isVisible, action, dismissNotice };
 }

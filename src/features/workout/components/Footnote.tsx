@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
+import { LiveRegion } from '../../../components/LiveRegion';
 import { ThemedText } from '../../../components/ThemedText';
 import { TONES } from '../../../constants/colors';
 import { RADIUS, SPACING } from '../../../constants/spacing';
@@ -22,8 +23,8 @@ export function Footnote({ text, tone = 'neutral', icon: Icon = Info, action }: 
   const { isLargeText } = useResponsiveLayout();
   const { foreground, background } = TONES[tone];
   return (
-    <View
-      aria-live="polite"
+    <LiveRegion
+      spokenText={text}
       style={[styles.footnote, !isLargeText && styles.row, { backgroundColor: colors[background] }]}
     >
       {!isLargeText && <Icon size={18} color={colors[foreground]} />}
@@ -42,7 +43,7 @@ export function Footnote({ text, tone = 'neutral', icon: Icon = Info, action }: 
           style={!isLargeText && styles.inlineAction}
         />
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -1,6 +1,6 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { useServices } from '../../../hooks/useServices';
+import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
 import type { IconComponent } from '../../../types/icon';
 import { useSessionValue } from '../hooks/useWorkoutRecorder';
 import { getLocationMessage, getMotionMessage, type SensorMessage } from '../utils/sensorMessages';
@@ -19,18 +19,14 @@ export function SensorFootnotes() {
 }
 
 function SensorFootnote({ text, linksToSettings, icon }: SensorMessage & { icon: IconComponent }) {
-  const { systemSettings } = useServices();
+  const { label, onPress } = useOpenSettingsAction();
   if (!linksToSettings) return <Footnote text={text} icon={icon} />;
   return (
     <Footnote
       text={text}
       icon={icon}
       tone="warning"
-      action={{
-        label: 'Settings',
-        accessibleName: 'Open settings',
-        onPress: () => systemSettings.openAppSettings(),
-      }}
+      action={{ label: 'Settings', accessibleName: label, onPress }}
     />
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Grid } from '../../../components/Grid';
 import type { WorkoutMode } from '../../../constants/workoutModes';
-import { useSystemRequest } from '../../../hooks/useSystemRequest';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { WeightSheet } from '../../preferences/components/WeightSheet';
 import { useSettings } from '../../preferences/hooks/useSettings';
 import { FALLBACK_WEIGHT_KG } from '../../preferences/utils/defaultSettings';
@@ -24,9 +24,9 @@ export function StartPanel({ selectedMode, onSelectMode }: StartPanelProps) {
   const { startWorkout } = useSessionActions();
   const [isWeightSheetOpen, setIsWeightSheetOpen] = useState(false);
   const weightKg = storedWeightKg ?? FALLBACK_WEIGHT_KG;
-  const { runRequest: requestStart } = useSystemRequest(() =>
-    startWorkout({ mode: selectedMode, weightKg, strideCm }),
-  );
+  const { runAction } = useExclusiveAction();
+  const requestStart = () =>
+    runAction(() => startWorkout({ mode: selectedMode, weightKg, strideCm }));
 
   return (
     <>

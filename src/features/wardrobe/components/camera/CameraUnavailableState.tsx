@@ -4,8 +4,7 @@ import { Button } from '../../../../components/Button';
 import { IconCircle } from '../../../../components/IconCircle';
 import { ScreenScrollView } from '../../../../components/screen/ScreenScrollView';
 import { StateMessage } from '../../../../components/states/StateMessage';
-import { useServices } from '../../../../hooks/useServices';
-import { useSystemRequest } from '../../../../hooks/useSystemRequest';
+import { useOpenSettingsAction } from '../../../../hooks/useOpenSettingsAction';
 import { useTheme } from '../../../../hooks/useTheme';
 
 const DENIED_TEXTS = {
@@ -30,8 +29,7 @@ export function CameraUnavailableState({
   onRetry,
   onOpenLibrary,
 }: CameraUnavailableStateProps) {
-  const { systemSettings } = useServices();
-  const settingsRequest = useSystemRequest(() => systemSettings.openAppSettings());
+  const openSettingsAction = useOpenSettingsAction();
   const { colors } = useTheme();
   return (
     <ScreenScrollView>
@@ -39,7 +37,7 @@ export function CameraUnavailableState({
         {...(isDenied ? DENIED_TEXTS : FAILED_TEXTS)}
         illustration={<IconCircle icon={CameraOff} color={colors.warningFill} size={72} />}
       >
-        {isDenied && <Button label="Open settings" onPress={settingsRequest.runRequest} />}
+        {isDenied && <Button {...openSettingsAction} />}
         {onRetry && <Button label="Try again" onPress={onRetry} />}
         <Button
           label="Choose from library"

@@ -1,17 +1,17 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { IconCircle } from '../../../../components/IconCircle';
 import { ListGroup } from '../../../../components/lists/ListGroup';
 import { ListRow } from '../../../../components/lists/ListRow';
+import { LiveRegion } from '../../../../components/LiveRegion';
 import { Notice } from '../../../../components/Notice';
 import { Sheet } from '../../../../components/overlays/Sheet';
 import { ThemedText } from '../../../../components/ThemedText';
 import { ACCENT_COLORS } from '../../../../constants/colors';
 import { SPACING } from '../../../../constants/spacing';
-import { useServices } from '../../../../hooks/useServices';
-import { useSystemRequest } from '../../../../hooks/useSystemRequest';
+import { useOpenSettingsAction } from '../../../../hooks/useOpenSettingsAction';
 import { useTheme } from '../../../../hooks/useTheme';
 
 interface PhotoSourceSheetProps {
@@ -33,8 +33,7 @@ export function PhotoSourceSheet({
   onOpenLibrary,
   onClose,
 }: PhotoSourceSheetProps) {
-  const { systemSettings } = useServices();
-  const settingsRequest = useSystemRequest(() => systemSettings.openAppSettings());
+  const openSettingsAction = useOpenSettingsAction();
   const { colors } = useTheme();
   return (
     <Sheet title={title} onClose={onClose}>
@@ -44,14 +43,14 @@ export function PhotoSourceSheet({
           icon={ImageOff}
           title="Photo access off"
           message="Allow access to your photos in settings. Cloverpace copies only the ones you choose."
-          action={{ label: 'Open settings', onPress: settingsRequest.runRequest }}
+          action={openSettingsAction}
         />
       )}
       {isImporting ? (
-        <View aria-live="polite" style={styles.progress}>
+        <LiveRegion spokenText="Preparing photos" style={styles.progress}>
           <ActivityIndicator aria-hidden color={colors.action} />
           <ThemedText color="secondaryText">Preparing photos…</ThemedText>
-        </View>
+        </LiveRegion>
       ) : (
         <ListGroup>
           <ListRow
