@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/spacing';
 import { ThemedText } from '../ThemedText';
@@ -17,6 +17,7 @@ interface StackHeaderProps {
 /** The header of a pushed screen: an arrow and a left-aligned title on Android, centered on iOS. */
 export function StackHeader({ title, leading, actions }: StackHeaderProps) {
   const navigation = useNavigation();
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
   const isAndroid = Platform.OS === 'android';
   return (
     <View style={styles.header}>
@@ -40,7 +41,15 @@ export function StackHeader({ title, leading, actions }: StackHeaderProps) {
       >
         {title}
       </ThemedText>
-      <View style={[styles.side, styles.growingSide, styles.actions]}>{actions}</View>
+      {/* Equal sides center the title. Yoga gives a side no minimum width from its content. */}
+      <View style={[styles.growingSide, styles.trailingSide, { minWidth: actionsWidth }]}>
+        <View
+          onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+          style={styles.side}
+        >
+          {actions}
+        </View>
+      </View>
     </View>
   );
 }
@@ -53,8 +62,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
   },
-  side: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
-  growingSide: { flexGrow: 1 },
-  actions: { justifyContent: 'flex-end', gap: SPACING.xs },
+  side: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  growingSide: { flexGrow: 1, flexBasis: 0 },
+  trailingSide: { flexDirection: 'row', justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });
