@@ -1,6 +1,6 @@
 import { hashKey, useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { showToast } from '../components/toast/showToast';
+import { hideToast, showToast } from '../components/toast/showToast';
 import { STORAGE_FULL_MESSAGE } from '../constants/messages';
 import type { Services } from '../services/Services';
 import { logError } from '../utils/logError';
@@ -28,7 +28,7 @@ interface PendingCall<Input> {
 }
 
 /**
- * Runs a write, then gives a haptic and reloads queries, or shows an error toast.
+ * Runs a write, then gives a haptic and reloads queries, or shows an error toast until the retry.
  * A double tap writes once: `runMutation` ignores every call until the write commits, and a call
  * with the same input until the queries have reloaded.
  */
@@ -39,7 +39,7 @@ export function useDatabaseMutation<Input = void, Result = void>(
   const runtime = useRuntime();
   const pendingCallRef = useRef<PendingCall<Input> | null>(null);
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, isError, isPending } = useMutation({
     mutationFn: ({ input }: PendingCall<Input>) => operation(runtime.services, input),
     onSuccess: (result, call) => {
       call.isCommitted = true;
@@ -64,6 +64,7 @@ export function useDatabaseMutation<Input = void, Result = void>(
     const pendingCall = pendingCallRef.current;
     if (pendingCall && !pendingCall.isCommitted) return;
     if (pendingCall && hashKey([pendingCall.input]) === hashKey([input])) return;
+    if (isError) hideToast();
     pendingCallRef.current = { input, isCommitted: false };
     mutate(pendingCallRef.current);
   }

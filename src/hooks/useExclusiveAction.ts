@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { showToast } from '../components/toast/showToast';
+import { hideToast, showToast } from '../components/toast/showToast';
 import { logError } from '../utils/logError';
 
 type AsyncAction = () => Promise<unknown>;
@@ -20,7 +20,7 @@ export function useExclusiveAction() {
   // isPending lags by one render, which would let the second press of a double tap through.
   const isRunningRef = useRef(false);
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, isError, isPending } = useMutation({
     mutationFn: ({ action }: { action: AsyncAction; errorMessage: string }) => action(),
     onError: (error, { errorMessage }) => {
       logError('runAction', error);
@@ -37,6 +37,7 @@ export function useExclusiveAction() {
   ): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
+    if (isError) hideToast();
     mutate({ action, errorMessage }, { onSuccess });
   }
 

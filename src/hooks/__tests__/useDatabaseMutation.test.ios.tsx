@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { runDeviceEvent } from '../../../dev/testing/userActions';
@@ -13,7 +14,11 @@ async function renderMutation(notifyCommit = () => Promise.resolve()) {
   const queryClient = new QueryClient();
   const writtenIds: string[] = [];
   const { result } = renderHook(
-    () => useDatabaseMutation(async (_services, { id }: { id: string }) => writtenIds.push(id)),
+    () =>
+      useDatabaseMutation(async (_services, { id }: { id: string }) => {
+        if (id === 'invalid') throw new Error('id must not be "invalid"');
+        writtenIds.push(id);
+      }),
     {
       wrapper: ({ children }) => (
         <RuntimeContext value={runtime}>
@@ -60,4 +65,14 @@ it('accepts an equal input after the queries have reloaded', async () => {
   await runMutations('first');
 
   expect(writtenIds).toEqual(['first', 'first']);
+});
+
+it('hides the error toast when the write is retried', async () => {
+  const { runMutations } = await renderMutation();
+  await runMutations('invalid');
+  const hideToast = jest.spyOn(Toast, 'hide');
+
+  await runMutations('first');
+
+  expect(hideToast).toHaveBeenCalledTimes(1);
 });
