@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useTheme } from '../../hooks/useTheme';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { removeOverlay, type OverlayEntry } from './overlayStore';
 import { OVERLAY_TRANSITION_MS, OverlayProgressContext } from './useOverlayProgress';
 
@@ -51,8 +52,7 @@ export function OverlayLayer({ entry, isTopmost }: OverlayLayerProps) {
         />
       </Animated.View>
       <OverlayProgressContext value={progress}>{content}</OverlayProgressContext>
-      {/* Absorbs the second press of a double tap during the exit animation. */}
-      {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <DoubleTapGuard key={isClosing ? 'closing' : 'opening'} />
     </View>
   );
 }
