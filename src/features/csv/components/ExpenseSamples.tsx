@@ -1,15 +1,13 @@
 import { ListGroup } from '../../../components/lists/ListGroup';
-import { ListRow } from '../../../components/lists/ListRow';
 import { TitledSection } from '../../../components/lists/TitledSection';
 import { formatDate } from '../../../utils/dateFormats';
-import { CategoryBadge } from '../../ledger/components/CategoryBadge';
-import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
+import { ExpenseRow } from '../../ledger/components/ExpenseRow';
+import { toCategoryColumns } from '../../ledger/utils/categoryRules';
 import type { ImportPlan } from '../types';
 
 const SAMPLE_COUNT = 3;
 
 export function ExpenseSamples({ plan: { expenses, categoryMappings } }: { plan: ImportPlan }) {
-  const formatMoney = useMoneyFormatter();
   return (
     <TitledSection title={expenses.length > SAMPLE_COUNT ? 'The first few' : 'Expenses'}>
       <ListGroup>
@@ -19,13 +17,10 @@ export function ExpenseSamples({ plan: { expenses, categoryMappings } }: { plan:
           )?.category;
           return (
             category && (
-              <ListRow
+              <ExpenseRow
                 key={expense.row.rowNumber}
-                title={expense.note || category.name}
-                subtitle={expense.note && category.name}
-                valueCaption={formatDate(expense.date, 'd MMM yyyy')}
-                leading={<CategoryBadge icon={category.icon} color={category.color} />}
-                value={formatMoney(expense.amountCents)}
+                expense={{ ...expense, ...toCategoryColumns(category) }}
+                caption={formatDate(expense.date, 'd MMM yyyy')}
               />
             )
           );

@@ -4,8 +4,8 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { ILLUSTRATION_ICONS } from '../../ledger/components/categoryIcons';
 import { readLastImport } from '../service/importOperations';
-import { ILLUSTRATION_ICONS } from './illustrationIcons';
 import { ImportPage } from './ImportPage';
 import { LastImportSection } from './LastImportSection';
 

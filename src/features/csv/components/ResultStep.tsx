@@ -4,12 +4,12 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useServices } from '../../../hooks/useServices';
 import { toLocalMonth } from '../../../utils/dates';
+import { ILLUSTRATION_ICONS } from '../../ledger/components/categoryIcons';
 import { useLedgerView } from '../../ledger/hooks/useLedgerView';
 import { formatExpenseCount } from '../../ledger/utils/spendingFormats';
 import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
 import { useUndoImport } from '../hooks/useUndoImport';
 import type { ImportPlan } from '../types';
-import { ILLUSTRATION_ICONS } from './illustrationIcons';
 import { ImportPage } from './ImportPage';
 
 export function ResultStep({ plan, onUndone }: { plan: ImportPlan; onUndone: () => void }) {

@@ -7,11 +7,11 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { StackHeader } from '../../../components/screen/StackHeader';
+import { truncateWithEllipsis } from '../../../utils/truncateWithEllipsis';
 import { ImportSummaryCard } from '../components/ImportSummaryCard';
 import { useImportPlan } from '../hooks/useImportPlan';
 import type { CsvFormat, ImportPlan } from '../types';
 import { FIELD_TITLES, listFormatChoices } from '../utils/formatFields';
-import { truncateWithEllipsis } from '../utils/truncateWithEllipsis';
 
 const MAX_VALUE_LENGTH = 17;
 

@@ -1,11 +1,11 @@
 import type { LocalDate } from '../../../types/calendar';
+import { truncateWithEllipsis } from '../../../utils/truncateWithEllipsis';
 import { MAX_NOTE_LENGTH } from '../../ledger/utils/formSchemas';
 import type { CsvFormat, CsvRow, ParsedExpense, SkippedRow } from '../types';
 import { visitInBatches } from './batches';
 import { parseCsvAmount } from './parseCsvAmount';
 import { parseCsvDate } from './parseCsvDate';
 import { isIncomeLabel, isTransferLabel } from './transactionLabels';
-import { truncateWithEllipsis } from './truncateWithEllipsis';
 
 interface RowRules {
   format: CsvFormat;

@@ -1,9 +1,9 @@
 import type { Choice } from '../../../types/choice';
 import { formatDate } from '../../../utils/dateFormats';
+import { truncateWithEllipsis } from '../../../utils/truncateWithEllipsis';
 import type { CsvFormat, DateOrder, DecimalMark, FormatQuestion, ImportPlan } from '../types';
 import { HEADER_SEARCH_ROW_COUNT, listColumnCells, listColumnIndexes } from './guessColumns';
 import { parseCsvDate } from './parseCsvDate';
-import { truncateWithEllipsis } from './truncateWithEllipsis';
 
 type FormatChoice = Choice<CsvFormat[keyof CsvFormat]>;
 

@@ -1,3 +1,4 @@
+import { truncateWithEllipsis } from '../../../utils/truncateWithEllipsis';
 import type { Category } from '../../ledger/types';
 import {
   createCategoryDraft,
@@ -6,7 +7,6 @@ import {
 } from '../../ledger/utils/categoryRules';
 import type { CategoryMapping, ImportOptions, ParsedExpense } from '../types';
 import { visitInBatches } from './batches';
-import { truncateWithEllipsis } from './truncateWithEllipsis';
 
 const FALLBACK_CATEGORY_NAME = 'Other';
 /** A column of free text would otherwise create one category per row. */

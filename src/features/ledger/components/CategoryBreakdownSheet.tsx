@@ -4,6 +4,7 @@ import { useServices } from '../../../hooks/useServices';
 import { formatDate } from '../../../utils/dateFormats';
 import { useLedgerView } from '../hooks/useLedgerView';
 import type { LedgerOverview } from '../service/readLedgerOverview';
+import { toCategoryColumns } from '../utils/categoryRules';
 import { formatExpenseCount, formatShare } from '../utils/spendingFormats';
 import { ExpenseRow } from './ExpenseRow';
 
@@ -22,13 +23,7 @@ export function CategoryBreakdownSheet({ overview, onClose }: CategoryBreakdownS
         {overview.categorySpending.map(({ category, totalCents, expenseCount }) => (
           <ExpenseRow
             key={category.id}
-            expense={{
-              amountCents: totalCents,
-              note: '',
-              categoryName: category.name,
-              categoryColor: category.color,
-              categoryIcon: category.icon,
-            }}
+            expense={{ amountCents: totalCents, note: '', ...toCategoryColumns(category) }}
             detail={formatExpenseCount(expenseCount, region)}
             caption={formatShare(totalCents, overview.totalCents)}
             onPress={() => {

@@ -14,7 +14,7 @@ interface ExpenseRowProps {
   detail?: string;
   /** Shown under the amount. */
   caption?: string;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 /** The category is the title of an expense without a note. */

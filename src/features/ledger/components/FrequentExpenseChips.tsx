@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import { truncateCodePoints } from '../../../utils/text';
+import { truncateWithEllipsis } from '../../../utils/truncateWithEllipsis';
 import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
 import type { FrequentExpense } from '../types';
 
@@ -17,8 +17,7 @@ export function FrequentExpenseChips({ frequentExpenses, onSelect }: FrequentExp
   if (frequentExpenses.length === 0) return null;
 
   function formatLabel({ note, amountCents }: FrequentExpense): string {
-    const truncatedNote = truncateCodePoints(note, MAX_VISIBLE_NOTE_LENGTH);
-    const noteText = truncatedNote === note ? note : `${truncatedNote.trimEnd()}…`;
+    const noteText = truncateWithEllipsis(note, MAX_VISIBLE_NOTE_LENGTH);
     return amountCents === null ? noteText : `${noteText} ${formatMoney(amountCents)}`;
   }
 

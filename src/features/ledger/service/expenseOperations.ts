@@ -5,7 +5,7 @@ import type { ExpenseDetails, Schedule } from '../types';
 import type { ExpenseInput } from '../utils/formSchemas';
 import { createSchedule } from '../utils/recurrence';
 import { insertExpenses, readExpense, updateExpense } from './expenseRepository';
-import { lastUsedCategoryState } from './lastUsedCategoryState';
+import { lastUsedCategoryState } from './ledgerDeviceState';
 import { insertDueExpenses } from './recurringExpenseOperations';
 import { insertRecurringExpense } from './recurringExpenseRepository';
 import { runTransactionWithBudgetAlerts } from './runTransactionWithBudgetAlerts';

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '../../../services/Database';
 import { findFrequentExpenses } from '../utils/findFrequentExpenses';
 import { listCategories } from './categoryRepository';
 import { listRecentExpenses } from './expenseListRepository';
-import { lastUsedCategoryState } from './lastUsedCategoryState';
+import { lastUsedCategoryState } from './ledgerDeviceState';
 
 /** Reads what the form of a new expense offers. Only `categories` includes archived ones. */
 export async function readEntryOptions(executor: SqlExecutor) {

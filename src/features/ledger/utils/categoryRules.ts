@@ -1,5 +1,5 @@
 import { ACCENT_COLORS } from '../../../constants/colors';
-import type { Category, CategoryDraft } from '../types';
+import type { Category, CategoryColumns, CategoryDraft } from '../types';
 
 export const MAX_CATEGORY_NAME_LENGTH = 12;
 
@@ -57,4 +57,8 @@ export function createCategoryDraft(name: string, categories: readonly Category[
     countUses(option.color) < countUses(leastUsed.color) ? option : leastUsed,
   );
   return { name, color, icon: 'tag' };
+}
+
+export function toCategoryColumns({ name, color, icon }: CategoryDraft): CategoryColumns {
+  return { categoryName: name, categoryColor: color, categoryIcon: icon };
 }

@@ -1,4 +1,4 @@
-import { countCodePoints, truncateCodePoints } from '../../../utils/text';
+import { countCodePoints, truncateCodePoints } from './text';
 
 /** Returns at most `maxLength` code points, the ellipsis included. */
 export function truncateWithEllipsis(text: string, maxLength: number): string {
