@@ -31,7 +31,7 @@ export function MonthOverview({ overview }: { overview: LedgerOverview }) {
         </>
       ) : (
         <EmptyMonth
-          offersImport={overview.latestExpenseDate === null && !overview.hasEnteredExpense}
+          offersImport={!overview.hasEverHadExpense}
           onAddExpense={() => openLedgerSheet({ name: 'newExpense' })}
         />
       )}

@@ -7,6 +7,7 @@ import { findCategoryByName } from '../utils/categoryRules';
 import { readBudgetAlert, upsertBudgetAlert } from './budgetRepository';
 import { insertCategory, listCategories, readCategory } from './categoryRepository';
 import { deleteExpenses, readExpense, reinsertExpense } from './expenseRepository';
+import { hasRemovedExpenseState } from './ledgerDeviceState';
 import { findRecurringExpense } from './recurringExpenseRepository';
 import { runTransactionWithBudgetAlerts } from './runTransactionWithBudgetAlerts';
 
@@ -24,6 +25,7 @@ export function removeExpense(services: Services, id: string): Promise<RemovalSn
     const category = await readCategory(transaction, expense.categoryId);
     const alert = await readBudgetAlert(transaction, month);
     await deleteExpenses(transaction, [id]);
+    await hasRemovedExpenseState.writeValue(transaction, true);
     return { expense, category, alert, changedMonths: [month] };
   });
 }

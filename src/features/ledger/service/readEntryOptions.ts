@@ -13,8 +13,6 @@ export async function readEntryOptions(executor: SqlExecutor) {
 
   return {
     categories,
-    /** Stays `true` after the expense is deleted. */
-    hasEnteredExpense: lastUsedId !== null,
     defaultCategoryId: activeIds.find(id => id === lastUsedId) ?? activeIds[0],
     frequentExpenses: findFrequentExpenses(
       recentExpenses.filter(({ categoryId }) => activeIds.includes(categoryId)),

@@ -4,6 +4,7 @@ import { getMonthRange } from '../../../utils/dates';
 import { sumUpcomingCents } from '../utils/recurrence';
 import { listCategorySpending, sumSpending } from '../utils/spendingTotals';
 import { readBudget, readBudgetAlert } from './budgetRepository';
+import { hasRemovedExpenseState } from './ledgerDeviceState';
 import { readEntryOptions } from './readEntryOptions';
 import { listRecurringExpenses } from './recurringExpenseRepository';
 import { listDailySpending, readLatestExpenseDate } from './spendingRepository';
@@ -14,6 +15,7 @@ export async function readLedgerOverview(executor: SqlExecutor, month: LocalMont
   const entryOptions = await readEntryOptions(executor);
   const dailySpending = await listDailySpending(executor, range);
   const recurringExpenses = await listRecurringExpenses(executor);
+  const latestExpenseDate = await readLatestExpenseDate(executor);
 
   return {
     month,
@@ -25,7 +27,8 @@ export async function readLedgerOverview(executor: SqlExecutor, month: LocalMont
     alert: await readBudgetAlert(executor, month),
     hasRecurringExpenses: recurringExpenses.length > 0,
     upcomingCents: sumUpcomingCents(recurringExpenses, range),
-    latestExpenseDate: await readLatestExpenseDate(executor),
+    latestExpenseDate,
+    hasEverHadExpense: latestExpenseDate !== null || (await hasRemovedExpenseState.readValue(executor)),
   };
 }
 

@@ -8,6 +8,8 @@ import { readBudgetAlert } from '../../../ledger/service/budgetRepository';
 import { removeCategory } from '../../../ledger/service/categoryOperations';
 import { listCategories } from '../../../ledger/service/categoryRepository';
 import { insertExpenses } from '../../../ledger/service/expenseRepository';
+import { removeExpense } from '../../../ledger/service/expenseRemoval';
+import { readLedgerOverview } from '../../../ledger/service/readLedgerOverview';
 import { createCsvServices, importLines, listStoredExpenses } from '../../__tests__/csvTestData';
 import { readLastImport, undoLastImport } from '../importOperations';
 
@@ -156,5 +158,23 @@ describe('readLastImport', () => {
     await deleteAllData(createTestRuntime(services));
 
     expect(await readLastImport(services.database)).toBeNull();
+  });
+});
+
+describe('hasEverHadExpense', () => {
+  beforeEach(() => importLines(services, LINES));
+
+  test('stays true after each imported expense is deleted', async () => {
+    const expenses = await services.database.queryRows<{ id: string }>('SELECT id FROM expenses');
+
+    for (const { id } of expenses) await removeExpense(services, id);
+
+    expect((await readLedgerOverview(services.database, '2027-01')).hasEverHadExpense).toBe(true);
+  });
+
+  test('is false again after the only import is undone', async () => {
+    await undoLastImport(services);
+
+    expect((await readLedgerOverview(services.database, '2027-01')).hasEverHadExpense).toBe(false);
   });
 });
