@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -37,11 +38,12 @@ export function NewExpenseSheet({
 }: NewExpenseSheetProps) {
   const { region } = useServices();
   const today = useCurrentDate();
-  const { control, formState, handleSubmit, reset, setFocus, setValue } = useExpenseForm({
+  const { control, formState, getValues, handleSubmit, reset, setFocus, setValue } = useExpenseForm({
     categoryId: entryOptions.defaultCategoryId,
     frequency: initialFrequency,
   });
   const [date, frequency] = useWatch({ control, name: ['date', 'frequency'] });
+  const hasSavedExpenseRef = useRef(false);
 
   const { runMutation } = useDatabaseMutation(
     (services, { input }: Submission) => addExpense(services, input),
@@ -56,6 +58,7 @@ export function NewExpenseSheet({
   );
 
   function startNextExpense(saved: ExpenseInput) {
+    hasSavedExpenseRef.current = true;
     setFocus('amount');
     reset({
       amount: '',
@@ -64,6 +67,12 @@ export function NewExpenseSheet({
       note: '',
       frequency: initialFrequency ?? null,
     });
+  }
+
+  function saveAndAddAnother() {
+    // The second tap of a double tap finds the form already reset, which is not a validation error.
+    if (hasSavedExpenseRef.current && getValues('amount') === '') setFocus('amount');
+    else void handleSubmit(input => runMutation({ input, addsAnother: true }))();
   }
 
   function applyFrequentExpense({ note, categoryId, amountCents }: FrequentExpense) {
@@ -85,7 +94,7 @@ export function NewExpenseSheet({
             label="Save & add another"
             variant="tinted"
             style={styles.addAnotherButton}
-            onPress={handleSubmit(input => runMutation({ input, addsAnother: true }))}
+            onPress={saveAndAddAnother}
           />
           <Button
             label="Save"
