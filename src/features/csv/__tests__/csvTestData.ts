@@ -3,8 +3,8 @@ import { createTestServices, type TestOptions } from '../../../../dev/testing/cr
 import { createInitialCategories } from '../../ledger/service/categoryOperations';
 import { createImportPlan, DEFAULT_IMPORT_OPTIONS } from '../service/createImportPlan';
 import { importExpenses } from '../service/importOperations';
+import { readCsvFile } from '../service/readCsvFile';
 import type { ImportOptions } from '../types';
-import { parseCsvRows } from '../utils/parseCsvRows';
 
 export async function createCsvServices(options?: TestOptions): Promise<FakeServices> {
   const services = await createTestServices(options);
@@ -17,7 +17,12 @@ export async function planImport(
   lines: string[],
   options: Partial<ImportOptions> = {},
 ) {
-  const file = { name: 'bank.csv', rows: await parseCsvRows(lines.join('\n')) };
+  const bytes = new TextEncoder().encode(lines.join('\n'));
+  const file = await readCsvFile(services, {
+    name: 'bank.csv',
+    sizeBytes: bytes.length,
+    copyToCache: async () => services.fileSystem.writeTemporaryFile('bank.csv', bytes),
+  });
   return createImportPlan(services, file, { ...DEFAULT_IMPORT_OPTIONS, ...options });
 }
 

@@ -38,7 +38,8 @@ async function createCsvText(executor: SqlExecutor, region: Region): Promise<str
     text += unparse(rows, config) + NEWLINE;
     page = await listExportPage(executor, page.at(-1));
   }
-  return text;
+  // A pasted NUL would make the import take the file for UTF-16.
+  return text.replaceAll('\0', '');
 }
 
 export async function exportExpenses({

@@ -8,8 +8,6 @@ import { isTransactionRow } from './guessColumns';
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 128 * 1024;
 const SAMPLE_ROW_COUNT = 200;
-/** The signatures of ZIP, which .xlsx and .numbers files use, and of PDF. */
-const BINARY_SIGNATURES = ['PK\u0003\u0004', '%PDF'];
 
 function normalizeCell(cell: string): string {
   return unescapeFormula(cell.trim());
@@ -31,11 +29,6 @@ function guessDialect(text: string) {
 
 /** Yields to the event loop after each chunk of `text`. Rejects with a `CsvFileError`. */
 export async function parseCsvRows(text: string): Promise<CsvRow[]> {
-  if (BINARY_SIGNATURES.some(signature => text.startsWith(signature))) {
-    throw new CsvFileError('notCsv');
-  }
-  if (text.includes('\uFFFD') || text.includes('\0')) throw new CsvFileError('notUtf8');
-
   const dialect = guessDialect(text);
   const rows: CsvRow[] = [];
   let nextRowNumber = 1;

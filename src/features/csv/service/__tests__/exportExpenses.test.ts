@@ -69,10 +69,23 @@ test('shares no file when there are no expenses', async () => {
   expect(services.fileSharing.lastSharedFile).toBeNull();
 });
 
+test.each([
+  ['U+FFFD', 'Caf\uFFFD', 'Caf\uFFFD'],
+  ['NUL', 'Tea\0', 'Tea'],
+])('imports an export whose note holds %s', async (_, note, expectedNote) => {
+  const source = await createCsvServices();
+  const target = await createCsvServices();
+  await storeExpenses(source, [{ ...RENT, note }]);
+
+  await importLines(target, [await exportText(source)]);
+
+  expect(await listStoredExpenses(target)).toEqual([{ ...RENT, note: expectedNote }]);
+});
+
 function createTextArbitrary(maxLength: number) {
   return fc
     .oneof(
-      fc.string({ unit: fc.constantFrom(...'=+-@\'",;|\t\r\n .1aé茶🍀%\\'), maxLength }),
+      fc.string({ unit: fc.constantFrom(...'=+-@\'",;|\t\r\n .1aé茶🍀\uFFFD%\\'), maxLength }),
       fc.constantFrom('Transfer', 'Income', 'Date', 'Amount', '2027-01-05', '-4.20', "'=A1"),
     )
     .map(text => text.trim());

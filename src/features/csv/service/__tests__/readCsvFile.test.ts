@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import type { FakeServices } from '../../../../../dev/fakes/createFakeServices';
 import { createTestServices } from '../../../../../dev/testing/createTestServices';
 import { readCsvFile } from '../readCsvFile';
@@ -28,6 +29,14 @@ test('rejects a file above 20 MB whose size was not reported', async () => {
   const file = createPickedFile(new Uint8Array(OVERSIZED_BYTE_COUNT));
 
   await expect(readCsvFile(services, file)).rejects.toMatchObject({ code: 'tooLarge' });
+});
+
+test.each([
+  ['Latin-1', 'notUtf8', Buffer.from('2027-01-05,4.20,Café', 'latin1')],
+  ['UTF-16 without a BOM', 'notUtf8', Buffer.from('2027-01-05,4.20', 'utf16le')],
+  ['a workbook', 'notCsv', Buffer.from('PK\u0003\u0004\u00FF', 'latin1')],
+])('rejects %s with code %s', async (_, code, bytes) => {
+  await expect(readCsvFile(services, createPickedFile(bytes))).rejects.toMatchObject({ code });
 });
 
 test.each([

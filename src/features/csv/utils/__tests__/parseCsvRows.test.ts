@@ -51,9 +51,6 @@ test('accepts a header and 200,000 rows', async () => {
 
 test.each([
   ['200,001 rows', 'tooManyRows', `Date,Amount\n${'2027-01-05,4\n'.repeat(200_001)}`],
-  ['undecodable bytes', 'notUtf8', '2027-01-05,4.20,Caf\uFFFD'],
-  ['UTF-16 without a BOM', 'notUtf8', 'D\0a\0t\0e\0'],
-  ['a workbook', 'notCsv', 'PK\u0003\u0004\uFFFD'],
   ['an empty text', 'noTransactions', ''],
   ['a header alone', 'noTransactions', 'Date,Amount\n'],
 ])('rejects %s with code %s', async (_, code, text) => {
