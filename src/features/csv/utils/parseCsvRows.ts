@@ -1,6 +1,7 @@
 import { parse, type Parser, type ParseResult } from 'papaparse';
 import type { CsvRow } from '../types';
-import { CsvFileError, MAX_ROW_COUNT } from './fileErrors';
+import { exceedsRowLimit } from './exceedsRowLimit';
+import { CsvFileError } from './fileErrors';
 import { findHighestScoring } from './findHighestScoring';
 import { unescapeFormula } from './formulaEscaping';
 import { isTransactionRow } from './guessColumns';
@@ -30,6 +31,8 @@ function guessDialect(text: string) {
 /** Yields to the event loop after each chunk of `text`. Rejects with a `CsvFileError`. */
 export async function parseCsvRows(text: string): Promise<CsvRow[]> {
   const dialect = guessDialect(text);
+  if (exceedsRowLimit(text, dialect.newline)) throw new CsvFileError('tooManyRows');
+
   const rows: CsvRow[] = [];
   let nextRowNumber = 1;
 
@@ -43,8 +46,7 @@ export async function parseCsvRows(text: string): Promise<CsvRow[]> {
       if (cells.some(Boolean)) rows.push({ rowNumber: nextRowNumber, cells });
       nextRowNumber += 1;
     }
-    // The limit excludes the header row.
-    return rows.length > MAX_ROW_COUNT + 1 ? new CsvFileError('tooManyRows') : null;
+    return null;
   }
 
   return new Promise((resolve, reject) => {

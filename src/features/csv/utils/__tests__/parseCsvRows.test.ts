@@ -49,8 +49,13 @@ test('accepts a header and 200,000 rows', async () => {
   expect(rows.at(-1)?.rowNumber).toBe(200_001);
 });
 
+test('rejects 200,001 rows before it reaches an invalid quote in the first chunk', async () => {
+  const text = `Date,Amount\n2027-01-05,4\n"a"b"\n${'2027-01-05,4\n'.repeat(199_999)}`;
+
+  await expect(parseCsvRows(text)).rejects.toMatchObject({ code: 'tooManyRows' });
+});
+
 test.each([
-  ['200,001 rows', 'tooManyRows', `Date,Amount\n${'2027-01-05,4\n'.repeat(200_001)}`],
   ['an empty text', 'noTransactions', ''],
   ['a header alone', 'noTransactions', 'Date,Amount\n'],
 ])('rejects %s with code %s', async (_, code, text) => {
