@@ -59,11 +59,14 @@ export interface ParsedExpense {
   isNoteTruncated: boolean;
 }
 
+export type UnsupportedDateFormat = 'serialDate' | 'unknownMonthName';
+
 export type SkipReason =
   | 'income'
   | 'transfer'
   | 'noDate'
   | 'invalidDate'
+  | UnsupportedDateFormat
   | 'futureDate'
   | 'noAmount'
   | 'notANumber'

@@ -9,6 +9,8 @@ const REASON_LABELS: Record<SkipReason, string> = {
   transfer: 'Transfer',
   noDate: 'No date',
   invalidDate: "Date can't be read",
+  serialDate: 'Date saved as a number',
+  unknownMonthName: 'Month not in English',
   futureDate: 'Future date',
   noAmount: 'No amount',
   notANumber: "Amount can't be read",

@@ -4,7 +4,7 @@ import { MAX_NOTE_LENGTH } from '../../ledger/utils/formSchemas';
 import type { CsvFormat, CsvRow, ParsedExpense, SkippedRow } from '../types';
 import { visitInBatches } from './batches';
 import { parseCsvAmount } from './parseCsvAmount';
-import { parseCsvDate } from './parseCsvDate';
+import { findUnsupportedDateFormat, parseCsvDate } from './parseCsvDate';
 import { isIncomeLabel, isTransferLabel } from './transactionLabels';
 
 interface RowRules {
@@ -38,7 +38,8 @@ function classifyRow(row: CsvRow, rules: RowRules): ParsedExpense | SkippedRow {
   const { format } = rules;
   const dateCell = readCell(row, format.dateColumn);
   const date = parseCsvDate(dateCell, format.dateOrder);
-  if (!date) return { row, reason: /\d/.test(dateCell) ? 'invalidDate' : 'noDate' };
+  if (!date && !/\d/.test(dateCell)) return { row, reason: 'noDate' };
+  if (!date) return { row, reason: findUnsupportedDateFormat(dateCell) ?? 'invalidDate' };
   if (!rules.includesTransfers && isTransfer(row, format)) return { row, reason: 'transfer' };
   if (isIncomeLabel(readCell(row, format.typeColumn))) return { row, reason: 'income' };
 

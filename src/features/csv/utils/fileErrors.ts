@@ -6,6 +6,9 @@ export interface ErrorDescription {
   message: string;
 }
 
+const DATE_FORMAT_ADVICE =
+  'In a spreadsheet, format the dates like 2027-01-31, save the file, then choose it again.';
+
 const DESCRIPTIONS = {
   tooLarge: {
     title: 'This file is over 20 MB',
@@ -27,6 +30,8 @@ const DESCRIPTIONS = {
     title: 'A quotation mark is out of place',
     message: 'Add the missing " or remove the extra one, then choose the file again.',
   },
+  serialDate: { title: 'The dates are saved as numbers', message: DATE_FORMAT_ADVICE },
+  unknownMonthName: { title: "The months aren't in English", message: DATE_FORMAT_ADVICE },
   noTransactions: {
     title: 'No expenses found',
     message: 'The file needs a column of dates, like 2027-01-31, and one of amounts, like 12.50.',

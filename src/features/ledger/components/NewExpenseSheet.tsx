@@ -38,10 +38,12 @@ export function NewExpenseSheet({
 }: NewExpenseSheetProps) {
   const { region } = useServices();
   const today = useCurrentDate();
-  const { control, formState, getValues, handleSubmit, reset, setFocus, setValue } = useExpenseForm({
-    categoryId: entryOptions.defaultCategoryId,
-    frequency: initialFrequency,
-  });
+  const { control, formState, getValues, handleSubmit, reset, setFocus, setValue } = useExpenseForm(
+    {
+      categoryId: entryOptions.defaultCategoryId,
+      frequency: initialFrequency,
+    },
+  );
   const [date, frequency] = useWatch({ control, name: ['date', 'frequency'] });
   const hasSavedExpenseRef = useRef(false);
 

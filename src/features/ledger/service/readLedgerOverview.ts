@@ -28,7 +28,8 @@ export async function readLedgerOverview(executor: SqlExecutor, month: LocalMont
     hasRecurringExpenses: recurringExpenses.length > 0,
     upcomingCents: sumUpcomingCents(recurringExpenses, range),
     latestExpenseDate,
-    hasEverHadExpense: latestExpenseDate !== null || (await hasRemovedExpenseState.readValue(executor)),
+    hasEverHadExpense:
+      latestExpenseDate !== null || (await hasRemovedExpenseState.readValue(executor)),
   };
 }
 

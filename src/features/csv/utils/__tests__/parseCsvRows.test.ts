@@ -57,9 +57,34 @@ test('rejects 200,001 rows before it reaches an invalid quote in the first chunk
 
 test.each([
   ['an empty text', 'noTransactions', ''],
+  ['amounts without dates', 'noTransactions', 'Item,Amount\nCar,45000.00'],
   ['a header alone', 'noTransactions', 'Date,Amount\n'],
 ])('rejects %s with code %s', async (_, code, text) => {
   await expect(parseCsvRows(text)).rejects.toMatchObject({ code });
+});
+
+test.each([
+  ['46392', 'serialDate'],
+  ['46392,5', 'serialDate'],
+  ['4. März 2026', 'unknownMonthName'],
+  ['04-déc.-26', 'unknownMonthName'],
+  ['4 de marzo de 2026', 'unknownMonthName'],
+  ['4 марта 2026 г.', 'unknownMonthName'],
+])('rejects a file whose dates are like "%s" with code %s and the row', async (dateCell, code) => {
+  await expect(parseCsvRows(`Date;Amount\n${dateCell};4,20`)).rejects.toMatchObject({
+    code,
+    rowNumber: 2,
+  });
+});
+
+test('rejects serial dates below a balance that has a readable date', async () => {
+  await expect(
+    parseCsvRows('Balance,2027-01-20,900.00\nDate,Amount\n46392,4.20\n46393,2.80'),
+  ).rejects.toMatchObject({ code: 'serialDate', rowNumber: 3 });
+});
+
+test('accepts an amount that looks like a serial date', async () => {
+  expect(await parseCsvRows('2027-01-05,45000,120000')).toHaveLength(1);
 });
 
 test('rejects an unclosed quote with its row number', async () => {
