@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { scrollToEnd } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import {
@@ -9,15 +9,24 @@ import {
   reloadPreview,
 } from '../support/previewActions';
 
+async function saveBudget(page: Page, limitText: string): Promise<void> {
+  await pressButton(page, 'Budget');
+  await enterText(page, 'Monthly limit', limitText);
+  await pressButton(page, 'Save');
+  await page.getByText(/^spent of /).waitFor();
+}
+
+function readRect(locator: Locator): Promise<DOMRect> {
+  return locator.evaluate(element => element.getBoundingClientRect());
+}
+
 test('an expense takes three taps, and its budget warning survives a reload', async ({
   page,
   openApp,
 }) => {
   await openApp({ scenario: 'empty' });
   await openTab(page, 'Ledger');
-  await pressButton(page, 'Budget');
-  await enterText(page, 'Monthly limit', '1,000');
-  await pressButton(page, 'Save');
+  await saveBudget(page, '1,000');
 
   await pressButton(page, 'Add expense');
   await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
@@ -46,14 +55,26 @@ test('Amount keeps its focus while the list behind the sheet scrolls', async ({
   await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('12.50');
 });
 
-test('an empty month has its add button in view on a short screen', async ({ page, openApp }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await openApp({ scenario: 'empty' });
+for (const [width, height] of [
+  [320, 568],
+  [360, 640],
+  [360, 740],
+] as const) {
+  test(`an empty month keeps its add button above the tab bar at ${width} × ${height}`, async ({
+    page,
+    openApp,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await openApp({ scenario: 'empty' });
+    await openTab(page, 'Ledger');
 
-  await openTab(page, 'Ledger');
+    await saveBudget(page, '1000');
 
-  await expect(page.getByRole('button', { name: 'Add expense' })).toBeInViewport({ ratio: 1 });
-});
+    const buttonRect = await readRect(page.getByRole('button', { name: 'Add expense' }));
+    const tabBarRect = await readRect(page.getByRole('tablist'));
+    expect(buttonRect.bottom).toBeLessThan(tabBarRect.top);
+  });
+}
 
 test('tapping a pie slice filters the list', async ({ page, openApp }) => {
   await openApp({ scenario: 'sample' });

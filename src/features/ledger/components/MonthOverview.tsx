@@ -31,7 +31,7 @@ export function MonthOverview({ overview }: { overview: LedgerOverview }) {
         </>
       ) : (
         <EmptyMonth
-          offersImport={!overview.hasEverHadExpense}
+          overview={overview}
           onAddExpense={() => openLedgerSheet({ name: 'newExpense' })}
         />
       )}
