@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { chooseCsvFile, openCsvImport } from '../support/csvActions';
+import { doubleTap } from '../support/doubleTap';
 import { test } from '../support/fixtures';
 import { pressButton, reloadPreview } from '../support/previewActions';
 
@@ -39,4 +40,18 @@ test('an import can be undone after a reload', async ({ page, openApp }) => {
   await pressButton(page, 'Remove');
 
   await expect(page.getByText('Last import')).toBeHidden();
+});
+
+test('a double tap on Import does not press Undo, which takes its position', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ scenario: 'empty' });
+  await openCsvImport(page);
+  await chooseCsvFile(page, '2027-01-15,4.20');
+
+  await doubleTap(page.getByRole('button', { name: 'Import 1 expense' }));
+
+  await expect(page.getByText('1 expense imported')).toBeVisible();
+  await expect(page.getByText('Undo this import?')).toBeHidden();
 });

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { scrollToEnd } from '../support/captureScreen';
+import { doubleTap } from '../support/doubleTap';
 import { test } from '../support/fixtures';
 import {
   enterText,
@@ -39,6 +40,21 @@ test('an expense takes three taps, and its budget warning survives a reload', as
 
   await expect(page.getByText("You've used 85% of January's budget")).toBeVisible();
   await expect(page.getByRole('button', { name: 'Housing, $850.00' })).toBeVisible();
+});
+
+test('a double tap on "Save & add another" does not validate the emptied form', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ scenario: 'empty' });
+  await openTab(page, 'Ledger');
+  await pressButton(page, 'Add expense');
+  await enterText(page, 'Amount', '4.20');
+
+  await doubleTap(page.getByRole('button', { name: 'Save & add another' }));
+
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('');
+  await expect(page.getByText('Enter an amount')).toBeHidden();
 });
 
 test('Amount keeps its focus while the list behind the sheet scrolls', async ({

@@ -21,10 +21,15 @@ export function CsvImportScreen() {
 
   if (isImporting) return <BusyStep title="Adding your expenses" />;
   if (step.name === 'reading') return <BusyStep title="Reading your file" />;
-  if (step.name === 'rejected')
+  if (step.name === 'rejected') {
     return <RejectedStep error={step.error} onChooseFile={chooseFile} />;
+  }
   if (step.name === 'finished') return <ResultStep plan={step.plan} onUndone={restartFlow} />;
   if (!plan) return <IntroStep onChooseFile={chooseFile} />;
-  if (plan.question) return <QuestionStep question={plan.question} onChooseFile={chooseFile} />;
+  if (plan.question) {
+    return (
+      <QuestionStep key={plan.question.field} question={plan.question} onChooseFile={chooseFile} />
+    );
+  }
   return <PreviewStep plan={plan} onImport={() => startImport(plan)} onChooseFile={chooseFile} />;
 }

@@ -1,7 +1,8 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { SPACING } from '../../../constants/spacing';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
@@ -38,14 +39,12 @@ export function NewExpenseSheet({
 }: NewExpenseSheetProps) {
   const { region } = useServices();
   const today = useCurrentDate();
-  const { control, formState, getValues, handleSubmit, reset, setFocus, setValue } = useExpenseForm(
-    {
-      categoryId: entryOptions.defaultCategoryId,
-      frequency: initialFrequency,
-    },
-  );
+  const { control, formState, handleSubmit, reset, setFocus, setValue } = useExpenseForm({
+    categoryId: entryOptions.defaultCategoryId,
+    frequency: initialFrequency,
+  });
   const [date, frequency] = useWatch({ control, name: ['date', 'frequency'] });
-  const hasSavedExpenseRef = useRef(false);
+  const [savedCount, setSavedCount] = useState(0);
 
   const { runMutation } = useDatabaseMutation(
     (services, { input }: Submission) => addExpense(services, input),
@@ -60,7 +59,7 @@ export function NewExpenseSheet({
   );
 
   function startNextExpense(saved: ExpenseInput) {
-    hasSavedExpenseRef.current = true;
+    setSavedCount(count => count + 1);
     setFocus('amount');
     reset({
       amount: '',
@@ -69,12 +68,6 @@ export function NewExpenseSheet({
       note: '',
       frequency: initialFrequency ?? null,
     });
-  }
-
-  function saveAndAddAnother() {
-    // The second tap of a double tap finds the form already reset, which is not a validation error.
-    if (hasSavedExpenseRef.current && getValues('amount') === '') setFocus('amount');
-    else void handleSubmit(input => runMutation({ input, addsAnother: true }))();
   }
 
   function applyFrequentExpense({ note, categoryId, amountCents }: FrequentExpense) {
@@ -96,13 +89,14 @@ export function NewExpenseSheet({
             label="Save & add another"
             variant="tinted"
             style={styles.addAnotherButton}
-            onPress={saveAndAddAnother}
+            onPress={handleSubmit(input => runMutation({ input, addsAnother: true }))}
           />
           <Button
             label="Save"
             style={styles.saveButton}
             onPress={handleSubmit(input => runMutation({ input, addsAnother: false }))}
           />
+          <DoubleTapGuard key={savedCount} />
         </View>
       }
     >
