@@ -40,6 +40,8 @@ export interface CsvFormat extends CsvColumns {
 export interface FormatQuestion {
   field: 'dateOrder' | 'decimalMark';
   exampleCell: string;
+  /** The values that fit the whole file equally well. */
+  candidates: readonly (DateOrder | DecimalMark)[];
 }
 
 export interface ImportOptions {

@@ -2,7 +2,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { ImportListPage } from '../components/ImportListPage';
 import { useImportPlan } from '../hooks/useImportPlan';
 import type { SkipReason } from '../types';
-import { formatExcerpt } from '../utils/formatFields';
+import { formatSkippedRow } from '../utils/formatFields';
 
 const REASON_LABELS: Record<SkipReason, string> = {
   income: 'Income',
@@ -27,14 +27,16 @@ export function CsvSkippedRowsScreen() {
       title="Skipped rows"
       description="These rows won't be imported. They're numbered as in a spreadsheet."
       items={plan?.skippedRows ?? []}
-      renderRow={({ row, reason }) => (
-        <ListRow
-          title={REASON_LABELS[reason]}
-          value={`Row ${row.rowNumber}`}
-          valueColor="secondaryText"
-          subtitle={formatExcerpt(row.cells)}
-        />
-      )}
+      renderRow={skippedRow =>
+        plan && (
+          <ListRow
+            title={REASON_LABELS[skippedRow.reason]}
+            value={`Row ${skippedRow.row.rowNumber}`}
+            valueColor="secondaryText"
+            subtitle={formatSkippedRow(skippedRow, plan.format)}
+          />
+        )
+      }
     />
   );
 }

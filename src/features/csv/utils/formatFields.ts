@@ -1,7 +1,14 @@
 import type { Choice } from '../../../types/choice';
 import { formatDate } from '../../../utils/dateFormats';
 import { truncateWithEllipsis } from '../../../utils/truncateWithEllipsis';
-import type { CsvFormat, DateOrder, DecimalMark, FormatQuestion, ImportPlan } from '../types';
+import type {
+  CsvFormat,
+  DateOrder,
+  DecimalMark,
+  FormatQuestion,
+  ImportPlan,
+  SkippedRow,
+} from '../types';
 import { HEADER_SEARCH_ROW_COUNT, listColumnCells, listColumnIndexes } from './guessColumns';
 import { parseCsvDate } from './parseCsvDate';
 
@@ -47,6 +54,18 @@ export function formatExcerpt(cells: readonly string[]): string {
   return truncateWithEllipsis(text, MAX_EXCERPT_LENGTH);
 }
 
+/** Shows the cells that identify a transaction, which account numbers would otherwise displace. */
+export function formatSkippedRow(
+  { row: { cells }, reason }: SkippedRow,
+  format: CsvFormat,
+): string {
+  const { dateColumn, amountColumn, incomeColumn, payeeColumn, noteColumn } = format;
+  const columnIndexes = [dateColumn, amountColumn, incomeColumn, payeeColumn, noteColumn];
+  const excerpt = formatExcerpt(columnIndexes.map(index => cells[index] ?? ''));
+  // Extra cells shift the columns, so only the whole row shows the fault.
+  return excerpt && reason !== 'extraCells' ? excerpt : formatExcerpt(cells);
+}
+
 export function listFormatChoices(
   { file, format }: ImportPlan,
   field: keyof CsvFormat,
@@ -79,10 +98,11 @@ export function listFormatChoices(
 export function listAnswers({
   field,
   exampleCell,
+  candidates,
 }: FormatQuestion): readonly Choice<DateOrder | DecimalMark>[] {
   if (field === 'decimalMark') return DECIMAL_MARK_CHOICES;
   return DATE_ORDER_CHOICES.flatMap(({ value, label }) => {
-    const date = parseCsvDate(exampleCell, value);
+    const date = candidates.includes(value) && parseCsvDate(exampleCell, value);
     return date ? { value, label: formatDate(date, 'd MMMM yyyy'), detail: label } : [];
   });
 }

@@ -24,7 +24,7 @@ const HEADER_PATTERNS = {
   type: [/^(?!.*(payment|card|account)).*(typ|kind|direction|income|credit|\bcr\b|af bij)/, /^$/],
   category: [/^category( name)?$/, /\b[ck]ategor/],
   payee: [
-    /payee|merchant|vendor|counter ?party|empfanger|odbiorca/,
+    /payee|merchant|vendor|counter ?party|empfanger|begue?nstigter|odbiorca/,
     /descri|^title|^name|^item|narrative|libelle|concepto|beschreibung|omschrijving/,
   ],
   note: [/^not(e|a|iz)|memo|comment|remark|verwendungszweck/],

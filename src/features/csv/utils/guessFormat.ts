@@ -11,8 +11,8 @@ const DECIMAL_MARK_PATTERN = /([.,])(\d{1,2}|\d{4,})(E[+-]\d+)?\D*$/i;
 
 interface Guess<Value> {
   value: Value;
-  /** A cell that has another reading, if the file supports that reading equally well. */
-  ambiguousCell?: string;
+  /** Present if the file supports another value equally well. */
+  ambiguity?: Omit<FormatQuestion, 'field'>;
 }
 
 /** Takes rows at even intervals, because the first rows of a sorted file cover only a few days. */
@@ -25,13 +25,11 @@ function guessDateOrder(cells: readonly string[]): Guess<DateOrder> {
   const countDates = (order: DateOrder) => cells.filter(cell => parseCsvDate(cell, order)).length;
   const value = findHighestScoring(DATE_ORDERS, countDates) ?? 'yearFirst';
   const dateCount = countDates(value);
-  const tiedOrders = DATE_ORDERS.filter(
-    order => order !== value && countDates(order) === dateCount,
+  const candidates = DATE_ORDERS.filter(order => countDates(order) === dateCount);
+  const exampleCell = cells.find(cell =>
+    candidates.some(order => parseCsvDate(cell, order) !== parseCsvDate(cell, value)),
   );
-  const ambiguousCell = cells.find(cell =>
-    tiedOrders.some(order => parseCsvDate(cell, order) !== parseCsvDate(cell, value)),
-  );
-  return { value, ambiguousCell };
+  return exampleCell ? { value, ambiguity: { exampleCell, candidates } } : { value };
 }
 
 function guessDecimalMark(cells: readonly string[]): Guess<DecimalMark> {
@@ -41,9 +39,12 @@ function guessDecimalMark(cells: readonly string[]): Guess<DecimalMark> {
     DECIMAL_MARKS,
     decimalMark => marks.filter(mark => mark === decimalMark).length,
   );
-  return value
-    ? { value }
-    : { value: '.', ambiguousCell: amountCells.find(cell => /\d[.,]\d/.test(cell)) };
+  if (value) return { value };
+  const exampleCell = amountCells.find(cell => /\d[.,]\d/.test(cell));
+  return {
+    value: '.',
+    ambiguity: exampleCell ? { exampleCell, candidates: DECIMAL_MARKS } : undefined,
+  };
 }
 
 /** Most rows are expenses, but a bank account has more income rows than a card has refunds. */
@@ -83,8 +84,8 @@ export function guessFormat(
   };
 
   for (const field of ['dateOrder', 'decimalMark'] as const) {
-    const exampleCell = guesses[field].ambiguousCell;
-    if (exampleCell && !overrides[field]) return { format, question: { field, exampleCell } };
+    const { ambiguity } = guesses[field];
+    if (ambiguity && !overrides[field]) return { format, question: { field, ...ambiguity } };
   }
   return { format, question: null };
 }
