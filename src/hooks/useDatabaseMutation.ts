@@ -1,5 +1,5 @@
 import { hashKey, useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { hideToast, showToast } from '../components/toast/showToast';
 import { STORAGE_FULL_MESSAGE } from '../constants/messages';
 import type { Services } from '../services/Services';
@@ -30,7 +30,7 @@ interface PendingCall<Input> {
 /**
  * Runs a write, then gives a haptic and reloads queries, or shows an error toast until the retry.
  * A double tap writes once: `runMutation` ignores every call until the write commits, and a call
- * with the same input until the queries have reloaded.
+ * with the same input until the reloaded queries have rendered.
  */
 export function useDatabaseMutation<Input = void, Result = void>(
   operation: (services: Services, input: Input) => Promise<Result>,
@@ -39,7 +39,13 @@ export function useDatabaseMutation<Input = void, Result = void>(
   const runtime = useRuntime();
   const pendingCallRef = useRef<PendingCall<Input> | null>(null);
 
-  const { mutate, isError, isPending } = useMutation({
+  const {
+    mutate,
+    isError,
+    isPending,
+    isSuccess,
+    variables: latestCall,
+  } = useMutation({
     mutationFn: ({ input }: PendingCall<Input>) => operation(runtime.services, input),
     onSuccess: (result, call) => {
       call.isCommitted = true;
@@ -49,16 +55,19 @@ export function useDatabaseMutation<Input = void, Result = void>(
       return runtime.notifyCommit();
     },
     onError: error => {
+      pendingCallRef.current = null;
       logError('mutation', error);
       showToast({
         type: 'error',
         message: getErrorMessage?.(error) ?? getDefaultErrorMessage(error),
       });
     },
-    onSettled: (_result, _error, call) => {
-      if (pendingCallRef.current === call) pendingCallRef.current = null;
-    },
   });
+
+  // Until this render, a saved form is still on screen and its Save button can be pressed again.
+  useEffect(() => {
+    if (isSuccess && pendingCallRef.current === latestCall) pendingCallRef.current = null;
+  }, [isSuccess, latestCall]);
 
   function runMutation(input: Input): void {
     const pendingCall = pendingCallRef.current;

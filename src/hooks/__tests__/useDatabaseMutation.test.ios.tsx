@@ -13,7 +13,7 @@ async function renderMutation(notifyCommit = () => Promise.resolve()) {
   const runtime = { ...createTestRuntime(await createTestServices()), notifyCommit };
   const queryClient = new QueryClient();
   const writtenIds: string[] = [];
-  const { result } = renderHook(
+  const { result, unmount } = renderHook(
     () =>
       useDatabaseMutation(async (_services, { id }: { id: string }) => {
         if (id === 'invalid') throw new Error('id must not be "invalid"');
@@ -29,7 +29,7 @@ async function renderMutation(notifyCommit = () => Promise.resolve()) {
   );
   const runMutations = (...ids: string[]) =>
     runDeviceEvent(() => ids.forEach(id => result.current.runMutation({ id })));
-  return { runMutations, writtenIds };
+  return { runMutations, unmount, writtenIds };
 }
 
 it('ignores any call before the write has committed', async () => {
@@ -65,6 +65,15 @@ it('accepts an equal input after the queries have reloaded', async () => {
   await runMutations('first');
 
   expect(writtenIds).toEqual(['first', 'first']);
+});
+
+it('ignores an equal input from a form that closed during its write', async () => {
+  const { runMutations, unmount, writtenIds } = await renderMutation(async () => unmount());
+  await runMutations('first');
+
+  await runMutations('first');
+
+  expect(writtenIds).toEqual(['first']);
 });
 
 it('hides the error toast when the write is retried', async () => {
