@@ -9,6 +9,8 @@ import { ThemedText } from '../ThemedText';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 
+const FRAME_PADDING = 13;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus' | 'style'> {
   label: string;
   /** Keeps `label` for screen readers only, where the placeholder names the field. */
@@ -49,10 +51,11 @@ export function TextField({
           maxFontSizeMultiplier={1.6}
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.primary}
+          submitBehavior="blurAndSubmit"
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
         />
         {unit !== undefined && (
           <ThemedText color="secondaryText" maxFontSizeMultiplier={1.6}>
@@ -71,7 +74,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: 13,
+    paddingHorizontal: FRAME_PADDING,
     borderRadius: RADIUS.input,
     borderWidth: 1,
     borderColor: colors.fill,
@@ -83,10 +86,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 46,
-    paddingHorizontal: 0,
+    // Extends the touch target over the frame's padding.
+    marginHorizontal: -FRAME_PADDING,
+    paddingHorizontal: FRAME_PADDING,
     paddingVertical: SPACING.sm,
     color: colors.text,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TEXT_VARIANTS.body.fontSize,
   },
+  // iOS aligns multiline text to the top, so the padding centers a single line.
+  multilineInput: { maxHeight: 140, paddingTop: FRAME_PADDING, paddingBottom: FRAME_PADDING },
 }));
