@@ -164,3 +164,13 @@ div:has(> input[role='switch']:checked) > :nth-child(2) {
   width: 100%;
   text-align: left;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* A browser would scroll an overlay's layer to reveal the focused input of a rising sheet. */
+div:has(> div > [role='dialog']) {
+  overflow: clip;
+}
