@@ -8,7 +8,7 @@ import {
   pressButton,
   runDeviceEvent,
 } from '../../../../dev/testing/userActions';
-import { storeWorkout } from './healthFixtures';
+import { storeWorkout } from '../../steps/__tests__/stepFixtures';
 import { getSwitchValue, setSwitchValue } from './switchActions';
 
 async function enablePrompts() {
@@ -18,7 +18,7 @@ async function enablePrompts() {
 
 test('the workout advice appears at midnight on the fifth day', async () => {
   const services = await createTestServices({ currentTime: '2027-01-20T23:59:58' });
-  await storeWorkout(services, '2027-01-16');
+  await storeWorkout(services, { date: '2027-01-16' });
   await launchApp(services);
   await openTab('Health');
   expect(screen.getByText('Nothing to change today')).toBeOnTheScreen();

@@ -3,14 +3,14 @@ import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { launchApp, renderApp } from '../../../../dev/testing/renderApp';
 import { enterText, openTab, pressButton, pressControl } from '../../../../dev/testing/userActions';
 import { listGoalHistory } from '../../goals/service/goalRepository';
-import { storeSteps, storeWorkout } from './healthFixtures';
+import { storeSteps, storeWorkout } from '../../steps/__tests__/stepFixtures';
 import { setSwitchValue } from './switchActions';
 
 async function openHealth() {
   const services = await createTestServices({ stepCount: 8_432 });
   await storeSteps(services, { '2027-01-19': 7_000, '2027-01-20': 8_000 });
-  await storeWorkout(services, '2027-01-18', 45);
-  await storeWorkout(services, '2027-01-20', 30);
+  await storeWorkout(services, { date: '2027-01-18', activeSeconds: 45 * 60 });
+  await storeWorkout(services, { date: '2027-01-20', activeSeconds: 30 * 60 });
   await launchApp(services);
   await openTab('Health');
   return services;

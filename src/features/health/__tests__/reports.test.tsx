@@ -7,7 +7,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../dev/testing/userActions';
-import { storeReading, storeSteps, storeWorkout } from './healthFixtures';
+import { storeReading, storeSteps, storeWorkout } from '../../steps/__tests__/stepFixtures';
 
 async function openHealthWithSteps(stepsByDate: Record<string, number>) {
   const services = await createTestServices();
@@ -31,7 +31,7 @@ test('without data, Health promises no date for the first report', async () => {
 test('a weekly report shows the metrics of its week', async () => {
   const services = await createTestServices();
   await storeSteps(services, { '2027-01-05': 8_000, '2027-01-11': 5_120, '2027-01-16': 12_480 });
-  await storeWorkout(services, '2027-01-12', 44);
+  await storeWorkout(services, { date: '2027-01-12', activeSeconds: 44 * 60 });
   await storeReading(services, '2027-01-12T08:00:00', { tempC: 36.4 });
   await storeReading(services, '2027-01-14T08:00:00', { tempC: 36.9 });
   await launchApp(services);

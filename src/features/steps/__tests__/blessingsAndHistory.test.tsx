@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { launchApp, renderApp } from '../../../../dev/testing/renderApp';
 import { pressButton, pressControl } from '../../../../dev/testing/userActions';
-import { storeFeverishReading, storeSteps, storeWorkout, YESTERDAY } from './stepFixtures';
+import { storeReading, storeSteps, storeWorkout, YESTERDAY } from './stepFixtures';
 
 async function launchAppWithHistory() {
   const services = await createTestServices({ stepCount: 8_000 });
@@ -12,7 +12,7 @@ async function launchAppWithHistory() {
     '2027-01-19': 2_000,
     [YESTERDAY]: 10_000,
   });
-  await storeFeverishReading(services, '2027-01-19');
+  await storeReading(services, '2027-01-19T08:00:00', { tempC: 37.8 });
   await storeWorkout(services, { date: YESTERDAY, activeSeconds: 1_800 });
   await launchApp(services);
 }

@@ -1,6 +1,7 @@
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { insertRows } from '../../../database/queries';
 import type { LocalDate } from '../../../types/calendar';
+import { toLocalDate } from '../../../utils/dates';
 import { applyStepGoal, applyStepTotals, recalculateDailyTotals } from '../service/dailyTotals';
 
 export const TODAY = '2027-01-21';
@@ -58,9 +59,14 @@ export function storeWorkout(
   });
 }
 
-export function storeFeverishReading(services: FakeServices, date: LocalDate): Promise<void> {
-  return insertRows(services.database, 'readings', [
-    { id: services.generateId(), takenAt: `${date}T08:00:00.000Z`, date, tempC: 37.8, note: '' },
+export function storeReading(
+  { database, generateId }: FakeServices,
+  localTime: string,
+  { tempC }: { tempC: number },
+): Promise<void> {
+  const time = new Date(localTime);
+  return insertRows(database, 'readings', [
+    { id: generateId(), takenAt: time.toISOString(), date: toLocalDate(time), tempC, note: '' },
   ]);
 }
 

@@ -1,6 +1,6 @@
 import { createTestServices } from '../../../../../dev/testing/createTestServices';
 import { getWorkoutRecorder } from '../../../workout/service/workoutRecorder';
-import { storeReading, storeSteps, storeWorkout } from '../../__tests__/healthFixtures';
+import { storeReading, storeSteps, storeWorkout } from '../../../steps/__tests__/stepFixtures';
 import { listAdvice } from '../adviceRepository';
 import { updateHealthData } from '../derivedData';
 
@@ -29,7 +29,7 @@ test('near_goal quotes the streak that today would complete', async () => {
 test('advice that no longer holds is deleted', async () => {
   const services = await createTestServices();
   await updateHealthData(services);
-  await storeWorkout(services, '2027-01-21');
+  await storeWorkout(services, { date: '2027-01-21' });
 
   await updateHealthData(services);
 
@@ -42,7 +42,7 @@ test('an old unsaved workout does not hide a later saved one', async () => {
   recorder.startWorkout({ mode: 'walking', weightKg: 70, strideCm: 70 });
   recorder.finishWorkout();
   jest.setSystemTime(new Date('2027-01-21T09:41:00'));
-  await storeWorkout(services, '2027-01-20');
+  await storeWorkout(services, { date: '2027-01-20' });
 
   await updateHealthData(services);
 

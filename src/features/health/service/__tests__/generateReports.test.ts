@@ -1,7 +1,7 @@
 import { createTestServices } from '../../../../../dev/testing/createTestServices';
 import { setTimeZone } from '../../../../../dev/testing/setTimeZone';
 import type { Services } from '../../../../services/Services';
-import { storeReading, storeSteps, storeWorkout } from '../../__tests__/healthFixtures';
+import { storeReading, storeSteps, storeWorkout } from '../../../steps/__tests__/stepFixtures';
 import type { ReportPeriod } from '../../types';
 import { generateReports } from '../generateReports';
 import { listReportSummaries } from '../reportRepository';
@@ -58,7 +58,7 @@ test('a workout before the first data creates the earlier reports', async () => 
   await storeSteps(services, { '2026-12-30': 5_000 });
   await generateReports(services.database, services);
 
-  await storeWorkout(services, '2026-11-30');
+  await storeWorkout(services, { date: '2026-11-30' });
 
   expect(await generateAndListStarts(services, 'month')).toEqual(['2026-12-01', '2026-11-01']);
 });
@@ -96,7 +96,7 @@ test('setting the clock back deletes the reports of unfinished periods', async (
 
 test('a record of 1927 creates no report before 2000', async () => {
   const services = await createTestServices();
-  await storeWorkout(services, '1927-01-12');
+  await storeWorkout(services, { date: '1927-01-12' });
 
   expect((await generateAndListStarts(services, 'month')).at(-1)).toBe('2000-01-01');
 });

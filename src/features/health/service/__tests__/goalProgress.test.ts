@@ -1,13 +1,13 @@
 import { createTestServices } from '../../../../../dev/testing/createTestServices';
 import { listStepDays } from '../../../steps/service/stepDays';
-import { storeSteps, storeWorkout } from '../../__tests__/healthFixtures';
+import { storeSteps, storeWorkout } from '../../../steps/__tests__/stepFixtures';
 import { changeGoal } from '../changeGoal';
 import { listGoalProgress } from '../listGoalProgress';
 
 test('weekly progress starts on Monday', async () => {
   const services = await createTestServices();
-  await storeWorkout(services, '2027-01-17', 60);
-  await storeWorkout(services, '2027-01-18', 25);
+  await storeWorkout(services, { date: '2027-01-17', activeSeconds: 60 * 60 });
+  await storeWorkout(services, { date: '2027-01-18', activeSeconds: 25 * 60 });
 
   const [, workouts, activeMinutes] = await listGoalProgress(services.database, '2027-01-21');
 
@@ -31,7 +31,7 @@ test('the recent step average covers the 28 finished days', async () => {
 test('the recent weekly averages cover the last 4 weeks', async () => {
   const services = await createTestServices();
   for (const date of ['2026-12-24', '2026-12-25', '2027-01-21']) {
-    await storeWorkout(services, date, 40);
+    await storeWorkout(services, { date, activeSeconds: 40 * 60 });
   }
 
   const [, workouts, activeMinutes] = await listGoalProgress(services.database, '2027-01-21');

@@ -3,7 +3,7 @@ import type { FakeServices } from '../../../../../dev/fakes/createFakeServices';
 import { createTestServices } from '../../../../../dev/testing/createTestServices';
 import { setTimeZone } from '../../../../../dev/testing/setTimeZone';
 import { updateSettings } from '../../../preferences/service/settingsRepository';
-import { storeReading, storeSteps, storeWorkout } from '../../__tests__/healthFixtures';
+import { storeReading, storeSteps, storeWorkout } from '../../../steps/__tests__/stepFixtures';
 import { stopHealthUpdates, updateHealthData } from '../derivedData';
 
 let services: FakeServices;
@@ -31,7 +31,7 @@ test('a first workout is prompted this evening and the next', async () => {
 });
 
 test('the no-workout prompt arrives without figures while the app stays closed', async () => {
-  await storeWorkout(services, '2027-01-20');
+  await storeWorkout(services, { date: '2027-01-20' });
   await updateHealthData(services);
 
   setClock('2027-01-25T18:00:00');
@@ -48,7 +48,7 @@ test('the no-workout prompt arrives without figures while the app stays closed',
 
 test('a workout postpones the prompt by 5 days', async () => {
   await updateHealthData(services);
-  await storeWorkout(services, '2027-01-21');
+  await storeWorkout(services, { date: '2027-01-21' });
 
   await updateHealthData(services);
 

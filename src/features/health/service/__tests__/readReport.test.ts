@@ -1,7 +1,11 @@
 import type { FakeServices } from '../../../../../dev/fakes/createFakeServices';
 import { createTestServices } from '../../../../../dev/testing/createTestServices';
-import { applyStepGoal } from '../../../steps/service/dailyTotals';
-import { storeReading, storeSteps, storeWorkout } from '../../__tests__/healthFixtures';
+import {
+  storeReading,
+  storeStepGoal,
+  storeSteps,
+  storeWorkout,
+} from '../../../steps/__tests__/stepFixtures';
 import { generateReports } from '../generateReports';
 import { readReport } from '../readReport';
 
@@ -19,7 +23,7 @@ async function readWeekReport() {
 
 test('the average and the hit rate are over the days that have step data', async () => {
   await storeSteps(services, { '2027-01-11': 12_000, '2027-01-17': 5_001 });
-  await storeWorkout(services, '2027-01-13');
+  await storeWorkout(services, { date: '2027-01-13' });
 
   expect(await readWeekReport()).toMatchObject({
     avgSteps: 8_501,
@@ -28,7 +32,7 @@ test('the average and the hit rate are over the days that have step data', async
 });
 
 test('each day is judged by the goal in force on that day', async () => {
-  await applyStepGoal(services.database, services, { target: 8_000, effectiveFrom: '2027-01-12' });
+  await storeStepGoal(services, 8_000, '2027-01-12');
   await storeSteps(services, { '2027-01-11': 9_000, '2027-01-12': 9_000 });
 
   expect((await readWeekReport())?.stepMetrics?.goalDayCount).toBe(1);
@@ -36,7 +40,7 @@ test('each day is judged by the goal in force on that day', async () => {
 
 test('workouts count from Monday to Sunday', async () => {
   for (const date of ['2027-01-10', '2027-01-11', '2027-01-17', '2027-01-18']) {
-    await storeWorkout(services, date, 25);
+    await storeWorkout(services, { date, activeSeconds: 25 * 60 });
   }
 
   expect(await readWeekReport()).toMatchObject({ totalWorkouts: 2, activeMin: 50 });
@@ -44,7 +48,7 @@ test('workouts count from Monday to Sunday', async () => {
 
 test('blessingPoints sums the step, goal and workout points', async () => {
   await storeSteps(services, { '2027-01-11': 12_000, '2027-01-12': 3_000 });
-  await storeWorkout(services, '2027-01-13');
+  await storeWorkout(services, { date: '2027-01-13' });
 
   expect((await readWeekReport())?.blessingPoints).toBe(22);
 });

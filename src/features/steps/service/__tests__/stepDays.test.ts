@@ -3,7 +3,7 @@ import { createTestServices } from '../../../../../dev/testing/createTestService
 import { setTimeZone } from '../../../../../dev/testing/setTimeZone';
 import { listDates } from '../../../../utils/dates';
 import {
-  storeFeverishReading,
+  storeReading,
   storeStepGoal,
   storeSteps,
   TODAY,
@@ -53,13 +53,13 @@ describe('readCurrentStreak', () => {
 
   test('skips a missed sick day', async () => {
     await storeSteps(services, { '2027-01-18': 10_000, '2027-01-19': 300, [YESTERDAY]: 10_000 });
-    await storeFeverishReading(services, '2027-01-19');
+    await storeReading(services, '2027-01-19T08:00:00', { tempC: 37.8 });
     expect(await readCurrentStreak(services.database, TODAY)).toBe(2);
   });
 
   test('counts a sick day that met the goal', async () => {
     await storeSteps(services, { [YESTERDAY]: 10_000 });
-    await storeFeverishReading(services, YESTERDAY);
+    await storeReading(services, `${YESTERDAY}T08:00:00`, { tempC: 37.8 });
     expect(await readCurrentStreak(services.database, TODAY)).toBe(1);
   });
 
