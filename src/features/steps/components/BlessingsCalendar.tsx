@@ -6,6 +6,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/spacing';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
 import type { LocalDate } from '../../../types/calendar';
 import { formatDate, formatDateWithWeekday, formatMonth } from '../../../utils/dateFormats';
@@ -22,6 +23,10 @@ import { formatDayResult } from '../utils/stepFormats';
 import { CalendarDayRing } from './CalendarDayRing';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+/** The screen's margin, and the card's border and padding, rounded up. */
+const CARD_INSET = 22;
+/** In a narrower window, only a calendar without side margins fits seven touch targets. */
+const MIN_INSET_WINDOW_WIDTH = WEEKDAY_INITIALS.length * MIN_TOUCH_SIZE + 2 * CARD_INSET;
 
 interface BlessingsCalendarProps {
   /** Every day of the month that contains `selectedDate`. */
@@ -54,6 +59,7 @@ export function BlessingsCalendar({
 }: BlessingsCalendarProps) {
   const { region } = useServices();
   const today = useCurrentDate();
+  const { windowWidth } = useResponsiveLayout();
   const month = toLocalMonth(selectedDate);
   const { startDate, endDate } = getMonthRange(month);
   const leadingCellCount = countDaysBetween(getWeekRange(startDate).startDate, startDate);
@@ -64,7 +70,7 @@ export function BlessingsCalendar({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, windowWidth < MIN_INSET_WINDOW_WIDTH && styles.fullWidthCard]}>
       <PeriodSwitcher
         periodName="month"
         hasPrevious={minDate < startDate}
@@ -109,6 +115,12 @@ export function BlessingsCalendar({
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.xs, paddingBottom: SPACING.sm },
+  fullWidthCard: {
+    marginHorizontal: -SPACING.lg,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   weekday: { paddingBottom: SPACING.xs },
   cell: {
     height: MIN_TOUCH_SIZE + 1,
