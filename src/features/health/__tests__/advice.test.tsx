@@ -89,6 +89,15 @@ test('a refused permission is explained and leaves the switch off', async () => 
   expect(getSwitchValue('Advice prompts')).toBe(false);
 });
 
+test('a failed permission request shows a toast', async () => {
+  const { notifications } = await renderApp();
+  jest.spyOn(notifications, 'requestPermission').mockRejectedValue(new Error('busy'));
+
+  await enablePrompts();
+
+  expect(screen.getByText("That didn't work. Please try again.")).toBeOnTheScreen();
+});
+
 test('prompts start after the user grants the permission in system settings', async () => {
   const services = await renderApp({ notificationPermission: 'denied' });
   jest.spyOn(services.systemSettings, 'openAppSettings').mockImplementation(async () => {

@@ -1,4 +1,5 @@
 import { requestConfirmation } from '../../../components/overlays/requestConfirmation';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { usePermission } from '../../../hooks/usePermission';
 import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../preferences/hooks/useSettings';
@@ -9,6 +10,7 @@ export function useAdvicePromptsSetting() {
   const { systemSettings } = useServices();
   const { advicePromptsEnabled } = useSettings();
   const { runMutation: updateSettings } = useUpdateSettings();
+  const { runAction } = useExclusiveAction();
   const { status = 'granted', requestPermission } = usePermission('notifications');
 
   async function enablePrompts() {
@@ -30,7 +32,7 @@ export function useAdvicePromptsSetting() {
   }
 
   function setEnabled(isEnabled: boolean) {
-    if (isEnabled) void enablePrompts();
+    if (isEnabled) runAction(enablePrompts);
     else updateSettings({ advicePromptsEnabled: false });
   }
 

@@ -1,7 +1,9 @@
 import { shallow as isShallowEqual } from 'zustand/vanilla/shallow';
 import { defineDeviceState } from '../../../database/deviceState';
+import type { Notifications } from '../../../services/Notifications';
 import type { Services } from '../../../services/Services';
 import { getCurrentDate, getCurrentTimestamp } from '../../../utils/dates';
+import { logError } from '../../../utils/logError';
 import type { AdvicePrompt } from '../types';
 import { createPromptNotification } from '../utils/createPromptNotification';
 
@@ -13,6 +15,24 @@ function subtractPrompts(
   excludedPrompts: readonly AdvicePrompt[],
 ): AdvicePrompt[] {
   return prompts.filter(prompt => !excludedPrompts.some(other => isShallowEqual(prompt, other)));
+}
+
+/** Resolves with the prompts that the system rejected, as it does once `deliveryTime` has passed. */
+async function schedulePrompts(
+  notifications: Notifications,
+  prompts: readonly AdvicePrompt[],
+): Promise<AdvicePrompt[]> {
+  const rejectedPrompts: AdvicePrompt[] = [];
+  for (const prompt of prompts) {
+    try {
+      const deliveryTime = new Date(prompt.deliveryTime);
+      await notifications.scheduleNotification(createPromptNotification(prompt), deliveryTime);
+    } catch (error) {
+      logError('scheduleNotification', error);
+      rejectedPrompts.push(prompt);
+    }
+  }
+  return rejectedPrompts;
 }
 
 /**
@@ -39,17 +59,20 @@ export async function replacePendingPrompts(
   const newPrompts = canSchedule ? missingPrompts : [];
   if (obsoletePrompts.length === 0 && newPrompts.length === 0) return;
 
-  // In this order, a failure can lose a prompt but never leaves one scheduled and unrecorded.
+  // In this order, an interruption never leaves a prompt scheduled but unrecorded.
   for (const prompt of obsoletePrompts) {
     await notifications.cancelNotification(createPromptNotification(prompt).id);
   }
-  await scheduledPromptsState.writeValue(database, [
+  const recordedPrompts = [
     ...(deliveredToday ? [deliveredToday] : []),
     ...subtractPrompts(pendingPrompts, obsoletePrompts),
     ...newPrompts,
-  ]);
-  for (const prompt of newPrompts) {
-    const deliveryTime = new Date(prompt.deliveryTime);
-    await notifications.scheduleNotification(createPromptNotification(prompt), deliveryTime);
-  }
+  ];
+  await scheduledPromptsState.writeValue(database, recordedPrompts);
+  const rejectedPrompts = await schedulePrompts(notifications, newPrompts);
+  if (rejectedPrompts.length === 0) return;
+
+  // Without its record, a rejected prompt is missing in the next call, which schedules it again.
+  const acceptedPrompts = subtractPrompts(recordedPrompts, rejectedPrompts);
+  await scheduledPromptsState.writeValue(database, acceptedPrompts);
 }

@@ -122,8 +122,29 @@ test.each(['getPermission', 'scheduleNotification', 'cancelNotification'] as con
   },
 );
 
-test('a failure to schedule still reports the changed advice', async () => {
-  jest.spyOn(services.notifications, 'scheduleNotification').mockRejectedValue(new Error('busy'));
+test('a rejected prompt does not block the later one', async () => {
+  jest
+    .spyOn(services.notifications, 'scheduleNotification')
+    .mockRejectedValueOnce(new Error('busy'));
+
+  await updateHealthData(services);
+
+  expect(listScheduledTimes()).toEqual(['22 Jan 18:00']);
+});
+
+test('the next update schedules a rejected prompt again', async () => {
+  jest
+    .spyOn(services.notifications, 'scheduleNotification')
+    .mockRejectedValueOnce(new Error('busy'));
+  await updateHealthData(services);
+
+  await updateHealthData(services);
+
+  expect(listScheduledTimes()).toContain('21 Jan 18:00');
+});
+
+test('a failing notification system still reports the changed advice', async () => {
+  jest.spyOn(services.notifications, 'getPermission').mockRejectedValue(new Error('busy'));
 
   expect(await updateHealthData(services)).toBe(true);
 });
