@@ -49,10 +49,15 @@ export async function findFirstStoredDate(executor: SqlExecutor): Promise<LocalD
   return date;
 }
 
-export async function findLastHealthDate(executor: SqlExecutor): Promise<LocalDate | null> {
+/** Leaves out `today`, whose row the live count can write without a sync. */
+export async function findLastHealthDate(
+  executor: SqlExecutor,
+  today: LocalDate,
+): Promise<LocalDate | null> {
   const row = await queryOptionalRow<{ date: LocalDate }>(
     executor,
-    "SELECT date FROM dailySteps WHERE source = 'health' ORDER BY date DESC LIMIT 1",
+    "SELECT date FROM dailySteps WHERE source = 'health' AND date < ? ORDER BY date DESC LIMIT 1",
+    [today],
   );
   return row?.date ?? null;
 }

@@ -26,7 +26,7 @@ interface HealthReadResult {
 async function countDaysToSync(executor: SqlExecutor, today: LocalDate): Promise<number> {
   const lastSyncDate = await lastSyncDateState.readValue(executor);
   // After a restore, the stored steps can end long before this phone's last sync.
-  const lastHealthDate = await findLastHealthDate(executor);
+  const lastHealthDate = await findLastHealthDate(executor, today);
   const elapsedDayCount = Math.max(
     countDaysBetween(lastSyncDate ?? today, today),
     countDaysBetween(lastHealthDate ?? today, today),

@@ -53,6 +53,13 @@ describe('the range of a sync', () => {
     await syncSteps();
     expect(await readStoredSteps('2026-10-02')).toBe(6_000);
   });
+
+  test("reaches back to the end of restored data after today's live steps were saved", async () => {
+    await storeSteps(services, { '2026-10-01': 5_000, [TODAY]: 12 });
+    services.healthStore.stepsByDate['2026-10-02'] = 6_000;
+    await syncSteps();
+    expect(await readStoredSteps('2026-10-02')).toBe(6_000);
+  });
 });
 
 describe('syncSteps', () => {
