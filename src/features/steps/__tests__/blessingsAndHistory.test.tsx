@@ -43,6 +43,12 @@ describe('Blessings', () => {
     expect(screen.getByText('Sick day')).toBeOnTheScreen();
   });
 
+  test('does not report a missed goal for a day without data', async () => {
+    await pressControl('radio', /^Sunday 17 January/);
+    expect(screen.getByText('No steps recorded')).toBeOnTheScreen();
+    expect(screen.queryByText(/short of your goal/)).toBeNull();
+  });
+
   test('pages between the first month with data and the current month', async () => {
     expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
     await pressButton('Previous month');
@@ -57,12 +63,13 @@ test('Blessings marks step points that reached the daily cap', async () => {
   expect(screen.getByText('Daily maximum')).toBeOnTheScreen();
 });
 
-test('Blessings shows a workout of 45 s as "under 1 min"', async () => {
+test('Blessings says why a workout of 45 s earned nothing', async () => {
   const services = await createTestServices();
   await storeWorkout(services, { activeSeconds: 45 });
   await launchApp(services);
   await pressButton(/^Blessings/);
-  expect(screen.getByText('Running, under 1 min')).toBeOnTheScreen();
+  expect(screen.getByText('Running, 45 s')).toBeOnTheScreen();
+  expect(screen.getByText('Too short to earn points')).toBeOnTheScreen();
 });
 
 describe('Step history', () => {

@@ -8,7 +8,7 @@ import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
 import { formatDateWithWeekday } from '../../../utils/dateFormats';
-import { formatNumber } from '../../../utils/numberFormats';
+import { formatShortDuration } from '../../workout/utils/workoutFormats';
 import type { StepDay, WorkoutActivity } from '../types';
 import {
   calculateStepPoints,
@@ -26,13 +26,10 @@ interface DayAwardsSectionProps {
 }
 
 function WorkoutRow({ workout: { mode, activeSeconds } }: { workout: WorkoutActivity }) {
-  const { region } = useServices();
-  const minutes = Math.floor(activeSeconds / 60);
-  const minutesText = minutes > 0 ? formatNumber(minutes, region) : 'under 1';
   const points = calculateWorkoutPoints(activeSeconds);
   return (
     <PointsRow
-      title={`${MODE_TITLES[mode]}, ${minutesText} min`}
+      title={`${MODE_TITLES[mode]}, ${formatShortDuration(activeSeconds)}`}
       subtitle={points === 0 ? 'Too short to earn points' : undefined}
       {...MODE_ICONS[mode]}
       points={points}
@@ -44,6 +41,8 @@ export function DayAwardsSection({ day, workouts, isSickDay }: DayAwardsSectionP
   const { region } = useServices();
   const today = useCurrentDate();
   const isToday = day.date === today;
+  // A past day without steps has no data, so it did not fall short of its goal.
+  const hasStepCount = isToday || day.steps > 0;
   const stepPoints = calculateStepPoints(day.steps);
   return (
     <>
@@ -53,20 +52,21 @@ export function DayAwardsSection({ day, workouts, isSickDay }: DayAwardsSectionP
       />
       <ListGroup>
         <PointsRow
-          title={formatStepCount(day.steps, region)}
+          title={hasStepCount ? formatStepCount(day.steps, region) : 'No steps recorded'}
           subtitle={stepPoints === MAX_DAILY_STEP_POINTS ? 'Daily maximum' : undefined}
           icon={Footprints}
           color={ACCENT_COLORS.blue}
           points={stepPoints}
         />
-        {day.isGoalMet ? (
+        {day.isGoalMet && (
           <PointsRow
             title="Daily goal met"
             icon={Target}
             color={ACCENT_COLORS.green}
             points={GOAL_MET_POINTS}
           />
-        ) : (
+        )}
+        {!day.isGoalMet && hasStepCount && (
           <PointsRow
             title={`${formatStepCount(day.goalSteps - day.steps, region)} ${isToday ? 'to your goal' : 'short of your goal'}`}
             icon={Target}

@@ -2,7 +2,7 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import type { LocalDate } from '../../../types/calendar';
 import { getMonthRange, toLocalMonth } from '../../../utils/dates';
 import { listSickDates } from '../../readings/service/readingRepository';
-import { findFirstStoredDate, readBlessingBalance } from '../service/dailyStepsRepository';
+import { findFirstActiveDate, readBlessingBalance } from '../service/dailyStepsRepository';
 import { listStepDays, readStepDay } from '../service/stepDays';
 import { listWorkoutActivities } from '../service/workoutActivityRepository';
 
@@ -13,7 +13,7 @@ export function useBlessingsMonth(selectedDate: LocalDate) {
     ['blessingsMonth', selectedDate],
     async database => ({
       balance: await readBlessingBalance(database),
-      firstDate: await findFirstStoredDate(database),
+      firstDate: await findFirstActiveDate(database),
       days: await listStepDays(database, getMonthRange(toLocalMonth(selectedDate))),
       selectedDay: await readStepDay(database, selectedDate),
       workouts: await listWorkoutActivities(database, selectedRange),

@@ -1,7 +1,7 @@
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { listSickDates } from '../../readings/service/readingRepository';
-import { findFirstStoredDate } from '../service/dailyStepsRepository';
+import { findFirstActiveDate } from '../service/dailyStepsRepository';
 import { listStepDays } from '../service/stepDays';
 import type { HistoryPeriod } from '../utils/historyPeriods';
 import { listStreakLengths } from '../utils/streaks';
@@ -18,7 +18,7 @@ export function useStepHistory(period: HistoryPeriod) {
         period,
         days,
         longestStreakDayCount: Math.max(...listStreakLengths(days, sickDates, today)),
-        firstDate: await findFirstStoredDate(database),
+        firstDate: await findFirstActiveDate(database),
       };
     },
     { keepsPreviousData: true },

@@ -41,10 +41,11 @@ export async function readBlessingBalance(executor: SqlExecutor): Promise<number
   return balance;
 }
 
-export async function findFirstStoredDate(executor: SqlExecutor): Promise<LocalDate | null> {
+/** Skips a row without steps or points, which a deleted workout leaves behind. */
+export async function findFirstActiveDate(executor: SqlExecutor): Promise<LocalDate | null> {
   const { date } = await queryRequiredRow<{ date: LocalDate | null }>(
     executor,
-    'SELECT min(date) AS date FROM dailySteps',
+    'SELECT min(date) AS date FROM dailySteps WHERE steps > 0 OR pointsAwarded > 0',
   );
   return date;
 }

@@ -8,7 +8,7 @@ import {
   YESTERDAY,
 } from '../../__tests__/stepFixtures';
 import { listBlessingEntries } from '../blessingLedgerRepository';
-import { readBlessingBalance } from '../dailyStepsRepository';
+import { findFirstActiveDate, readBlessingBalance } from '../dailyStepsRepository';
 import { recalculateDailyTotals } from '../dailyTotals';
 import { readStepDay } from '../stepDays';
 
@@ -84,6 +84,12 @@ describe('recalculateDailyTotals', () => {
       await listBlessingEntries(services.database, { startDate: TODAY, endDate: TODAY }),
     ).toEqual([{ date: TODAY, reason: 'steps_tier', points: 2 }]);
   });
+});
+
+test('findFirstActiveDate skips the date of a deleted workout without steps', async () => {
+  await storeWorkout(services, { activeSeconds: 600 });
+  await deleteWorkouts();
+  expect(await findFirstActiveDate(services.database)).toBeNull();
 });
 
 describe('applyStepGoal', () => {
