@@ -5,10 +5,10 @@ import { shiftDate } from '../../../utils/dates';
 import { sumNumbers } from '../../../utils/sumNumbers';
 import { readTemperatureRange } from '../../readings/service/readingRepository';
 import { listStepDays } from '../../steps/service/stepDays';
+import { getPeriodRange } from '../../steps/utils/historyPeriods';
 import { readWorkoutTotals } from '../../workout/service/workoutRepository';
 import type { Report, ReportPeriod, ReportSummary } from '../types';
 import { calculateChangePercent, calculateStepMetrics } from '../utils/reportMetrics';
-import { getPeriodRange } from '../utils/reportPeriods';
 import { findReportSummary } from './reportRepository';
 
 function hasData({ avgSteps, totalWorkouts, readingCount }: ReportSummary): boolean {

@@ -1,22 +1,21 @@
 import type { Region } from '../../../services/Region';
 import type { LocalDate } from '../../../types/calendar';
-import { formatDate, formatDateRange, formatMonth } from '../../../utils/dateFormats';
-import { shiftDate, toLocalMonth } from '../../../utils/dates';
+import { formatDate } from '../../../utils/dateFormats';
+import { shiftDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numberFormats';
 import { pluralizeNoun } from '../../../utils/text';
 import type { TemperatureRange } from '../../readings/types';
+import { formatHistoryPeriod, getHistoryPeriod } from '../../steps/utils/historyPeriods';
 import { formatStepCount } from '../../steps/utils/stepFormats';
 import type { ReportPeriod, ReportSummary } from '../types';
-import { getNextReportDate, getPeriodRange } from './reportPeriods';
+import { getNextReportDate } from './reportPeriods';
 
 /** Returns "11–17 January" or "December 2026". */
 export function formatReportTitle(
   { period, periodStart }: Pick<ReportSummary, 'period' | 'periodStart'>,
   today: LocalDate,
 ): string {
-  return period === 'week'
-    ? formatDateRange(getPeriodRange(period, periodStart), today)
-    : formatMonth(toLocalMonth(periodStart));
+  return formatHistoryPeriod(getHistoryPeriod(period, periodStart), today);
 }
 
 /** Returns "the week before", or the name of the previous month. */

@@ -2,15 +2,11 @@ import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWe
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { parseISO } from 'date-fns/parseISO';
 import type { DateRange, LocalDate } from '../../../types/calendar';
-import { getMonthRange, getWeekRange, shiftDate, toLocalMonth } from '../../../utils/dates';
+import { shiftDate } from '../../../utils/dates';
+import { getPeriodRange } from '../../steps/utils/historyPeriods';
 import type { ReportPeriod } from '../types';
 
 export const REPORT_PERIODS: readonly ReportPeriod[] = ['week', 'month'];
-
-/** Returns the week or the month that contains `date`. */
-export function getPeriodRange(period: ReportPeriod, date: LocalDate): DateRange {
-  return period === 'week' ? getWeekRange(date) : getMonthRange(toLocalMonth(date));
-}
 
 /** Lists the periods that ended before `today`, from the one that contains `firstDate`. */
 export function listFinishedPeriods(

@@ -9,11 +9,15 @@ export interface HistoryPeriod extends DateRange {
 }
 
 /** Returns the calendar week, month or year that contains `date`. */
-export function getHistoryPeriod(unit: HistoryUnit, date: LocalDate): HistoryPeriod {
-  if (unit === 'week') return { unit, ...getWeekRange(date) };
-  if (unit === 'month') return { unit, ...getMonthRange(toLocalMonth(date)) };
+export function getPeriodRange(unit: HistoryUnit, date: LocalDate): DateRange {
+  if (unit === 'week') return getWeekRange(date);
+  if (unit === 'month') return getMonthRange(toLocalMonth(date));
   const year = formatDate(date, 'yyyy');
-  return { unit, startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+export function getHistoryPeriod(unit: HistoryUnit, date: LocalDate): HistoryPeriod {
+  return { unit, ...getPeriodRange(unit, date) };
 }
 
 export function shiftHistoryPeriod(period: HistoryPeriod, periodOffset: -1 | 1): HistoryPeriod {
