@@ -56,6 +56,15 @@ test('a week without data shows "Not enough data"', async () => {
   expect(screen.getByRole('heading', { name: 'Not enough data' })).toBeOnTheScreen();
 });
 
+test('a week without data leads to the other reports', async () => {
+  await openHealthWithSteps({ '2027-01-05': 8_000 });
+  await pressButton('11–17 January, Not enough data');
+
+  await pressButton('See other reports');
+
+  expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+});
+
 test('the Monthly filter hides the weekly reports', async () => {
   await openHealthWithSteps({ '2026-12-30': 7_910 });
   await pressButton('See all reports');
@@ -73,6 +82,16 @@ test('before the first monthly report, the list says when it arrives', async () 
   await pressControl('radio', 'Monthly');
 
   expect(screen.getByText('Your first one arrives on Monday 1 February.')).toBeOnTheScreen();
+});
+
+test('a filter without reports offers to show them all', async () => {
+  await openHealthWithSteps({ '2027-01-12': 8_000 });
+  await pressButton('See all reports');
+  await pressControl('radio', 'Monthly');
+
+  await pressButton('Show all reports');
+
+  expect(screen.getByLabelText('11–17 January, 8,000 steps a day')).toBeOnTheScreen();
 });
 
 test('an app left open on Sunday night shows the new report after midnight', async () => {

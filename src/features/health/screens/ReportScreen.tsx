@@ -11,7 +11,7 @@ import { ReportStepsCard } from '../components/ReportStepsCard';
 import { useReport } from '../hooks/useReport';
 import { formatReportTitle } from '../utils/reportFormats';
 
-export function ReportScreen({ route }: StackScreenProps<'Report'>) {
+export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>) {
   const { period, periodStart } = route.params;
   const today = useCurrentDate();
   const reportQuery = useReport(period, periodStart);
@@ -32,6 +32,7 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>) {
             <EmptyReportState
               title="Not enough data"
               message={`No steps, workouts or readings were recorded that ${period}.`}
+              action={{ label: 'See other reports', onPress: () => navigation.popTo('Reports') }}
             />
           )
         }

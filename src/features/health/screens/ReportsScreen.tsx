@@ -8,6 +8,7 @@ import { StackHeader } from '../../../components/screen/StackHeader';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { SPACING } from '../../../constants/spacing';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import type { StackScreenProps } from '../../../types/routes';
 import { EmptyReportState } from '../components/EmptyReportState';
 import { ReportRow } from '../components/ReportRow';
 import { useReportSummaries } from '../hooks/useReportSummaries';
@@ -21,7 +22,7 @@ const FILTER_OPTIONS = [
   { value: 'month', label: 'Monthly' },
 ] as const;
 
-export function ReportsScreen() {
+export function ReportsScreen({ navigation }: StackScreenProps<'Reports'>) {
   const today = useCurrentDate();
   const [filter, setFilter] = useState<ReportPeriod | 'all'>('all');
   const periods = filter === 'all' ? REPORT_PERIODS : [filter];
@@ -55,6 +56,11 @@ export function ReportsScreen() {
             <EmptyReportState
               title={filter === 'all' ? 'No reports yet' : `No ${filter}ly reports yet`}
               message={formatFirstReportMessage(periods, today)}
+              action={
+                filter === 'all'
+                  ? { label: 'Back to Health', onPress: navigation.goBack }
+                  : { label: 'Show all reports', onPress: () => setFilter('all') }
+              }
             />
           )
         }
