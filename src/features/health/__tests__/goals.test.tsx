@@ -24,6 +24,12 @@ test('the three cards show the progress towards the default goals', async () => 
   expect(screen.getByLabelText('Active minutes: 75 of 150')).toBeOnTheScreen();
 });
 
+test('a goal card is one stop for a screen reader', async () => {
+  await openHealth();
+
+  expect(screen.getAllByLabelText(/^Steps today/)).toHaveLength(1);
+});
+
 test('Health explains the missing steps while health access is off', async () => {
   await renderApp({ healthPermission: 'denied' });
   await openTab('Health');

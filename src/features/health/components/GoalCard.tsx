@@ -57,7 +57,10 @@ export function GoalCard({ progress: { goal, currentValue }, onPress }: GoalCard
             </View>
           </View>
           {goal.isActive ? (
-            <ProgressBar label={cardTitle} fraction={currentValue / goal.target} color={color} />
+            // TalkBack would stop on the bar after the card, whose label already states the progress.
+            <View aria-hidden>
+              <ProgressBar label={cardTitle} fraction={currentValue / goal.target} color={color} />
+            </View>
           ) : (
             <ThemedText variant="secondary" color="secondaryText">
               Goal off · Tap to set one

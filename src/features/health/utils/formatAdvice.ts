@@ -43,10 +43,11 @@ export function formatAdvice(
       };
     }
     case 'near_goal': {
-      const streakSuffix = streakDayCount > 0 ? ` and ${streakDayCount + 1} days in a row` : '';
+      const streakSentence =
+        streakDayCount > 0 ? ` That would make ${streakDayCount + 1} days in a row.` : '';
       return {
         title: `A ${estimateWalkMinutes(match.remainingSteps)}-minute walk gets you there`,
-        text: `You're ${formatStepCount(match.remainingSteps, region)} from today's goal${streakSuffix}.`,
+        text: `You're ${formatStepCount(match.remainingSteps, region)} from today's goal.${streakSentence}`,
       };
     }
     case 'low_average':

@@ -23,7 +23,9 @@ test('near_goal quotes the streak that today would complete', async () => {
   await updateHealthData(services);
 
   const [advice] = await listAdvice(services.database);
-  expect(advice?.text).toBe("You're 1,568 steps from today's goal and 3 days in a row.");
+  expect(advice?.text).toBe(
+    "You're 1,568 steps from today's goal. That would make 3 days in a row.",
+  );
 });
 
 test('advice that no longer holds is deleted', async () => {
