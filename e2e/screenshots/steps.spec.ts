@@ -37,7 +37,7 @@ for (const scenario of ['sample', 'extreme'] as const) {
     await pressButton(page, /^Blessings/);
     await captureScreen(page, `steps-blessings-${state}`);
     await pressControl(page, 'radio', /^Wednesday 20 January/);
-    await page.getByText('Each saved workout').scrollIntoViewIfNeeded();
+    await page.getByText('Daily goal met').scrollIntoViewIfNeeded();
     await captureScreen(page, `steps-blessings-${state}-day`);
     await scrollToEnd(page);
     await captureScreen(page, `steps-blessings-${state}-end`);
@@ -47,6 +47,8 @@ for (const scenario of ['sample', 'extreme'] as const) {
     await openApp({ scenario });
     await pressButton(page, /^Step history/);
     await captureScreen(page, `steps-history-${state}-week`);
+    await scrollToEnd(page);
+    await captureScreen(page, `steps-history-${state}-week-end`);
     await pressControl(page, 'radio', 'Month');
     await tapChartBar(page, 12, 31);
     await captureScreen(page, `steps-history-${state}-month`);
@@ -57,6 +59,34 @@ for (const scenario of ['sample', 'extreme'] as const) {
     await captureScreen(page, `steps-history-${state}-year-end`);
   });
 }
+
+test('a sick day in Blessings', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
+  await pressButton(page, /^Blessings/);
+  await pressControl(page, 'radio', /^Sunday 17 January/);
+  await page.getByText('Sick day').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'steps-blessings-sick-day');
+});
+
+test('a gap in the history', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await page.evaluate(() => {
+    window.previewServices.healthStore.stepsByDate['2026-12-24'] = 6_000;
+  });
+  await returnToForeground(page);
+  await pressButton(page, 'Blessings: 14');
+  await pressControl(page, 'radio', /^Sunday 17 January/);
+  await page.getByText('No steps recorded').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'steps-blessings-gap');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Step history/);
+  for (const weekTitle of ['11–17 January', '4–10 January', '28 December–3 January']) {
+    await pressButton(page, 'Previous week');
+    await page.getByText(weekTitle).waitFor();
+  }
+  await captureScreen(page, 'steps-history-gap');
+});
 
 test('empty states', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty', stepCount: 0 });
@@ -93,6 +123,10 @@ test('a slow health store without motion access', async ({ page, openApp }) => {
   await returnToForeground(page);
   await page.getByText('Showing your saved steps').scrollIntoViewIfNeeded();
   await captureScreen(page, 'steps-tab-slow-store');
+  await page
+    .getByText('See your steps live')
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'steps-tab-motion-denied');
 });
 
 test('the goal celebration', async ({ page, openApp }) => {

@@ -97,7 +97,7 @@ describe('Step history', () => {
   test('opens a month from its year', async () => {
     await pressControl('radio', 'Year');
     await pressButton('Previous year');
-    await pressButton('December, 5,000 a day, 5,000');
+    await pressButton('December, 5,000 a day, 5,000, in total');
     expect(screen.getByText('December 2026')).toBeOnTheScreen();
   });
 });

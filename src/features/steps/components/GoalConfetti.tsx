@@ -9,6 +9,8 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { CloverMark } from '../../../components/CloverMark';
+import { SPACING } from '../../../constants/spacing';
+import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useTheme } from '../../../hooks/useTheme';
 
 const PARTICLE_COUNT = 18;
@@ -23,12 +25,14 @@ interface ParticleProps {
 
 function Particle({ index, ringRadius, progress }: ParticleProps) {
   const { colors } = useTheme();
+  const { windowWidth } = useResponsiveLayout();
   const colorName = PARTICLE_COLOR_NAMES[index % PARTICLE_COLOR_NAMES.length] ?? 'goldFill';
   const isLarge = index % 2 === 0;
   const angleRadians = (2 * Math.PI * index) / PARTICLE_COUNT;
   const startRadius = ringRadius * 0.85;
   // The card has room beside the ring, but not above or below it.
-  const endRadiusX = ringRadius * (isLarge ? 1.6 : 1.3);
+  const maxRadiusX = Math.min(ringRadius * 1.6, windowWidth / 2 - SPACING.xxl);
+  const endRadiusX = isLarge ? maxRadiusX : (ringRadius + maxRadiusX) / 2;
   const endRadiusY = ringRadius * 1.05;
 
   const burstStyle = useAnimatedStyle(() => {

@@ -59,6 +59,7 @@ export function MonthlyBreakdown({ days, onSelectMonth }: MonthlyBreakdownProps)
             title={formatDate(month, 'MMMM')}
             subtitle={`${formatNumber(averageSteps, region)} a day`}
             value={formatNumber(totalSteps, region)}
+            valueCaption="in total"
             hasChevron
             onPress={() => onSelectMonth(month)}
           />

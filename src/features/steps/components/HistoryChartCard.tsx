@@ -39,14 +39,19 @@ function MonthlyAverageChart({ days }: { days: readonly StepDay[] }) {
   const [selectedMonth, setSelectedMonth] = useState<string | null>(null);
   const { averageSteps } = summarizeStepDays(days);
   return (
-    <BarChart
-      summary={`Daily average by month: ${formatStepCount(averageSteps, region)} over the year`}
-      bars={createMonthlyBars(days, today, region)}
-      height={CHART_HEIGHT}
-      goalValue={days.at(-1)?.goalSteps}
-      selectedKey={selectedMonth}
-      onSelect={setSelectedMonth}
-    />
+    <View style={styles.captionedChart}>
+      <BarChart
+        summary={`Daily average by month: ${formatStepCount(averageSteps, region)} over the year`}
+        bars={createMonthlyBars(days, today, region)}
+        height={CHART_HEIGHT}
+        goalValue={days.at(-1)?.goalSteps}
+        selectedKey={selectedMonth}
+        onSelect={setSelectedMonth}
+      />
+      <ThemedText aria-hidden variant="caption" color="secondaryText" align="center">
+        Daily average by month
+      </ThemedText>
+    </View>
   );
 }
 
@@ -87,6 +92,7 @@ export function HistoryChartCard({ period, days, minDate, onChangePeriod }: Hist
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs },
   switcher: { marginHorizontal: -SPACING.md },
+  captionedChart: { gap: SPACING.sm },
   total: { marginBottom: SPACING.md },
   // Only a week has a row of value labels for the tooltip to cover.
   totalAboveTooltip: { marginBottom: 34 },

@@ -27,7 +27,8 @@ export function shiftHistoryPeriod(period: HistoryPeriod, periodOffset: -1 | 1):
 
 /** Returns "18–24 January", "January 2027" or "2027". */
 export function formatHistoryPeriod(period: HistoryPeriod, today: LocalDate): string {
-  if (period.unit === 'week') return formatDateRange(period, today);
+  // The no-break space makes "28 December–3 January" wrap at its dash, not after the 3.
+  if (period.unit === 'week') return formatDateRange(period, today).replace(/(–\d+) /, '$1\u00A0');
   if (period.unit === 'month') return formatMonth(toLocalMonth(period.startDate));
   return formatDate(period.startDate, 'yyyy');
 }

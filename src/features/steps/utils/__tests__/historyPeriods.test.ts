@@ -1,4 +1,4 @@
-import { getHistoryPeriod, shiftHistoryPeriod } from '../historyPeriods';
+import { formatHistoryPeriod, getHistoryPeriod, shiftHistoryPeriod } from '../historyPeriods';
 
 test.each([
   ['week', '2027-01-03', '2026-12-28', '2027-01-03'],
@@ -21,3 +21,8 @@ test.each([
     expect(shiftHistoryPeriod(period, periodOffset).startDate).toBe(expectedStartDate);
   },
 );
+
+test('the title of a week keeps its last day and month on one line', () => {
+  const period = getHistoryPeriod('week', '2027-01-03');
+  expect(formatHistoryPeriod(period, '2027-01-21')).toBe('28 December–3\u00A0January');
+});
