@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { captureScreen, scrollToEnd } from '../support/captureScreen';
+import { tapChartBar } from '../support/chartActions';
 import { test } from '../support/fixtures';
 import {
   enterText,
@@ -48,6 +49,8 @@ test('Health, its goal editors and its reports', async ({ page, openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /^December 2026/);
   await captureScreen(page, 'health-report-month');
+  await tapChartBar(page, 20, 31);
+  await captureScreen(page, 'health-report-month-selected');
 });
 
 test('Health with little data', async ({ page, openApp }) => {
@@ -64,6 +67,24 @@ test('Health with little data', async ({ page, openApp }) => {
   await pressButton(page, 'See all reports');
   await pressControl(page, 'radio', 'Monthly');
   await captureScreen(page, 'health-reports-empty');
+});
+
+test('a report without steps', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await page.evaluate(() =>
+    window.previewServices.database.executeStatement(
+      `INSERT INTO readings (id, takenAt, date, tempC, note)
+       VALUES ('reading', '2026-09-30T08:00:00.000Z', '2026-09-30', 36.6, '')`,
+    ),
+  );
+  await reloadPreview(page);
+  await openTab(page, 'Health');
+  await pressButton(page, 'See all reports');
+  await scrollToEnd(page);
+  await scrollToEnd(page);
+  await captureScreen(page, 'health-reports-end');
+  await pressButton(page, /^28 September/);
+  await captureScreen(page, 'health-report-no-steps');
 });
 
 test('Health with health access off', async ({ page, openApp }) => {
