@@ -6,7 +6,7 @@ export type GpsState = 'searching' | 'active' | 'lost' | 'approximate' | 'denied
 
 export interface SensorMessage {
   text: string;
-  /** The app's page in the system settings can resolve the problem. */
+  /** Only the system settings can reverse a refusal. Resume requests an undetermined permission. */
   linksToSettings: boolean;
 }
 
@@ -44,7 +44,7 @@ export function getLocationMessage(
       : "distance isn't measured";
   return {
     text: `${problemText}, so ${fallbackText}.`,
-    linksToSettings: gpsState === 'denied' || gpsState === 'approximate',
+    linksToSettings: sensorStatus.location === 'denied' || gpsState === 'approximate',
   };
 }
 
@@ -54,9 +54,9 @@ export function getMotionMessage(
 ): SensorMessage | null {
   if (!isStepMode(session.mode)) return { text: CYCLING_STEPS_TEXT, linksToSettings: false };
   if (motion === null || motion === 'granted') return null;
-  return motion === 'unavailable'
-    ? { text: "This phone has no step counter, so steps aren't counted.", linksToSettings: false }
-    : { text: "Motion access is off, so steps aren't counted.", linksToSettings: true };
+  const problemText =
+    motion === 'unavailable' ? 'This phone has no step counter' : 'Motion access is off';
+  return { text: `${problemText}, so steps aren't counted.`, linksToSettings: motion === 'denied' };
 }
 
 /** Returns why `workout` has no step count, or `null` if it has one. */

@@ -23,6 +23,7 @@ it.each([
   ['granted', 'granted', 'No GPS signal right now, so distance comes from your steps.', false],
   ['approximate', 'granted', 'Precise location is off, so distance comes from your steps.', true],
   ['denied', 'denied', "Location access is off, so distance isn't measured.", true],
+  ['undetermined', 'denied', "Location access is off, so distance isn't measured.", false],
   [
     'unavailable',
     null,
@@ -34,11 +35,13 @@ it.each([
   expect(getLocationMessage(session, { location, motion })).toEqual({ text, linksToSettings });
 });
 
-it('explains a missing pedometer without a link to settings', () => {
-  expect(getMotionMessage(createTestSession(), { location: null, motion: 'unavailable' })).toEqual({
-    text: "This phone has no step counter, so steps aren't counted.",
-    linksToSettings: false,
-  });
+it.each([
+  ['denied', "Motion access is off, so steps aren't counted.", true],
+  ['undetermined', "Motion access is off, so steps aren't counted.", false],
+  ['unavailable', "This phone has no step counter, so steps aren't counted.", false],
+] as const)('explains motion %s', (motion, text, linksToSettings) => {
+  const sensorStatus = { location: null, motion };
+  expect(getMotionMessage(createTestSession(), sensorStatus)).toEqual({ text, linksToSettings });
 });
 
 it.each([
