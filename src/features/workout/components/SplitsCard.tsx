@@ -9,11 +9,10 @@ import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../hooks/useTheme';
 import type { WorkoutWithSplits } from '../types';
+import { createSplitBars, type SplitBar } from '../utils/splitBars';
 import { formatPace, formatSplitTime, joinFigure } from '../utils/workoutFormats';
 
 const COLLAPSED_SPLIT_COUNT = 6;
-/** How much shorter the slowest bar is than the fastest. Proportional bars would look equal. */
-const BAR_FRACTION_RANGE = 0.35;
 const MAX_FONT_SCALE = 1.5;
 const LABEL_WIDTH = 52;
 
@@ -24,10 +23,8 @@ export function SplitsCard({ workout }: { workout: WorkoutWithSplits }) {
   const { mode, activeSeconds, distanceM, splitSeconds } = workout;
   if (splitSeconds.length === 0) return null;
 
-  const fastestSeconds = Math.min(...splitSeconds);
-  const fastestIndex = splitSeconds.indexOf(fastestSeconds);
-  const rangeSeconds = Math.max(...splitSeconds) - fastestSeconds || 1;
-  const visibleSplits = isExpanded ? splitSeconds : splitSeconds.slice(0, COLLAPSED_SPLIT_COUNT);
+  const bars = createSplitBars(splitSeconds);
+  const visibleBars = isExpanded ? bars : bars.slice(0, COLLAPSED_SPLIT_COUNT);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -38,18 +35,12 @@ export function SplitsCard({ workout }: { workout: WorkoutWithSplits }) {
           Average {joinFigure(formatPace(mode, activeSeconds, distanceM, region))}
         </ThemedText>
       </View>
-      {visibleSplits.map((seconds, index) => (
-        <SplitRow
-          key={index}
-          kilometre={index + 1}
-          seconds={seconds}
-          barFraction={1 - (BAR_FRACTION_RANGE * (seconds - fastestSeconds)) / rangeSeconds}
-          isFastest={index === fastestIndex}
-        />
+      {visibleBars.map(bar => (
+        <SplitRow key={bar.kilometre} {...bar} />
       ))}
-      {visibleSplits.length < splitSeconds.length && (
+      {visibleBars.length < bars.length && (
         <Button
-          label={`Show all ${splitSeconds.length} splits`}
+          label={`Show all ${bars.length} splits`}
           variant="tinted"
           size="small"
           onPress={() => setIsExpanded(true)}
@@ -59,20 +50,8 @@ export function SplitsCard({ workout }: { workout: WorkoutWithSplits }) {
   );
 }
 
-interface SplitRowProps {
-  kilometre: number;
-  seconds: number;
-  barFraction: number;
-  isFastest: boolean;
-}
-
 /** Memoized, because each keystroke in the summary's note renders the card. */
-const SplitRow = memo(function SplitRow({
-  kilometre,
-  seconds,
-  barFraction,
-  isFastest,
-}: SplitRowProps) {
+const SplitRow = memo(function SplitRow({ kilometre, seconds, fraction, isFastest }: SplitBar) {
   const { colors } = useTheme();
   const { fontScale } = useResponsiveLayout();
   const timeText = formatSplitTime(seconds);
@@ -90,7 +69,7 @@ const SplitRow = memo(function SplitRow({
       <View style={styles.bar}>
         <ProgressBar
           label={`Kilometre ${kilometre}: ${timeText}${isFastest ? ', fastest' : ''}`}
-          fraction={barFraction}
+          fraction={fraction}
           color={isFastest ? colors.successFill : colors.chartBar}
         />
       </View>
