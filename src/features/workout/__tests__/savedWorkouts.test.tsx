@@ -125,6 +125,16 @@ describe('the detail screen', () => {
     await pressButton('Delete');
     expect(screen.getByText('No workouts yet')).toBeOnTheScreen();
   });
+
+  it('keeps the workout and shows a toast when the deletion fails', async () => {
+    const { database } = await renderDetail();
+    await pressButton('Delete workout');
+    database.failNextCommit();
+    await pressButton('Delete');
+
+    expect(screen.getByText("Couldn't delete. Please try again.")).toBeOnTheScreen();
+    expect(await readWorkout(database, 'workout')).toEqual(createWorkout());
+  });
 });
 
 describe('adding a past workout', () => {

@@ -24,6 +24,17 @@ describe('the summary', () => {
     expect(screen.getByLabelText('Time: 01:00')).toBeOnTheScreen();
   });
 
+  it('stays open when the discard fails', async () => {
+    const { database } = await renderWorkoutTab();
+    await recordWorkout('Running', 1);
+    await pressButton('Discard');
+    database.failNextCommit();
+    await pressButton('Discard');
+
+    expect(screen.getByText("Couldn't discard. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Time: 01:00')).toBeOnTheScreen();
+  });
+
   it('resumes after a mistaken Finish', async () => {
     await renderWorkoutTab();
     await recordWorkout('Running', 12);
