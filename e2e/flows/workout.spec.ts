@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { scrollToEnd } from '../support/captureScreen';
+import { doubleTap } from '../support/doubleTap';
 import { test } from '../support/fixtures';
 import { enterText, pressButton, reloadPreview } from '../support/previewActions';
 import { emitRun, startWorkout } from '../support/workoutActions';
@@ -22,19 +23,30 @@ test('a run returns paused after a reload, and can be finished and saved', async
   await expect(page.getByText('Windy')).toBeVisible();
 });
 
+test('a double tap on Finish does not press Discard', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await startWorkout(page, 'Running');
+  await emitRun(page, 300, 3);
+
+  await doubleTap(page.getByRole('button', { name: 'Finish' }));
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: /^Running, Today/ })).toBeVisible();
+});
+
 test('the last row of a tab scrolls clear of the workout bar', async ({ page, openApp }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await openApp({ scenario: 'sample' });
   await startWorkout(page, 'Walking');
   await pressButton(page, 'Minimise');
-  await scrollToEnd(page);
+  const lastRow = page.getByRole('button', { name: /kcal$/ }).last();
+  const workoutBar = page.getByRole('button', { name: /^Return to workout/ });
 
-  const rowBottom = await page
-    .getByRole('button', { name: /kcal$/ })
-    .last()
-    .evaluate(row => row.getBoundingClientRect().bottom);
-  const barTop = await page
-    .getByRole('button', { name: /^Return to workout/ })
-    .evaluate(bar => bar.getBoundingClientRect().top);
-  expect(rowBottom).toBeLessThan(barTop);
+  // The content's padding follows the bar's measured height, one layout later.
+  await expect(async () => {
+    await scrollToEnd(page);
+    const rowBottom = await lastRow.evaluate(row => row.getBoundingClientRect().bottom);
+    const barTop = await workoutBar.evaluate(bar => bar.getBoundingClientRect().top);
+    expect(rowBottom).toBeLessThan(barTop);
+  }).toPass({ timeout: 20_000 });
 });

@@ -2,6 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button } from '../../../components/Button';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { TextField } from '../../../components/forms/TextField';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
@@ -59,6 +60,8 @@ export function WorkoutSummaryView({ session }: { session: WorkoutSession }) {
             style={styles.discardButton}
           />
           <Button label="Save" onPress={submitWorkout} style={styles.saveButton} />
+          {/* Discard appears at the position of Finish. */}
+          <DoubleTapGuard />
         </View>
       }
     >
@@ -75,6 +78,7 @@ export function WorkoutSummaryView({ session }: { session: WorkoutSession }) {
           label="Note"
           isLabelHidden
           placeholder="How did it go? (optional)"
+          multiline
           returnKeyType="done"
           value={session.note}
           onChangeText={setNote}
