@@ -1,4 +1,5 @@
 import { captureScreen, scrollToEnd } from '../support/captureScreen';
+import { tapChartBar } from '../support/chartActions';
 import { test } from '../support/fixtures';
 import { enterText, pressButton, pressControl, setReadMode } from '../support/previewActions';
 
@@ -23,16 +24,31 @@ test('history with sample data', async ({ page, openApp }) => {
   await pressButton(page, 'Readings history');
   await captureScreen(page, 'readings-history-full');
   await pressControl(page, 'radio', '30 days');
-  await pressButton(page, /: 38\.2/);
+  await tapChartBar(page, 26, 30);
   await captureScreen(page, 'readings-history-selected-point');
   await pressButton(page, /^36\.6.*Today/);
   await captureScreen(page, 'readings-sheet-edit');
 });
 
+test('history without a temperature', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await pressButton(page, 'Add reading');
+  await pressControl(page, 'radio', 'OK');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Readings history');
+  await captureScreen(page, 'readings-history-no-temperature');
+});
+
 test('history with extreme data', async ({ page, openApp }) => {
   await openApp({ scenario: 'extreme' });
+  await scrollToEnd(page);
+  await captureScreen(page, 'readings-card-extreme');
   await pressButton(page, 'Readings history');
   await captureScreen(page, 'readings-history-extreme');
+  await pressButton(page, /^43\.0.*Today/);
+  await scrollToEnd(page);
+  await captureScreen(page, 'readings-sheet-extreme');
+  await pressButton(page, 'Close');
   await scrollToEnd(page);
   await captureScreen(page, 'readings-history-extreme-scrolled');
 });

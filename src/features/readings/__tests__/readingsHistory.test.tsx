@@ -55,6 +55,14 @@ it('groups readings under one heading per month', async () => {
   expect(screen.getByRole('heading', { name: 'December 2026' })).toBeOnTheScreen();
 });
 
+it('focuses the temperature of an opened reading', async () => {
+  await openHistory([FEVER_READING]);
+
+  await pressButton(FEVER_ROW_NAME);
+
+  expect(screen.getByLabelText('Temperature')).toHaveProp('autoFocus', true);
+});
+
 it('shows an edited temperature in the list', async () => {
   await openHistory([FEVER_READING]);
 

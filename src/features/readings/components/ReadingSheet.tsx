@@ -38,7 +38,7 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps) {
       }
       footer={<Button label="Save" onPress={submitForm} />}
     >
-      <TemperatureField control={control} autoFocus={!reading} />
+      <TemperatureField control={control} />
       <FeelingField control={control} />
       <ReadingTimeField control={control} storedTimestamp={reading?.takenAt} />
       <FormTextField
@@ -47,6 +47,7 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps) {
         label="Note"
         isLabelHidden
         placeholder="Add a note (optional)"
+        multiline
         returnKeyType="done"
       />
     </Sheet>

@@ -17,12 +17,7 @@ import { adjustTemperatureText, parseTemperature } from '../utils/readingForm';
 
 const INCREMENT_C = 0.1;
 
-interface TemperatureFieldProps {
-  control: ReadingFormControl;
-  autoFocus: boolean;
-}
-
-export function TemperatureField({ control, autoFocus }: TemperatureFieldProps) {
+export function TemperatureField({ control }: { control: ReadingFormControl }) {
   const { region } = useServices();
   const { field, fieldState } = useController({ control, name: 'tempC' });
   const hasFever = isFeverish(parseTemperature(field.value));
@@ -53,7 +48,6 @@ export function TemperatureField({ control, autoFocus }: TemperatureFieldProps) 
             placeholder={`00${region.decimalSeparator}0`}
             suffix="°C"
             color={hasFever ? 'warning' : 'text'}
-            autoFocus={autoFocus}
           />
         </View>
         <View style={styles.button}>
