@@ -59,11 +59,15 @@ test('no workouts', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty' });
   await openTab(page, 'Workout');
   await captureScreen(page, 'workout-tab-empty');
+  await scrollToEnd(page);
+  await captureScreen(page, 'workout-tab-empty-end');
   await page.evaluate(() => window.previewServices.notifications.pressNotification('workout'));
   await captureScreen(page, 'workout-live-empty');
   await pressButton(page, 'Back to workouts');
   await pressButton(page, 'Add past workout');
   await captureScreen(page, 'workout-add-empty');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'workout-add-no-time');
   await enterText(page, 'Distance', '1000');
   await pressButton(page, 'Save');
   await captureScreen(page, 'workout-add-invalid');
@@ -100,6 +104,30 @@ test('a ride', async ({ page, openApp }) => {
   await startWorkout(page, 'Cycling');
   await emitRun(page, 250, 6.5);
   await captureScreen(page, 'workout-live-cycling');
+});
+
+test('a run of more than a day with a note that is too long', async ({ page, openApp }) => {
+  await openApp({ scenario: 'extreme' });
+  await startWorkout(page, 'Running');
+  await page.evaluate(() => {
+    const { clock, pedometer } = window.previewServices;
+    clock.offsetMs += 28 * 3_600_000;
+    pedometer.emitSteps(188_888);
+  });
+  await captureScreen(page, 'workout-live-extreme');
+  await pressButton(page, 'Finish');
+  await enterText(page, 'Note', 'Windy all the way. '.repeat(11));
+  await captureScreen(page, 'workout-summary-extreme');
+  await pressButton(page, 'Minimise');
+  await captureScreen(page, 'workout-tab-unsaved-extreme');
+});
+
+test('aerobic exercise under a minute', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await startWorkout(page, 'Aerobic');
+  await captureScreen(page, 'workout-live-aerobic');
+  await pressButton(page, 'Finish');
+  await captureScreen(page, 'workout-summary-short');
 });
 
 test('denied sensors and a kill in the background', async ({ page, openApp }) => {

@@ -57,6 +57,7 @@ export function WorkoutSheet({ workout, initialMode = DEFAULT_MODE, onClose }: W
         name="note"
         label="Note"
         placeholder="Optional"
+        multiline
         returnKeyType="done"
       />
     </Sheet>

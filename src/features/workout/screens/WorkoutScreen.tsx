@@ -30,7 +30,9 @@ export function WorkoutScreen() {
         <TabHeader
           title="Workout"
           overline={
-            query.data ? `${formatTotals(query.data.weekTotals, region)} this week` : 'This week'
+            query.data
+              ? `${formatTotals(query.data.weekTotals, region)} this\u00A0week`
+              : 'This week'
           }
           actions={
             <IconButton label="Add past workout" icon={Plus} onPress={() => setIsSheetOpen(true)} />

@@ -40,7 +40,7 @@ const fieldsSchema = z.object({
     minimum: 0,
     maximum: MAX_DISTANCE_KM,
     maxDecimalCount: 3,
-    rangeMessage: `Enter a distance up to ${MAX_DISTANCE_KM} km`,
+    rangeMessage: `Enter up to ${MAX_DISTANCE_KM} km`,
   }),
   note: noteSchema,
 });

@@ -45,7 +45,7 @@ it.each([
   ['Max 24 hours', createDuration('1', '24')],
   ['Max 24 hours', createDuration('9'.repeat(30))],
   ['That would end in the future', { startTime: new Date('2027-01-21T09:12:00Z') }],
-  ['Enter a distance up to 999 km', { distanceKm: '1000' }],
+  ['Enter up to 999 km', { distanceKm: '1000' }],
   ['Max 200 characters', { note: '🏃'.repeat(201) }],
 ])('reports "%s" (case %#)', (expectedMessage, values) => {
   expect(parseForm(values).error?.issues.map(issue => issue.message)).toEqual([expectedMessage]);
