@@ -6,6 +6,7 @@ import { pressButton, reloadPreview } from '../support/previewActions';
 test('live steps and their points survive a reload', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty', stepCount: 8_432 });
   await expect(page.getByText('+8 today')).toBeVisible();
+  await page.waitForFunction(() => window.previewServices.pedometer.listeners.listenerCount > 0);
   await page.evaluate(() => window.previewServices.pedometer.emitSteps(600));
   await expect(page.getByText('+9 today')).toBeVisible();
 
