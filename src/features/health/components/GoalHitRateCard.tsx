@@ -9,6 +9,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import { formatDate } from '../../../utils/dateFormats';
 import { formatDayCount } from '../../../utils/text';
 import { formatStepCount } from '../../steps/utils/stepFormats';
+import { preventLineBreaks } from '../../workout/utils/workoutFormats';
 import type { ReportPeriod, StepMetrics } from '../types';
 
 interface GoalHitRateCardProps {
@@ -39,10 +40,10 @@ export function GoalHitRateCard({ metrics, period }: GoalHitRateCardProps) {
       </ProgressRing>
       <View accessible style={styles.texts}>
         <ThemedText variant="headline" align={textAlign}>
-          Goal met on {goalDayCount} of {formatDayCount(stepDayCount)}
+          Goal met on {preventLineBreaks(`${goalDayCount} of ${formatDayCount(stepDayCount)}`)}
         </ThemedText>
         <ThemedText variant="secondary" color="secondaryText" align={textAlign}>
-          Best day: {bestDayName}, {formatStepCount(bestDay.steps, region)}
+          Best day: {bestDayName}, {preventLineBreaks(formatStepCount(bestDay.steps, region))}
         </ThemedText>
       </View>
     </Card>

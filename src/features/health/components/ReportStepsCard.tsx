@@ -5,7 +5,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
 import { useServices } from '../../../hooks/useServices';
 import { formatNumber } from '../../../utils/numberFormats';
-import { StepDaysChart } from '../../steps/components/StepDaysChart';
+import { StepDaysChart, TOOLTIP_CLEARANCE } from '../../steps/components/StepDaysChart';
 import type { Report } from '../types';
 import { formatPreviousPeriod } from '../utils/reportFormats';
 import { StepChangePill } from './StepChangePill';
@@ -14,7 +14,7 @@ export function ReportStepsCard({ report }: { report: Report }) {
   const { region } = useServices();
   const { avgSteps, changePercent, days, period, stepMetrics } = report;
   return (
-    <Card style={styles.card}>
+    <Card style={{ gap: period === 'week' ? SPACING.lg : TOOLTIP_CLEARANCE }}>
       <View>
         <ThemedText variant="secondary" color="secondaryText">
           Average steps a day
@@ -40,7 +40,6 @@ export function ReportStepsCard({ report }: { report: Report }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg },
   totalRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

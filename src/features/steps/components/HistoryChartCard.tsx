@@ -21,7 +21,7 @@ import {
 import { createMonthlyBars } from '../utils/stepChartBars';
 import { formatDistanceKm, formatStepCount } from '../utils/stepFormats';
 import { summarizeStepDays } from '../utils/summarizeStepDays';
-import { StepDaysChart } from './StepDaysChart';
+import { StepDaysChart, TOOLTIP_CLEARANCE } from './StepDaysChart';
 
 const CHART_HEIGHT = 120;
 
@@ -94,6 +94,5 @@ const styles = StyleSheet.create({
   switcher: { marginHorizontal: -SPACING.md },
   captionedChart: { gap: SPACING.sm },
   total: { marginBottom: SPACING.md },
-  // Only a week has a row of value labels for the tooltip to cover.
-  totalAboveTooltip: { marginBottom: 34 },
+  totalAboveTooltip: { marginBottom: TOOLTIP_CLEARANCE },
 });
