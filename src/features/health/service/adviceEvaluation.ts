@@ -38,8 +38,8 @@ export async function updateAdvice(
 ): Promise<boolean> {
   const { today } = input;
   const matches = listAdviceMatches(input);
-  const isStreakQuoted = matches.some(match => match.ruleId === 'near_goal');
-  const streakDayCount = isStreakQuoted ? await readCurrentStreak(transaction, today) : 0;
+  const needsStreak = matches.some(({ ruleId }) => ruleId === 'rest' || ruleId === 'near_goal');
+  const streakDayCount = needsStreak ? await readCurrentStreak(transaction, today) : 0;
   const adviceList = matches.map(match => ({
     generatedOn: today,
     ruleId: match.ruleId,

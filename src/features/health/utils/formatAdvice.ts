@@ -13,7 +13,7 @@ const WALK_ROUNDING_MINUTES = 5;
 interface AdviceContext {
   today: LocalDate;
   region: Region;
-  /** The goal streak before today, which only `near_goal` quotes. */
+  /** The current goal streak, which only `rest` and `near_goal` mention. */
   streakDayCount: number;
 }
 
@@ -34,13 +34,12 @@ export function formatAdvice(
   switch (match.ruleId) {
     case 'rest': {
       const day = formatReadingDay(match.readingDate, today);
-      return {
-        title: 'Take time to rest',
-        text:
-          match.feverTempC === null
-            ? `You felt unwell ${day}. Take it easy, and seek medical care if it gets worse or lasts.`
-            : `You logged ${formatTemperature(match.feverTempC, region)} ${day}. Drink plenty, and seek medical care if your temperature is high or lasts.`,
-      };
+      const careText =
+        match.feverTempC === null
+          ? `You felt unwell ${day}. Take it easy, and seek medical care if it gets worse or lasts.`
+          : `You logged ${formatTemperature(match.feverTempC, region)} ${day}. Drink plenty, and seek medical care if your temperature is high or lasts.`;
+      const streakSentence = streakDayCount > 0 ? ' Log each sick day to keep your streak.' : '';
+      return { title: 'Take time to rest', text: careText + streakSentence };
     }
     case 'near_goal': {
       const streakSentence =

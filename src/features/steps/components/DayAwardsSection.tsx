@@ -79,7 +79,7 @@ export function DayAwardsSection({ day, workouts, isSickDay }: DayAwardsSectionP
         {isSickDay && !day.isGoalMet && (
           <PointsRow
             title="Sick day"
-            subtitle="Resting doesn't break your streak"
+            subtitle="A logged sick day doesn't break your streak"
             icon={Thermometer}
             color={ACCENT_COLORS.amber}
           />

@@ -28,6 +28,17 @@ test('near_goal quotes the streak that today would complete', async () => {
   );
 });
 
+test('rest says how to keep a streak', async () => {
+  const services = await createTestServices();
+  await storeSteps(services, { '2027-01-20': 10_000 });
+  await storeReading(services, '2027-01-21T08:00:00', { tempC: 38.4 });
+
+  await updateHealthData(services);
+
+  const [advice] = await listAdvice(services.database);
+  expect(advice?.text).toContain('Log each sick day to keep your streak.');
+});
+
 test('advice that no longer holds is deleted', async () => {
   const services = await createTestServices();
   await updateHealthData(services);

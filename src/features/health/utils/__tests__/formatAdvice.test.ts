@@ -32,6 +32,12 @@ test('fever advice says when to seek care', () => {
   );
 });
 
+test('rest mentions no streak when streakDayCount is 0', () => {
+  const match = { ruleId: 'rest', readingDate: '2027-01-21', feverTempC: 37.8 } as const;
+
+  expect(formatAdvice(match, CONTEXT).text).not.toContain('streak');
+});
+
 test('figures use the separators of the region', () => {
   const match = { ruleId: 'low_average', averageSteps: 4_210 } as const;
 
