@@ -18,6 +18,8 @@ interface DatabaseMutationOptions<Input, Result> {
   successMessage?: string;
   /** Returns the toast's text for `error`, or `undefined` for the default text. */
   getErrorMessage?: (error: Error) => string | undefined;
+  /** Adds "Try again" to the error toast, for a write that has no form to submit again. */
+  offersRetry?: boolean;
   /** Runs after the commit and before queries reload, even if the component has unmounted. */
   onSuccess?: (result: Result, input: Input) => void;
 }
@@ -34,7 +36,12 @@ interface PendingCall<Input> {
  */
 export function useDatabaseMutation<Input = void, Result = void>(
   operation: (services: Services, input: Input) => Promise<Result>,
-  { successMessage, getErrorMessage, onSuccess }: DatabaseMutationOptions<Input, Result> = {},
+  {
+    successMessage,
+    getErrorMessage,
+    offersRetry,
+    onSuccess,
+  }: DatabaseMutationOptions<Input, Result> = {},
 ) {
   const runtime = useRuntime();
   const pendingCallRef = useRef<PendingCall<Input> | null>(null);
@@ -54,12 +61,13 @@ export function useDatabaseMutation<Input = void, Result = void>(
       onSuccess?.(result, call.input);
       return runtime.notifyCommit();
     },
-    onError: error => {
+    onError: (error, { input }) => {
       pendingCallRef.current = null;
       logError('mutation', error);
       showToast({
         type: 'error',
         message: getErrorMessage?.(error) ?? getDefaultErrorMessage(error),
+        action: offersRetry ? { label: 'Try again', onPress: () => runMutation(input) } : undefined,
       });
     },
   });
