@@ -12,6 +12,8 @@ interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Swaps the buttons, so that repeating the press that confirmed an earlier dialog cancels. */
+  isConfirmFirst?: boolean;
 }
 
 /** Shows a dialog, and resolves with `true` only if the user presses `confirmLabel`. */
@@ -21,6 +23,7 @@ export function requestConfirmation({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = true,
+  isConfirmFirst = false,
 }: Confirmation): Promise<boolean> {
   // The id derives from title, so a double tap shows one dialog.
   const id = `confirmation:${title}`;
@@ -32,6 +35,9 @@ export function requestConfirmation({
       resolve(isConfirmed);
     }
 
+    const cancelButton = (
+      <Button label={cancelLabel} variant="neutral" onPress={() => submitAnswer(false)} />
+    );
     showOverlay({
       id,
       onRequestClose: () => submitAnswer(false),
@@ -41,12 +47,13 @@ export function requestConfirmation({
             {message}
           </ThemedText>
           <ButtonRow>
-            <Button label={cancelLabel} variant="neutral" onPress={() => submitAnswer(false)} />
+            {!isConfirmFirst && cancelButton}
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={() => submitAnswer(true)}
             />
+            {isConfirmFirst && cancelButton}
           </ButtonRow>
         </DialogPanel>
       ),
