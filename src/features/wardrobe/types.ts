@@ -75,10 +75,15 @@ export interface SavedOutfit extends Outfit {
   items: ClothingItem[];
 }
 
+interface ShownOutfit {
+  itemIds: readonly string[];
+  /** The members of `itemIds` that form its base: a top and a bottom, in that order, or a dress. */
+  baseIds: readonly string[];
+}
+
 /** What has been suggested today, since the app started. */
 export interface SuggestionHistory {
-  /** The item ids of each base: a top and a bottom, in that order, or a dress. */
-  shownBases: readonly (readonly string[])[];
+  shownOutfits: readonly ShownOutfit[];
   shownCountsByItemId: ReadonlyMap<string, number>;
 }
 

@@ -62,7 +62,7 @@ function rankItemsOfType(type: ItemType, request: SuggestionRequest): Combinatio
 
 /** A top from a shown base has fewer bottoms left than the others, so it cannot replace them. */
 function listCandidateTops(request: SuggestionRequest): Combination[] {
-  const shownIds = new Set(request.history.shownBases.flat());
+  const shownIds = new Set(request.history.shownOutfits.flatMap(outfit => outfit.baseIds));
   const isShown = ({ items }: Combination) => items.some(item => shownIds.has(item.id));
   const tops = rankItemsOfType('top', request);
   return [...selectBestPerColors(tops.filter(top => !isShown(top))), ...tops.filter(isShown)];
@@ -70,7 +70,7 @@ function listCandidateTops(request: SuggestionRequest): Combination[] {
 
 /** Lists the unshown dresses, and each candidate top with its best unshown bottom of each color. */
 function listUnshownBases(request: SuggestionRequest): Combination[] {
-  const shownKeys = new Set(request.history.shownBases.map(itemIds => itemIds.join()));
+  const shownKeys = new Set(request.history.shownOutfits.map(outfit => outfit.baseIds.join()));
   const isUnshown = (items: ClothingItem[]) => !shownKeys.has(items.map(item => item.id).join());
 
   const bottomGroups = groupByColors(rankItemsOfType('bottom', request));

@@ -8,10 +8,14 @@ import type {
   SuggestionRequest,
 } from '../types';
 import { findBestOutfit } from './findBestOutfit';
+import { findOutfitVariation } from './findOutfitVariation';
 import { isSuggestible } from './seasons';
 import { sortOutfitItems } from './sortOutfitItems';
 
-export const EMPTY_HISTORY: SuggestionHistory = { shownBases: [], shownCountsByItemId: new Map() };
+export const EMPTY_HISTORY: SuggestionHistory = {
+  shownOutfits: [],
+  shownCountsByItemId: new Map(),
+};
 
 const BASE_TYPES: readonly ItemType[] = ['top', 'bottom', 'dress'];
 
@@ -41,19 +45,22 @@ function findMissingType(items: readonly ClothingItem[]): RequiredItemType | und
 /** Removes only the bases made of `candidates`. Those of other seasons still count as shown. */
 function restartHistory(history: SuggestionHistory, candidates: readonly ClothingItem[]) {
   const candidateIds = new Set(candidates.map(item => item.id));
-  const shownBases = history.shownBases.filter(ids => !ids.every(id => candidateIds.has(id)));
-  return { ...history, shownBases };
+  const shownOutfits = history.shownOutfits.filter(
+    ({ baseIds }) => !baseIds.every(id => candidateIds.has(id)),
+  );
+  return { ...history, shownOutfits };
 }
 
 function appendToHistory(history: SuggestionHistory, items: readonly ClothingItem[]) {
+  const itemIds = items.map(item => item.id);
   const baseIds = items.filter(item => BASE_TYPES.includes(item.type)).map(item => item.id);
   const shownCountsByItemId = new Map(history.shownCountsByItemId);
-  for (const { id } of items) shownCountsByItemId.set(id, (shownCountsByItemId.get(id) ?? 0) + 1);
-  return { shownBases: [...history.shownBases, baseIds], shownCountsByItemId };
+  for (const id of itemIds) shownCountsByItemId.set(id, (shownCountsByItemId.get(id) ?? 0) + 1);
+  return { shownOutfits: [...history.shownOutfits, { itemIds, baseIds }], shownCountsByItemId };
 }
 
 function findSuggestion(request: SuggestionRequest, hasRestarted: boolean): SuggestedOutfit | null {
-  const outfitItems = findBestOutfit(request);
+  const outfitItems = findBestOutfit(request) ?? findOutfitVariation(request);
   if (!outfitItems) return null;
   const items = sortOutfitItems(outfitItems);
   const nextHistory = appendToHistory(request.history, items);

@@ -1,6 +1,8 @@
 import { BOOTS, createItem, createRequest, JEANS, SHIRT } from '../../__tests__/wardrobeFixtures';
 import type { ClothingItem, SuggestedOutfit, SuggestionRequest } from '../../types';
 import { suggestOutfit } from '../suggestOutfit';
+import { getOutfitKey } from './exhaustiveSearch';
+import { generateCycle } from './generateCycle';
 
 function getOutfit(items: ClothingItem[], overrides?: Partial<SuggestionRequest>): SuggestedOutfit {
   const suggestion = suggestOutfit(createRequest(items, overrides));
@@ -62,13 +64,47 @@ describe('the hard rules', () => {
   });
 
   it("keeps another season's shown bases when it starts over", () => {
-    const history = {
-      shownBases: [['Sundress'], ['Shirt', 'Jeans']],
-      shownCountsByItemId: new Map(),
-    };
+    const shownOutfits = [
+      { itemIds: ['Sundress', 'Boots'], baseIds: ['Sundress'] },
+      { itemIds: ['Shirt', 'Jeans', 'Boots'], baseIds: ['Shirt', 'Jeans'] },
+    ];
+    const history = { shownOutfits, shownCountsByItemId: new Map() };
     const sundress = createItem('Sundress', 'dress', { seasons: ['summer'] });
     const { nextHistory } = getOutfit([sundress, SHIRT, JEANS, BOOTS], { history });
-    expect(nextHistory.shownBases).toEqual([['Sundress'], ['Shirt', 'Jeans']]);
+    expect(nextHistory.shownOutfits).toEqual(shownOutfits);
+  });
+});
+
+describe('a pinned base', () => {
+  const dress = createItem('Dress', 'dress');
+  const flats = createItem('Flats', 'shoes', { warmth: 2 });
+  const outerLayers = [createItem('Coat', 'outer'), createItem('Jacket', 'outer', { warmth: 2 })];
+
+  function listCycleNames(items: ClothingItem[], pinnedItemIds: string[]): string[] {
+    return [...generateCycle(createRequest(items, { pinnedItemIds }))].map(getOutfitKey);
+  }
+
+  it('is shown with each pair of shoes before it starts over', () => {
+    expect(listCycleNames([SHIRT, JEANS, flats, BOOTS], ['Shirt', 'Jeans'])).toEqual([
+      'Shirt,Jeans,Boots',
+      'Shirt,Jeans,Flats',
+    ]);
+  });
+
+  it('is shown with each outer layer after the shoes', () => {
+    expect(listCycleNames([dress, flats, BOOTS, ...outerLayers], ['Dress'])).toEqual([
+      'Coat,Dress,Boots',
+      'Coat,Dress,Flats',
+      'Jacket,Dress,Boots',
+    ]);
+  });
+
+  it.each([
+    ['Flats', ['Coat,Dress,Flats', 'Jacket,Dress,Flats']],
+    ['Jacket', ['Jacket,Dress,Boots', 'Jacket,Dress,Flats']],
+  ])('keeps %s when that is pinned too', (pinnedId, expectedNames) => {
+    const items = [dress, flats, BOOTS, ...outerLayers];
+    expect(listCycleNames(items, ['Dress', pinnedId])).toEqual(expectedNames);
   });
 });
 

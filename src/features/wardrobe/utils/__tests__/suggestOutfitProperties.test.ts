@@ -9,7 +9,6 @@ import {
   type SuggestionRequest,
 } from '../../types';
 import { isSuggestible } from '../seasons';
-import { suggestOutfit } from '../suggestOutfit';
 import {
   filterByTypes,
   findBestScore,
@@ -17,6 +16,7 @@ import {
   listValidOutfits,
   scoreOutfit,
 } from './exhaustiveSearch';
+import { generateCycle } from './generateCycle';
 
 /** The value ranges are narrow, so that ties reach the later criteria. */
 const itemValuesArbitrary = fc.record({
@@ -49,12 +49,9 @@ function assertForAllRequests(assertProperty: (request: SuggestionRequest) => vo
   fc.assert(fc.property(requestArbitrary, assertProperty), { seed: 20270121, numRuns: 400 });
 }
 
-/** Repeats Another, and yields each outfit until the first restart. */
-function* generateCycle(request: SuggestionRequest): Generator<ClothingItem[]> {
-  const suggestion = suggestOutfit(request);
-  if (suggestion.status !== 'found' || suggestion.hasRestarted) return;
-  yield suggestion.items;
-  yield* generateCycle({ ...request, history: suggestion.nextHistory });
+/** A pinned dress is the only possible base, so it repeats with other shoes and outer layers. */
+function hasPinnedDress({ items, pinnedItemIds }: SuggestionRequest): boolean {
+  return filterByTypes(items, 'dress').some(dress => pinnedItemIds.includes(dress.id));
 }
 
 function getBaseKey(outfit: ClothingItem[]): string {
@@ -72,6 +69,7 @@ it('suggests only outfits that obey every hard rule', () => {
 
 it('shows every valid base exactly once before it starts over', () => {
   assertForAllRequests(request => {
+    fc.pre(!hasPinnedDress(request));
     const shownKeys = [...generateCycle(request)].map(getBaseKey);
     const expectedKeys = [...new Set(listValidOutfits(request).map(getBaseKey))];
     expect(shownKeys.sort()).toEqual(expectedKeys.sort());
@@ -84,6 +82,7 @@ it('ranks as well as an exhaustive search of the unshown outfits', () => {
     for (const items of generateCycle(request)) {
       expect(scoreOutfit(items, request)).toEqual(findBestScore(unshownOutfits, request));
       unshownOutfits = unshownOutfits.filter(outfit => getBaseKey(outfit) !== getBaseKey(items));
+      if (unshownOutfits.length === 0) break;
     }
   });
 });
