@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { createFakeJpeg } from '../../../../dev/fakes/FakeImageProcessor';
 import {
   enterText,
@@ -8,17 +9,15 @@ import {
   runDeviceEvent,
 } from '../../../../dev/testing/userActions';
 import { listAllItems } from '../service/itemRepository';
-import { chooseFromLibrary, listTileLabels, openWardrobe } from './wardrobeActions';
+import {
+  chooseFromLibrary,
+  listTileLabels,
+  openNewItemForm,
+  openWardrobe,
+} from './wardrobeActions';
 import { listFilePaths } from './wardrobeFixtures';
 
 const UNREADABLE_IMAGE = Uint8Array.of(1, 2, 3);
-
-async function openNewItemForm(photos?: Uint8Array[]) {
-  const services = await openWardrobe();
-  await pressButton('Add item');
-  await chooseFromLibrary(services, photos);
-  return services;
-}
 
 async function openCamera() {
   await pressButton('Add item');
@@ -63,6 +62,13 @@ describe('the item form', () => {
     expect(slider).toHaveAccessibilityValue({ text: expectedText });
   });
 
+  it('closes the keyboard on a press of the type that is already selected', async () => {
+    await openNewItemForm();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await pressControl('radio', 'Top');
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
   it('asks before it discards its only photo', async () => {
     await openNewItemForm();
     await pressButton('Close');
@@ -105,35 +111,9 @@ describe('the item form', () => {
     expect(screen.getByText('Add clothes to get suggestions')).toBeOnTheScreen();
     expect(listFilePaths(services)).toEqual([]);
   });
-
-  it('keeps type, seasons and formality after "Save & add another"', async () => {
-    await openNewItemForm();
-    await enterText('Name', 'Loafers');
-    await pressControl('radio', 'Shoes');
-    await pressControl('checkbox', 'Summer');
-    await pressControl('radio', 'Smart');
-    await pressButton('Save & add another');
-    await pressButton('Take photo');
-    await pressButton('Use photo');
-
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
-    expect(screen.getByRole('radio', { name: 'Shoes' })).toBeChecked();
-    expect(screen.getByRole('checkbox', { name: 'Summer' })).toBeChecked();
-    expect(screen.getByRole('radio', { name: 'Smart' })).toBeChecked();
-  });
 });
 
 describe('the library', () => {
-  it('shows a form for each photo, and stores all but the skipped one', async () => {
-    const { fileSystem } = await openNewItemForm([1, 2, 3].map(id => createFakeJpeg(id)));
-    await pressButton('Save');
-    expect(screen.getByText('New item 2 of 3')).toBeOnTheScreen();
-    await pressButton('Skip photo');
-    await pressButton('Save');
-
-    expect([...fileSystem.files.values()]).toEqual([createFakeJpeg(1), createFakeJpeg(3)]);
-  });
-
   it('reports an unreadable image before the form opens', async () => {
     await openNewItemForm([UNREADABLE_IMAGE]);
     expect(screen.getByText("Couldn't read that photo. Try a different one.")).toBeOnTheScreen();
@@ -176,6 +156,15 @@ describe('the camera', () => {
     await openCamera();
     await pressButton('Open settings');
     expect(openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('offers another attempt after the permission prompt fails', async () => {
+    const { camera } = await openWardrobe();
+    camera.permissionStatus = 'undetermined';
+    jest.spyOn(camera, 'requestPermission').mockRejectedValueOnce(new Error('No activity'));
+    await openCamera();
+    await pressButton('Try again');
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
   it('offers another attempt after a session error', async () => {

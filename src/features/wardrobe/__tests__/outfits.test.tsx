@@ -3,17 +3,16 @@ import { AccessibilityInfo } from 'react-native';
 import { createFakeJpeg } from '../../../../dev/fakes/FakeImageProcessor';
 import { US_REGION } from '../../../../dev/testing/regions';
 import { pressButton, pressControl, runDeviceEvent } from '../../../../dev/testing/userActions';
-import { chooseFromLibrary, listSuggestedNames, openWardrobe } from './wardrobeActions';
+import {
+  chooseFromLibrary,
+  listSuggestedNames,
+  openSuggestion,
+  openWardrobe,
+} from './wardrobeActions';
 import { BOOTS, createItem, JEANS, SHIRT } from './wardrobeFixtures';
 
 const TEE = createItem('Tee', 'top', { warmth: 3 });
 const SHORTS = createItem('Shorts', 'bottom', { warmth: 1 });
-
-async function openSuggestion(...parameters: Parameters<typeof openWardrobe>) {
-  const services = await openWardrobe(...parameters);
-  await pressButton('Suggest outfit');
-  return services;
-}
 
 describe('the suggestion', () => {
   it('defaults to summer in January in Australia', async () => {
@@ -61,6 +60,14 @@ describe('the suggestion', () => {
     await pressButton('Mark worn');
     expect(screen.getByRole('button', { name: 'Worn today' })).toBeOnTheScreen();
     expect(listSuggestedNames()).toEqual(['Shirt', 'Jeans', 'Boots']);
+  });
+
+  it.each(['Save outfit', 'Mark worn'])('still offers "%s" after a failed write', async label => {
+    const { database } = await openSuggestion([SHIRT, JEANS, BOOTS]);
+    database.failNextCommit();
+    await pressButton(label);
+    expect(screen.getByText("Couldn't save. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: label })).toBeOnTheScreen();
   });
 
   it('stops calling an item unworn after Mark worn', async () => {

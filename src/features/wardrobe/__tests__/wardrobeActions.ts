@@ -19,6 +19,19 @@ export function chooseFromLibrary(services: FakeServices, photos = [createFakeJp
   return pressButton(/^Choose from library/);
 }
 
+export async function openNewItemForm(photos?: Uint8Array[]) {
+  const services = await openWardrobe();
+  await pressButton('Add item');
+  await chooseFromLibrary(services, photos);
+  return services;
+}
+
+export async function openSuggestion(items: ClothingItem[], options?: TestOptions) {
+  const services = await openWardrobe(items, options);
+  await pressButton('Suggest outfit');
+  return services;
+}
+
 function listLabels(role: string, name: RegExp): string[] {
   return screen.queryAllByRole(role, { name }).map(({ props }) => String(props.accessibilityLabel));
 }

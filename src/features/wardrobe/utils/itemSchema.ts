@@ -23,7 +23,7 @@ export const itemSchema = z
   .object({
     name: createTextSchema(MAX_NAME_LENGTH),
     type: z.enum(ITEM_TYPES),
-    seasons: z.array(z.enum(SEASON_TAGS)).min(1, 'Choose at least one season'),
+    seasons: z.array(z.enum(SEASON_TAGS)).min(1),
     color: z.enum(ITEM_COLORS),
     warmth: z.number().int().min(MIN_WARMTH).max(MAX_WARMTH),
     formality: z.enum(FORMALITIES),

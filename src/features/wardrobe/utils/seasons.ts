@@ -31,10 +31,11 @@ export function findSuggestibleSeason(
   return [...remainingSeasons, ...SEASONS].find(season => isSuggestible(item, season));
 }
 
-/** Applies a press on `pressedTag`. "all-season" and the single seasons exclude each other. */
+/** Applies a press on `pressedTag`. "all-season" is selected whenever no single season is. */
 export function toggleSeasonTag(tags: readonly SeasonTag[], pressedTag: SeasonTag): SeasonTag[] {
   if (pressedTag === 'all-season') return ['all-season'];
-  return SEASONS.filter(season =>
+  const seasons = SEASONS.filter(season =>
     season === pressedTag ? !tags.includes(season) : tags.includes(season),
   );
+  return seasons.length > 0 ? seasons : ['all-season'];
 }

@@ -20,15 +20,15 @@ export function Viewfinder({ isCapturing, onShutterPress, onOpenLibrary }: Viewf
   const [sessionState, setSessionState] = useState<'starting' | 'ready' | 'failed'>('starting');
   const cameraRef = useRef<CameraViewHandle>(null);
 
-  const requestAccess = useEffectEvent(requestPermission);
-  useEffect(() => {
-    if (status === 'undetermined') void requestAccess();
-  }, [status]);
-
   function handleSessionError(error: Error): void {
     logError('camera session', error);
     setSessionState('failed');
   }
+
+  const requestAccess = useEffectEvent(() => requestPermission().catch(handleSessionError));
+  useEffect(() => {
+    if (status === 'undetermined' && sessionState === 'starting') void requestAccess();
+  }, [sessionState, status]);
 
   function handleShutterPress(): void {
     if (cameraRef.current) onShutterPress(cameraRef.current.capturePhoto);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDatabaseMutation } from '../../../../hooks/useDatabaseMutation';
 import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { addItem, type NewItem } from '../../service/itemOperations';
@@ -27,6 +27,7 @@ export function AddItemFlow({ initialAttributes, onClose }: AddItemFlowProps) {
   const [batchSize, setBatchSize] = useState(0);
   const [finishedFormCount, setFinishedFormCount] = useState(0);
   const [presetAttributes, setPresetAttributes] = useState(initialAttributes);
+  const savedDraftPathRef = useRef<string>(null);
 
   function finishForm({ addsAnother }: { addsAnother: boolean }): void {
     replaceDrafts(queuedPaths);
@@ -41,11 +42,18 @@ export function AddItemFlow({ initialAttributes, onClose }: AddItemFlowProps) {
 
   const { runMutation } = useDatabaseMutation<Submission>(addItem, {
     successMessage: 'Item saved',
-    onSuccess: (_result, { attributes: { type, seasons, formality }, addsAnother }) => {
+    onSuccess: (_result, submission) => {
+      const { type, seasons, formality } = submission.attributes;
+      savedDraftPathRef.current = submission.draftPath;
       setPresetAttributes({ type, seasons, formality });
-      finishForm({ addsAnother });
+      finishForm(submission);
     },
   });
+
+  function submitForm(submission: Submission): void {
+    // A saved form still receives presses until the next one has rendered.
+    if (submission.draftPath !== savedDraftPathRef.current) runMutation(submission);
+  }
 
   if (draftPath === undefined) {
     return (
@@ -63,9 +71,9 @@ export function AddItemFlow({ initialAttributes, onClose }: AddItemFlowProps) {
   }
 
   const saveItem = (attributes: ItemAttributes) =>
-    runMutation({ attributes, draftPath, addsAnother: false });
+    submitForm({ attributes, draftPath, addsAnother: false });
   const saveItemAndAddAnother = (attributes: ItemAttributes) =>
-    runMutation({ attributes, draftPath, addsAnother: true });
+    submitForm({ attributes, draftPath, addsAnother: true });
 
   return (
     <ItemFormSheet
@@ -75,8 +83,6 @@ export function AddItemFlow({ initialAttributes, onClose }: AddItemFlowProps) {
       }
       defaultValues={{ ...NEW_ITEM_ATTRIBUTES, ...presetAttributes }}
       photo={<PhotoImage path={draftPath} />}
-      // In a series the default name usually suffices, and the keyboard would cover the choices.
-      focusesName={batchSize === 1 && finishedFormCount === 0}
       hasUnsavedPhotos
       renderFooter={handleSubmit => (
         <AddItemActions

@@ -1,10 +1,11 @@
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { Grid } from '../../../../components/Grid';
 import { Touchable } from '../../../../components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../../constants/spacing';
 import { createStylesHook } from '../../../../hooks/createStylesHook';
 import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
 import { capitalizeText } from '../../../../utils/text';
+import { useChoiceField } from '../../hooks/useChoiceField';
 import { ITEM_COLORS, type ItemAttributes } from '../../types';
 import { ColorSwatch } from '../ColorSwatch';
 import { FieldGroup } from './FieldGroup';
@@ -15,7 +16,7 @@ const MIN_TWO_ROW_WINDOW_WIDTH = 340;
 export function ColorField({ control }: { control: Control<ItemAttributes> }) {
   const styles = useStyles();
   const { windowWidth } = useResponsiveLayout();
-  const { field } = useController({ control, name: 'color' });
+  const field = useChoiceField(control, 'color');
   return (
     <FieldGroup label="Colour" role="radiogroup" valueText={capitalizeText(field.value)}>
       <Grid columnCount={windowWidth >= MIN_TWO_ROW_WINDOW_WIDTH ? 7 : 5} gap={0}>

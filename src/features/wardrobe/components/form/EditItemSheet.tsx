@@ -39,7 +39,6 @@ export function EditItemSheet({ item, onClose }: { item: ClothingItem; onClose: 
           <ItemPhoto photoName={item.photoPath} style={StyleSheet.absoluteFill} />
         )
       }
-      focusesName
       hasUnsavedPhotos={draftPath !== null}
       renderFooter={handleSubmit => <Button label="Save" onPress={handleSubmit(saveItem)} />}
       onReplacePhoto={replacementPath => replaceDrafts([replacementPath])}

@@ -17,7 +17,6 @@ interface ItemFormSheetProps {
   defaultValues: ItemAttributes;
   /** Fills the thumbnail. */
   photo: ReactNode;
-  focusesName: boolean;
   /** Makes closing ask first even if no field has changed. */
   hasUnsavedPhotos: boolean;
   renderFooter: (handleSubmit: UseFormHandleSubmit<ItemAttributes>) => ReactNode;
@@ -29,7 +28,6 @@ export function ItemFormSheet({
   title,
   defaultValues,
   photo,
-  focusesName,
   hasUnsavedPhotos,
   renderFooter,
   onReplacePhoto,
@@ -52,7 +50,6 @@ export function ItemFormSheet({
         <PhotoAndTextFields
           control={control}
           photo={photo}
-          focusesName={focusesName}
           onPhotoPress={() => setIsChoosingPhoto(true)}
         />
         <TypeField control={control} />

@@ -15,16 +15,10 @@ interface PhotoAndTextFieldsProps {
   control: Control<ItemAttributes>;
   /** Fills the thumbnail. */
   photo: ReactNode;
-  focusesName: boolean;
   onPhotoPress: () => void;
 }
 
-export function PhotoAndTextFields({
-  control,
-  photo,
-  focusesName,
-  onPhotoPress,
-}: PhotoAndTextFieldsProps) {
+export function PhotoAndTextFields({ control, photo, onPhotoPress }: PhotoAndTextFieldsProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isLargeText } = useResponsiveLayout();
@@ -44,7 +38,7 @@ export function PhotoAndTextFields({
           label="Name"
           isLabelHidden
           placeholder={`Name (${getDefaultItemName(color, type)})`}
-          autoFocus={focusesName}
+          autoFocus
           returnKeyType="done"
         />
         <FormTextField

@@ -1,15 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { Chip } from '../../../../components/Chip';
 import { ChipRow } from '../../../../components/ChipRow';
-import { FieldError } from '../../../../components/forms/FieldError';
 import { capitalizeText } from '../../../../utils/text';
+import { useChoiceField } from '../../hooks/useChoiceField';
 import { SEASON_TAGS, type ItemAttributes } from '../../types';
 import { toggleSeasonTag } from '../../utils/seasons';
 import { FieldGroup } from './FieldGroup';
 
 export function SeasonsField({ control }: { control: Control<ItemAttributes> }) {
-  const { field, fieldState } = useController({ control, name: 'seasons' });
+  const field = useChoiceField(control, 'seasons');
   return (
     <FieldGroup label="Seasons" role="group">
       <ChipRow>
@@ -27,7 +27,6 @@ export function SeasonsField({ control }: { control: Control<ItemAttributes> }) 
           );
         })}
       </ChipRow>
-      <FieldError message={fieldState.error?.message} />
     </FieldGroup>
   );
 }

@@ -1,12 +1,13 @@
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { Chip } from '../../../../components/Chip';
 import { ChipRow } from '../../../../components/ChipRow';
 import { capitalizeText } from '../../../../utils/text';
+import { useChoiceField } from '../../hooks/useChoiceField';
 import { ITEM_TYPES, type ItemAttributes } from '../../types';
 import { FieldGroup } from './FieldGroup';
 
 export function TypeField({ control }: { control: Control<ItemAttributes> }) {
-  const { field } = useController({ control, name: 'type' });
+  const field = useChoiceField(control, 'type');
   return (
     <FieldGroup label="Type" role="radiogroup">
       <ChipRow>

@@ -1,19 +1,20 @@
 import Slider from '@react-native-community/slider';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sun from 'lucide-react-native/icons/sun';
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { FieldLabel } from '../../../../components/forms/FieldLabel';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../constants/spacing';
 import { useTheme } from '../../../../hooks/useTheme';
 import { clampNumber } from '../../../../utils/clampNumber';
+import { useChoiceField } from '../../hooks/useChoiceField';
 import type { ItemAttributes } from '../../types';
 import { formatWarmth } from '../../utils/itemLabels';
 import { MAX_WARMTH, MIN_WARMTH } from '../../utils/itemSchema';
 
 export function WarmthField({ control }: { control: Control<ItemAttributes> }) {
   const { colors } = useTheme();
-  const { field } = useController({ control, name: 'warmth' });
+  const field = useChoiceField(control, 'warmth');
   const valueText = formatWarmth(field.value);
 
   function adjustWarmth({ nativeEvent }: AccessibilityActionEvent): void {

@@ -38,6 +38,7 @@ describe('toggleSeasonTag', () => {
     [['winter'], 'spring', ['spring', 'winter']],
     [['spring', 'winter'], 'spring', ['winter']],
     [['spring', 'winter'], 'all-season', ['all-season']],
+    [['winter'], 'winter', ['all-season']],
   ] as const)('changes %j with %s to %j', (tags, pressedTag, expectedTags) => {
     expect(toggleSeasonTag(tags, pressedTag)).toEqual(expectedTags);
   });
