@@ -46,7 +46,7 @@ export function useItemsByIds(itemIds: readonly string[]) {
   return useDatabaseQuery(['itemsByIds', itemIds], database => listItemsByIds(database, itemIds));
 }
 
-/** Reads on each mount and `refetch`, but not after a commit, which it would slow down. */
+/** Reads on each mount, but not after a commit, which it would slow down. */
 export function useAllItems() {
   const { database } = useServices();
   return useQuery({

@@ -11,11 +11,7 @@ export function SuggestedOutfitScreen({ route }: StackScreenProps<'SuggestedOutf
     <Screen header={<StackHeader title="Suggested outfit" />}>
       <QueryContent query={query} skeletonHeights={[44, 398, 84]}>
         {items => (
-          <SuggestionView
-            items={items}
-            reloadItems={async () => (await query.refetch()).data ?? items}
-            initialPinnedId={route.params?.pinnedItemId}
-          />
+          <SuggestionView initialItems={items} initialPinnedId={route.params?.pinnedItemId} />
         )}
       </QueryContent>
     </Screen>

@@ -25,14 +25,13 @@ function getNeededAttributes(failure: SuggestionFailure, season: Season): Partia
 }
 
 interface SuggestionViewProps {
-  items: readonly ClothingItem[];
-  reloadItems: () => Promise<readonly ClothingItem[]>;
+  initialItems: readonly ClothingItem[];
   initialPinnedId?: string;
 }
 
-export function SuggestionView({ items, reloadItems, initialPinnedId }: SuggestionViewProps) {
+export function SuggestionView({ initialItems, initialPinnedId }: SuggestionViewProps) {
   const { request, suggestion, pinnedItemIds, suggestForSeason, suggestWithoutPins, togglePin } =
-    useOutfitSuggestion(items, reloadItems, initialPinnedId);
+    useOutfitSuggestion(initialItems, initialPinnedId);
   const [newItemAttributes, setNewItemAttributes] = useState<Partial<ItemAttributes> | null>(null);
   const { season } = request;
 
@@ -44,7 +43,7 @@ export function SuggestionView({ items, reloadItems, initialPinnedId }: Suggesti
           options={createOptions(SEASONS)}
           value={season}
           onChange={nextSeason => {
-            if (nextSeason !== season) void suggestForSeason(nextSeason);
+            if (nextSeason !== season) suggestForSeason(nextSeason);
           }}
         />
         {suggestion.status === 'found' ? (
@@ -77,7 +76,7 @@ export function SuggestionView({ items, reloadItems, initialPinnedId }: Suggesti
           initialAttributes={newItemAttributes}
           onClose={() => {
             setNewItemAttributes(null);
-            void suggestForSeason(season);
+            suggestForSeason(season);
           }}
         />
       )}
