@@ -57,6 +57,25 @@ test.describe('adding an item', () => {
     await expect(page.getByRole('dialog', { name: 'New item', exact: true })).toBeVisible();
   });
 
+  test('Save opens the next form with its name focused', async ({ page }) => {
+    const photos = ['white-tee', 'coral-tee'].map(getGarmentPath);
+    await providePhotos(page, /^Choose from library/, photos);
+    await pressButton(page, 'Save');
+
+    const nextForm = page.getByRole('dialog', { name: 'New item 2 of 2' });
+    await expect(nextForm.getByRole('textbox', { name: 'Name' })).toBeFocused();
+  });
+
+  test('the detail shows a tall photo uncropped', async ({ page }) => {
+    await providePhotos(page, /^Choose from library/, [await createPngFile(page, 300, 600)]);
+    await pressButton(page, 'Save');
+    await pressButton(page, /^Black top/);
+
+    const photo = page.getByRole('img', { name: 'Photo of Black top' });
+    const getAspectRatio = () => photo.evaluate(image => image.clientWidth / image.clientHeight);
+    await expect.poll(getAspectRatio).toBeCloseTo(0.5);
+  });
+
   test('dragging the slider to its start sets warmth 1', async ({ page }) => {
     await providePhotos(page, /^Choose from library/, [getGarmentPath('white-tee')]);
     const slider = page.getByRole('slider', { name: 'Warmth' });
@@ -76,14 +95,19 @@ test('rows of unequal height do not overlap after sorting', async ({ page, openA
   const getTileEdge = (index: number, edge: 'top' | 'bottom') =>
     tiles.nth(index).evaluate((tile, name) => tile.getBoundingClientRect()[name], edge);
   await expect(tiles.first()).toContainText('Not worn yet');
-  expect(await getTileEdge(4, 'top')).toBeGreaterThan(await getTileEdge(1, 'bottom'));
+  await expect
+    .poll(async () => (await getTileEdge(4, 'top')) - (await getTileEdge(1, 'bottom')))
+    .toBeGreaterThan(0);
 });
 
 test('sorting scrolls the grid back to its start', async ({ page, openApp }) => {
   await openApp({ scenario: 'sample' });
   await openTab(page, 'Wardrobe');
+  const firstCard = page.getByText('Dress for winter');
+  await firstCard.waitFor();
   await scrollToEnd(page);
+  await expect(firstCard).not.toBeInViewport();
   await sortByLeastWorn(page);
 
-  await expect(page.getByText('Dress for winter')).toBeInViewport();
+  await expect(firstCard).toBeInViewport();
 });

@@ -24,6 +24,7 @@ test('grid and filters', async ({ page, openApp }) => {
   await captureScreen(page, 'wardrobe-grid-filter');
   await pressControl(page, 'radio', 'All-season');
   await pressButton(page, 'Type');
+  await captureScreen(page, 'wardrobe-grid-type-filter');
   await pressControl(page, 'radio', 'Accessory');
   await captureScreen(page, 'wardrobe-grid-no-match');
 });
@@ -53,6 +54,8 @@ test('suggestions and saved outfits', async ({ page, openApp }) => {
   await pressButton(page, 'Delete');
   await pressButton(page, 'Saved outfits');
   await captureScreen(page, 'wardrobe-saved-full');
+  await page.getByRole('button', { name: 'Delete outfit' }).first().click();
+  await captureScreen(page, 'wardrobe-saved-delete');
 });
 
 test('item detail and missing photos', async ({ page, openApp }) => {
@@ -64,6 +67,8 @@ test('item detail and missing photos', async ({ page, openApp }) => {
   await captureScreen(page, 'wardrobe-detail-end');
   await pressButton(page, 'Edit item');
   await captureScreen(page, 'wardrobe-form-edit');
+  await pressButton(page, 'Replace photo');
+  await captureScreen(page, 'wardrobe-source-replace');
 
   await openApp({ scenario: 'sample' });
   await page.evaluate(() => window.previewServices.fileSystem.removePath('/data/photos'));
@@ -71,6 +76,8 @@ test('item detail and missing photos', async ({ page, openApp }) => {
   await captureScreen(page, 'wardrobe-grid-missing-photos');
   await pressButton(page, /^Camel coat/);
   await captureScreen(page, 'wardrobe-detail-missing-photo');
+  await pressButton(page, /^Style it/);
+  await captureScreen(page, 'wardrobe-suggestion-missing-photos');
 });
 
 test('adding the first item', async ({ page, openApp }) => {
@@ -100,6 +107,32 @@ test('adding the first item', async ({ page, openApp }) => {
   await captureScreen(page, 'wardrobe-suggestion-incomplete');
 });
 
+test('a series of photos that clash', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await page.evaluate(() => {
+    window.previewServices.camera.permissionStatus = 'unavailable';
+  });
+  await openTab(page, 'Wardrobe');
+  await pressButton(page, 'Add item');
+  await pressButton(page, /^Take a photo/);
+  await captureScreen(page, 'wardrobe-camera-unavailable');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose from library');
+  await captureScreen(page, 'wardrobe-source-loading');
+  await (await fileChooser).setFiles(['linen-dress', 'chelsea-boots'].map(getGarmentPath));
+  await pressControl(page, 'radio', 'Dress');
+  await captureScreen(page, 'wardrobe-form-series');
+  await pressButton(page, 'Save');
+  await page.getByText('New item 2 of 2').waitFor();
+  await captureScreen(page, 'wardrobe-form-series-end');
+  await pressControl(page, 'radio', 'Shoes');
+  await pressControl(page, 'radio', 'Formal');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Black dress/);
+  await pressButton(page, /^Style it/);
+  await captureScreen(page, 'wardrobe-suggestion-clash');
+});
+
 test('denied access', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty', cameraPermission: 'denied' });
   await page.evaluate(() => {
@@ -126,6 +159,10 @@ test('extreme values', async ({ page, openApp }) => {
   await pressButton(page, 'Back');
   await page.getByRole('button', { name: 'Waterproof' }).first().click();
   await captureScreen(page, 'wardrobe-detail-extreme');
+  await scrollToEnd(page);
+  await captureScreen(page, 'wardrobe-detail-extreme-end');
+  await pressButton(page, 'Edit item');
+  await captureScreen(page, 'wardrobe-form-extreme');
 });
 
 for (const [readMode, stateName] of READ_STATES) {

@@ -22,11 +22,11 @@ export function ItemDetailScreen({ route }: StackScreenProps<'ItemDetail'>) {
       }
       footer={item && <ItemFooterActions item={item} />}
     >
-      <QueryContent query={query} skeletonHeights={[370, 96, 200]}>
+      <QueryContent query={query} skeletonHeights={[476, 96, 200]}>
         {detail =>
           detail && (
             <ScreenScrollView>
-              <ItemHeroPhoto item={detail.item} />
+              <ItemHeroPhoto key={detail.item.photoPath} item={detail.item} />
               <ItemFacts {...detail} />
             </ScreenScrollView>
           )

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DoubleTapGuard } from '../../../../components/DoubleTapGuard';
 import { KeyboardFooter } from '../../../../components/screen/KeyboardFooter';
 import { RADIUS, SPACING } from '../../../../constants/spacing';
-import { PhotoFrame } from '../photos/PhotoFrame';
+import { CAMERA_ASPECT_RATIO, PhotoFrame } from '../photos/PhotoFrame';
 
 /** Gives the live image and the captured photo the same frame, above their `controls`. */
 export function CameraLayout({ controls, children }: { controls: ReactNode; children: ReactNode }) {
@@ -12,7 +13,10 @@ export function CameraLayout({ controls, children }: { controls: ReactNode; chil
         <PhotoFrame style={styles.frame}>{children}</PhotoFrame>
       </View>
       <KeyboardFooter>
-        <View style={styles.controls}>{controls}</View>
+        <View style={styles.controls}>
+          {controls}
+          <DoubleTapGuard />
+        </View>
       </KeyboardFooter>
     </>
   );
@@ -20,6 +24,11 @@ export function CameraLayout({ controls, children }: { controls: ReactNode; chil
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.sm },
-  frame: { width: '100%', maxHeight: '100%', aspectRatio: 3 / 4, borderRadius: RADIUS.sheet },
+  frame: {
+    width: '100%',
+    maxHeight: '100%',
+    aspectRatio: CAMERA_ASPECT_RATIO,
+    borderRadius: RADIUS.sheet,
+  },
   controls: { minHeight: 128, justifyContent: 'center', gap: SPACING.lg },
 });

@@ -21,7 +21,7 @@ export function CaptureReview({ draftPath, onRetake, onUsePhoto }: CaptureReview
         </ButtonRow>
       }
     >
-      <PhotoImage path={draftPath} description="The photo you took" contentFit="contain" />
+      <PhotoImage path={draftPath} description="The photo you took" />
     </CameraLayout>
   );
 }

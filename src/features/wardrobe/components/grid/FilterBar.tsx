@@ -12,6 +12,8 @@ import { FilterChip } from './FilterChip';
 export function FilterBar({ filter }: { filter: ItemFilter }) {
   const navigation = useNavigation();
   const { isNarrow } = useResponsiveLayout();
+  // The two longest filter values leave no room for the icon.
+  const isCompact = isNarrow || (filter.season !== null && filter.type !== null);
   return (
     <View style={styles.bar}>
       <ChipRow>
@@ -29,7 +31,7 @@ export function FilterBar({ filter }: { filter: ItemFilter }) {
         />
         <Button
           label="Saved outfits"
-          icon={isNarrow ? undefined : Bookmark}
+          icon={isCompact ? undefined : Bookmark}
           variant="text"
           size="small"
           onPress={() => navigation.navigate('SavedOutfits')}

@@ -24,10 +24,15 @@ export function NoMatchState() {
           label="Clear filters"
           variant="tinted"
           onPress={() => updateItemFilter({ season: null, type: null })}
+          style={styles.button}
         />
       </StateMessage>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingTop: SPACING.xxl } });
+const styles = StyleSheet.create({
+  container: { paddingTop: SPACING.xxl },
+  // At full width it would reach under the "+" button of a narrow screen.
+  button: { alignSelf: 'center' },
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS } from '../../../../constants/spacing';
 import { createStylesHook } from '../../../../hooks/createStylesHook';
+import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
 
 interface CollageProps {
   /** Two to four tiles that fill their parents, in the order of `sortOutfitItems`. */
@@ -12,11 +13,12 @@ interface CollageProps {
 /** Each arrangement has the aspect ratio that keeps its tiles close to the shape of a photo. */
 export function Collage({ tiles, gap }: CollageProps) {
   const styles = useStyles();
+  const { isShort } = useResponsiveLayout();
   const [first, second, third, fourth] = tiles;
 
   if (tiles.length === 2) {
     return (
-      <View style={styles.twoTiles}>
+      <View style={[styles.twoTiles, isShort && styles.shortCollage]}>
         <View style={styles.rear}>{first}</View>
         <View style={styles.front}>{second}</View>
       </View>
@@ -34,7 +36,7 @@ export function Collage({ tiles, gap }: CollageProps) {
     );
   }
   return (
-    <View style={[styles.fourTiles, { gap }]}>
+    <View style={[styles.fourTiles, isShort && styles.shortCollage, { gap }]}>
       <View style={[styles.large, { gap }]}>
         <View style={styles.large}>{first}</View>
         <View style={styles.small}>{fourth}</View>
@@ -61,6 +63,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   threeTiles: { flexDirection: 'row', aspectRatio: 1.15 },
   fourTiles: { flexDirection: 'row', aspectRatio: 0.9 },
+  // Leaves the start of what follows in view.
+  shortCollage: { aspectRatio: 1.05 },
   large: { flex: 8 },
   medium: { flex: 6.5 },
   small: { flex: 5 },

@@ -4,6 +4,7 @@ import { ThemedText } from '../../../../components/ThemedText';
 import { Touchable } from '../../../../components/Touchable';
 import { LIGHT_COLORS } from '../../../../constants/colors';
 import { RADIUS, SPACING } from '../../../../constants/spacing';
+import { useResponsiveLayout } from '../../../../hooks/useResponsiveLayout';
 import type { ClothingItem } from '../../types';
 import { ItemPhoto } from '../photos/ItemPhoto';
 
@@ -15,6 +16,7 @@ interface PinnableTileProps {
 
 /** The badges lie on a photo, so they are opaque and keep their light colors in both themes. */
 export function PinnableTile({ item, isPinned, onPress }: PinnableTileProps) {
+  const { isNarrow } = useResponsiveLayout();
   const pinColor = isPinned ? LIGHT_COLORS.onAction : LIGHT_COLORS.secondaryText;
   return (
     <Touchable
@@ -22,7 +24,7 @@ export function PinnableTile({ item, isPinned, onPress }: PinnableTileProps) {
       role="checkbox"
       aria-checked={isPinned}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, isNarrow && styles.narrowTile]}
     >
       <ItemPhoto photoName={item.photoPath} style={StyleSheet.absoluteFill} />
       <View style={[styles.pinBadge, isPinned && styles.activePinBadge]}>
@@ -51,6 +53,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     borderRadius: RADIUS.photo,
   },
+  narrowTile: { padding: SPACING.xs },
   pinBadge: {
     alignSelf: 'flex-end',
     padding: SPACING.sm,

@@ -2,7 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../../../hooks/useServices';
 
-interface PhotoImageProps extends Pick<ImageProps, 'blurRadius' | 'contentFit' | 'onError'> {
+interface PhotoImageProps extends Pick<ImageProps, 'onError' | 'onLoad'> {
   path: string;
   /** Omit it where the parent already has an accessible name. */
   description?: string;
