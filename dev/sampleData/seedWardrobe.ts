@@ -20,7 +20,8 @@ const UNWORN_GARMENT_NAME = 'Cream knit';
 
 const EXTREME_ATTRIBUTES = {
   name: 'Waterproof windbreak',
-  notes: 'Hand wash cold, dry flat in the shade, never iron.'.repeat(4),
+  notes:
+    'Hand wash cold with a mild soap and rinse well. Dry flat in the shade, away from any radiator, and never iron. Spare buttons are in the inside pocket. Reproof the seams each autumn, before heavy rain.',
   seasons: [...SEASONS],
 };
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useDatabaseMutation } from '../../../../hooks/useDatabaseMutation';
 import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { addItem, type NewItem } from '../../service/itemOperations';
@@ -27,7 +27,6 @@ export function AddItemFlow({ initialAttributes, onClose }: AddItemFlowProps) {
   const [batchSize, setBatchSize] = useState(0);
   const [finishedFormCount, setFinishedFormCount] = useState(0);
   const [presetAttributes, setPresetAttributes] = useState(initialAttributes);
-  const savedDraftPathRef = useRef<string>(null);
 
   function finishForm({ addsAnother }: { addsAnother: boolean }): void {
     replaceDrafts(queuedPaths);
@@ -42,18 +41,11 @@ export function AddItemFlow({ initialAttributes, onClose }: AddItemFlowProps) {
 
   const { runMutation } = useDatabaseMutation<Submission>(addItem, {
     successMessage: 'Item saved',
-    onSuccess: (_result, submission) => {
-      const { type, seasons, formality } = submission.attributes;
-      savedDraftPathRef.current = submission.draftPath;
+    onSuccess: (_result, { attributes: { type, seasons, formality }, addsAnother }) => {
       setPresetAttributes({ type, seasons, formality });
-      finishForm(submission);
+      finishForm({ addsAnother });
     },
   });
-
-  function submitForm(submission: Submission): void {
-    // A saved form still receives presses until the next one has rendered.
-    if (submission.draftPath !== savedDraftPathRef.current) runMutation(submission);
-  }
 
   if (draftPath === undefined) {
     return (
@@ -71,9 +63,9 @@ export function AddItemFlow({ initialAttributes, onClose }: AddItemFlowProps) {
   }
 
   const saveItem = (attributes: ItemAttributes) =>
-    submitForm({ attributes, draftPath, addsAnother: false });
+    runMutation({ attributes, draftPath, addsAnother: false });
   const saveItemAndAddAnother = (attributes: ItemAttributes) =>
-    submitForm({ attributes, draftPath, addsAnother: true });
+    runMutation({ attributes, draftPath, addsAnother: true });
 
   return (
     <ItemFormSheet

@@ -47,6 +47,7 @@ export function PhotoAndTextFields({ control, photo, onPhotoPress }: PhotoAndTex
           label="Notes"
           isLabelHidden
           placeholder="Notes (optional)"
+          multiline
           returnKeyType="done"
         />
       </View>
