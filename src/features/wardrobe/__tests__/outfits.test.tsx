@@ -70,6 +70,15 @@ describe('the suggestion', () => {
     expect(screen.getByRole('button', { name: label })).toBeOnTheScreen();
   });
 
+  it('offers another attempt when undoing Mark worn fails', async () => {
+    const { database } = await openSuggestion([SHIRT, JEANS, BOOTS]);
+    await pressButton('Mark worn');
+    database.failNextCommit();
+    await pressButton('Undo');
+    await pressButton('Try again');
+    expect(screen.getByRole('button', { name: 'Mark worn' })).toBeOnTheScreen();
+  });
+
   it('stops calling an item unworn after Mark worn', async () => {
     await openSuggestion([SHIRT, JEANS, BOOTS]);
     await pressButton('Mark worn');

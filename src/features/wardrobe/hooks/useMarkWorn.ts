@@ -8,7 +8,7 @@ import type { WearRecord } from '../service/wearRepository';
 export function useMarkWorn<Input>(
   markWorn: (services: Services, input: Input) => Promise<WearRecord>,
 ): (input: Input) => void {
-  const undo = useDatabaseMutation(undoWear);
+  const undo = useDatabaseMutation(undoWear, { offersRetry: true });
   const { runMutation } = useDatabaseMutation(markWorn, {
     onSuccess: record =>
       showToast({
