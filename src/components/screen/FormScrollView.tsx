@@ -4,7 +4,10 @@ import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-nat
 /** The space kept below the focused input, for its error message. */
 const INPUT_BOTTOM_MARGIN = 36;
 
-export type FormScrollViewProps = Omit<ScrollViewProps, 'onLayout' | 'onScroll'>;
+export type FormScrollViewProps = Omit<
+  ScrollViewProps,
+  'onContentSizeChange' | 'onLayout' | 'onScroll'
+>;
 
 /** A scroll view that reveals its focused input after a `KeyboardFooter` below has shortened it. */
 export function FormScrollView(scrollViewProps: FormScrollViewProps) {
@@ -42,6 +45,10 @@ export function FormScrollView(scrollViewProps: FormScrollViewProps) {
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
         // Android sends keyboardDidShow as the keyboard starts to rise, before this view shrinks.
+        if (Keyboard.isVisible()) revealFocusedInput();
+      }}
+      onContentSizeChange={() => {
+        // A multiline input has grown, or its error message has appeared.
         if (Keyboard.isVisible()) revealFocusedInput();
       }}
       onScroll={({ nativeEvent }) => {
