@@ -12,10 +12,10 @@ export function NoMatchState() {
   const { isLargeText, isShort } = useResponsiveLayout();
   const isCompact = isLargeText || isShort;
   return (
-    <View style={!isCompact && styles.container}>
+    <View style={isCompact ? styles.compactContainer : styles.container}>
       <StateMessage
         illustration={
-          !isCompact && <IconCircle icon={SearchX} color={ACCENT_COLORS.blue} size={72} />
+          <IconCircle icon={SearchX} color={ACCENT_COLORS.blue} size={isCompact ? 40 : 72} />
         }
         title="No matching clothes"
         message="Try another season or type."
@@ -23,6 +23,7 @@ export function NoMatchState() {
         <Button
           label="Clear filters"
           variant="tinted"
+          size={isCompact ? 'small' : 'regular'}
           onPress={() => updateItemFilter({ season: null, type: null })}
           style={styles.button}
         />
@@ -33,6 +34,7 @@ export function NoMatchState() {
 
 const styles = StyleSheet.create({
   container: { paddingTop: SPACING.xxl },
+  compactContainer: { marginTop: -SPACING.md },
   // At full width it would reach under the "+" button of a narrow screen.
   button: { alignSelf: 'center' },
 });
