@@ -6,10 +6,10 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { getAdjustableAccessibilityProps } from '../getAdjustableAccessibilityProps';
 import { findAdjacentColumn, findColumnAtPosition, type ChartColumn } from './chartColumnGeometry';
 
 const DRAG_ACTIVATION_DISTANCE = 8;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ChartSelectorProps {
   columns: readonly ChartColumn[];
@@ -50,22 +50,19 @@ export function ChartSelector({
     },
   });
 
+  function selectAdjacentColumn(offset: 1 | -1): void {
+    onSelect(findAdjacentColumn(columns, selectedKey, offset)?.key ?? null);
+  }
+
   return (
     <GestureDetector gesture={useCompetingGestures(dragGesture, tapGesture)} touchAction="pan-y">
       <View
-        accessible
-        // role="slider" sets no trait on iOS.
-        accessibilityRole="adjustable"
+        {...getAdjustableAccessibilityProps(selectAdjacentColumn)}
         aria-label="Chart value"
         aria-valuemin={0}
         aria-valuemax={columns.length}
         aria-valuenow={selectedIndex + 1}
         aria-valuetext={columns[selectedIndex]?.description ?? 'None selected'}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const offset = nativeEvent.actionName === 'increment' ? 1 : -1;
-          onSelect(findAdjacentColumn(columns, selectedKey, offset)?.key ?? null);
-        }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={[StyleSheet.absoluteFill, { marginHorizontal: horizontalMargin }]}
       />

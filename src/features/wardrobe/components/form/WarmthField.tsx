@@ -2,8 +2,9 @@ import Slider from '@react-native-community/slider';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sun from 'lucide-react-native/icons/sun';
 import type { Control } from 'react-hook-form';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FieldLabel } from '../../../../components/forms/FieldLabel';
+import { getAdjustableAccessibilityProps } from '../../../../components/getAdjustableAccessibilityProps';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../constants/spacing';
 import { useTheme } from '../../../../hooks/useTheme';
 import { clampNumber } from '../../../../utils/clampNumber';
@@ -17,9 +18,8 @@ export function WarmthField({ control }: { control: Control<ItemAttributes> }) {
   const field = useChoiceField(control, 'warmth');
   const valueText = formatWarmth(field.value);
 
-  function adjustWarmth({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    field.onChange(clampNumber(field.value + step, MIN_WARMTH, MAX_WARMTH));
+  function adjustWarmth(offset: 1 | -1): void {
+    field.onChange(clampNumber(field.value + offset, MIN_WARMTH, MAX_WARMTH));
   }
 
   return (
@@ -29,11 +29,7 @@ export function WarmthField({ control }: { control: Control<ItemAttributes> }) {
         <Sun size={20} color={colors.secondaryText} />
         {/* On iOS the native slider's host view hides it from VoiceOver and drops its actions. */}
         <View
-          accessible
-          // role="slider" sets no trait on iOS.
-          accessibilityRole="adjustable"
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={adjustWarmth}
+          {...getAdjustableAccessibilityProps(adjustWarmth)}
           aria-label="Warmth"
           aria-valuemin={MIN_WARMTH}
           aria-valuemax={MAX_WARMTH}
