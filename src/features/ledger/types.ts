@@ -48,6 +48,10 @@ export interface Budget {
 /** `month` applies to one month. `default` applies from one month on. */
 export type BudgetScope = 'month' | 'default';
 
+export interface ScopedBudget extends Budget {
+  scope: BudgetScope;
+}
+
 export type AlertLevel = 'none' | 'warn' | 'over';
 
 export interface BudgetAlert {

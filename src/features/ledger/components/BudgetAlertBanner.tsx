@@ -11,9 +11,10 @@ export function BudgetAlertBanner({ overview }: { overview: LedgerOverview }) {
   const { month, alert, budget, totalCents } = overview;
   const isFinishedMonth = month < toLocalMonth(useCurrentDate());
   const { runMutation } = useDatabaseMutation(dismissBudgetAlert);
-  if (alert.alertedLevel === 'none' || alert.dismissed || budget.limitCents === 0) return null;
-
   const isOver = alert.alertedLevel === 'over';
+  const isWarning = alert.alertedLevel === 'warn' && !isFinishedMonth;
+  if (!(isOver || isWarning) || alert.dismissed || budget.limitCents === 0) return null;
+
   const overText = isFinishedMonth ? 'You went over' : "You're over";
   const warningText = `You've used ${Math.floor((totalCents * 100) / budget.limitCents)}% of`;
 

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -7,19 +8,19 @@ import { FormLargeNumberField } from '../../../components/forms/FormLargeNumberF
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { Notice } from '../../../components/Notice';
-import { requestConfirmation } from '../../../components/overlays/requestConfirmation';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
 import { usePermission } from '../../../hooks/usePermission';
 import { useServices } from '../../../hooks/useServices';
-import { formatMonth } from '../../../utils/dateFormats';
 import { toLocalMonth } from '../../../utils/dates';
 import { useSettings } from '../../preferences/hooks/useSettings';
+import { useRemoveBudget } from '../hooks/useRemoveBudget';
 import { saveBudget } from '../service/budgetOperations';
 import type { LedgerOverview } from '../service/readLedgerOverview';
 import { createBudgetSchema, formatAmountInput } from '../utils/formSchemas';
+import { formatBudgetPeriod } from '../utils/spendingFormats';
 import { FormHint } from './FormHint';
 
 const SCOPE_OPTIONS = [
@@ -32,12 +33,15 @@ interface BudgetSheetProps {
   onClose: () => void;
 }
 
-export function BudgetSheet({ overview: { month, budget }, onClose }: BudgetSheetProps) {
+export function BudgetSheet({ overview, onClose }: BudgetSheetProps) {
   const { region } = useServices();
   const { currency } = useSettings();
   const notificationPermission = usePermission('notifications');
   const openSettingsAction = useOpenSettingsAction();
-  const isFinishedMonth = month < toLocalMonth(useCurrentDate());
+  const today = useCurrentDate();
+  // The form keeps the month that it was opened for, even if that month ends meanwhile.
+  const [{ month, budget }] = useState(overview);
+  const [isFinishedMonth] = useState(month < toLocalMonth(today));
   const hasLimit = budget.limitCents > 0;
 
   const { control, formState, handleSubmit } = useForm({
@@ -49,25 +53,12 @@ export function BudgetSheet({ overview: { month, budget }, onClose }: BudgetShee
     },
   });
   const { value: scope, onChange: setScope } = useController({ control, name: 'scope' }).field;
-  const periodText = `${formatMonth(month)}${scope === 'default' ? ' and later months' : ''}`;
 
   const saveMutation = useDatabaseMutation(saveBudget, {
     successMessage: 'Budget saved',
     onSuccess: onClose,
   });
-  const removeMutation = useDatabaseMutation(saveBudget, {
-    successMessage: 'Budget removed',
-    onSuccess: onClose,
-  });
-
-  async function confirmRemoval() {
-    const isConfirmed = await requestConfirmation({
-      title: 'Remove budget?',
-      message: `There will be no limit or alerts for ${periodText}.`,
-      confirmLabel: 'Remove',
-    });
-    if (isConfirmed) removeMutation.runMutation({ ...budget, month, scope, limitCents: 0 });
-  }
+  const confirmRemoval = useRemoveBudget(month, budget, onClose);
 
   return (
     <Sheet
@@ -76,7 +67,9 @@ export function BudgetSheet({ overview: { month, budget }, onClose }: BudgetShee
       onClose={onClose}
       footer={
         <ButtonRow>
-          {hasLimit && <Button label="Remove" variant="dangerText" onPress={confirmRemoval} />}
+          {hasLimit && (
+            <Button label="Remove" variant="dangerText" onPress={() => confirmRemoval(scope)} />
+          )}
           <Button
             label="Save"
             onPress={handleSubmit(input => saveMutation.runMutation({ ...input, month }))}
@@ -91,7 +84,7 @@ export function BudgetSheet({ overview: { month, budget }, onClose }: BudgetShee
         placeholder="0"
         prefix={currency}
       />
-      <FormHint text={`Your limit for ${periodText}`} />
+      <FormHint text={`Your limit ${formatBudgetPeriod(month, scope)}`} />
       {!isFinishedMonth && (
         <SegmentedControl
           label="Applies to"

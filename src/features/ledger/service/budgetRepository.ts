@@ -1,9 +1,7 @@
 import { queryOptionalRow } from '../../../database/queries';
 import type { SqlExecutor } from '../../../services/Database';
 import type { LocalMonth } from '../../../types/calendar';
-import type { Budget, BudgetAlert, BudgetScope } from '../types';
-
-type ScopedBudget = Budget & { scope: BudgetScope };
+import type { BudgetAlert, ScopedBudget } from '../types';
 
 const NO_BUDGET: ScopedBudget = { scope: 'default', limitCents: 0, alertPercent: 80 };
 const NO_ALERT: BudgetAlert = { alertedLevel: 'none', dismissed: 0 };
@@ -34,6 +32,12 @@ export function upsertBudget(
 
 export function deleteBudgetsFrom(executor: SqlExecutor, startMonth: LocalMonth): Promise<void> {
   return executor.executeStatement('DELETE FROM budgets WHERE month >= ?', [startMonth]);
+}
+
+export function deleteMonthBudget(executor: SqlExecutor, month: LocalMonth): Promise<void> {
+  return executor.executeStatement("DELETE FROM budgets WHERE scope = 'month' AND month = ?", [
+    month,
+  ]);
 }
 
 export async function readBudgetAlert(

@@ -48,6 +48,14 @@ describe('saveBudget', () => {
     expect(await readLimitCents('2026-12')).toBe(80_000);
   });
 
+  test('evaluates the current month for a default that starts in the month before', async () => {
+    await createExpense(services, { amountCents: 90_000 });
+
+    await createBudget(services, 100_000, { month: '2026-12', scope: 'default' });
+
+    expect(await readAlertedLevel('2027-01')).toBe('warn');
+  });
+
   test('requests notification permission in time for an immediate alert', async () => {
     services.notifications.permissionStatus = 'undetermined';
     await createExpense(services, { amountCents: 90_000 });
