@@ -72,6 +72,12 @@ test('an extreme file', async ({ page, openApp }) => {
   await pressButton(page, 'Columns and formats');
   await scrollToEnd(page);
   await captureScreen(page, 'csv-format-extreme-scrolled');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Categories/);
+  await captureScreen(page, 'csv-categories-extreme');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Skipped rows/);
+  await captureScreen(page, 'csv-skipped-extreme');
 });
 
 test('loading, errors and the decimal question', async ({ page, openApp }) => {
@@ -83,6 +89,8 @@ test('loading, errors and the decimal question', async ({ page, openApp }) => {
   await setReadMode(page, 'normal');
   await chooseCsvFile(page, Buffer.from('2027-01-05,4.20,Café', 'latin1'));
   await captureScreen(page, 'csv-import-rejected');
+  await chooseCsvFile(page, 'Date,Amount\n46392,4.20');
+  await captureScreen(page, 'csv-import-rejected-dates');
   await chooseCsvFile(page, '2027-01-05;1.500');
   await captureScreen(page, 'csv-import-decimal-question');
   await setReadMode(page, 'pending');

@@ -29,8 +29,11 @@ test('a new ledger, up to an exceeded budget', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty', notificationPermission: 'denied' });
   await openTab(page, 'Ledger');
   await captureScreen(page, 'ledger-month-empty');
+  await captureSheet(page, 'January 2027', 'ledger-trend-empty');
 
   await pressButton(page, 'Budget');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'ledger-budget-invalid');
   await enterText(page, 'Monthly limit', '1000');
   await captureScreen(page, 'ledger-budget-denied');
   await saveForm(page);
@@ -59,6 +62,13 @@ test('a new ledger, up to an exceeded budget', async ({ page, openApp }) => {
   await pressButton(page, 'Stop repeating');
   await pressButton(page, 'Stop');
   await captureScreen(page, 'ledger-recurring-empty');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Search');
+  await enterText(page, 'Search expenses', 'o');
+  await pressButton(page, /^Shopping, /);
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'ledger-expense-deleted');
 });
 
 for (const [scenario, state] of [

@@ -89,7 +89,7 @@ export function CategorySheet({ category, categories, onClose }: CategorySheetPr
             label="Name"
             isLabelHidden
             placeholder="Category name"
-            autoFocus={!category}
+            autoFocus
             returnKeyType="done"
           />
         </View>

@@ -18,9 +18,6 @@ import { CategoryPicker } from './CategoryPicker';
 
 const EARLIEST_DATE = '1971-01-01';
 
-/** Lists truncate a long note, so the form is where it can be read in full. */
-const MAX_SINGLE_LINE_NOTE_LENGTH = 36;
-
 interface ExpenseFieldsProps {
   control: ExpenseFormControl;
   /** Archived categories are hidden, except the one that the form started with. */
@@ -48,7 +45,6 @@ export function ExpenseFields({
 
   const { categoryId: initialCategoryId, note: initialNote = '' } = formState.defaultValues ?? {};
   const isNoteInline = initialNote === '' && !isLargeText && !isNarrow;
-  const isNoteLong = initialNote.length > MAX_SINGLE_LINE_NOTE_LENGTH;
   const noteField = (
     <FormTextField
       control={control}
@@ -56,10 +52,9 @@ export function ExpenseFields({
       label="Note"
       isLabelHidden
       placeholder="Add a note"
-      multiline={isNoteLong}
-      numberOfLines={isNoteLong ? 3 : 1}
+      // Lists truncate a long note, so the form is where it can be read in full.
+      multiline={!isNoteInline}
       returnKeyType="done"
-      submitBehavior="blurAndSubmit"
     />
   );
 

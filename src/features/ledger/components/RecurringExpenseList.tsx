@@ -6,6 +6,7 @@ import { FigureTile } from '../../../components/FigureTile';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import type { LocalDate } from '../../../types/calendar';
 import { formatDate } from '../../../utils/dateFormats';
 import { getMonthRange, toLocalMonth } from '../../../utils/dates';
 import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
@@ -18,9 +19,16 @@ interface RecurringExpenseListProps {
   onPress: (recurringExpense: RecurringExpense) => void;
 }
 
+/** The year is omitted where it can be, which leaves a narrow row more width for its note. */
+function formatDueDate({ nextDueDate }: RecurringExpense, today: LocalDate): string {
+  const isCurrentYear = formatDate(nextDueDate, 'yyyy') === formatDate(today, 'yyyy');
+  return formatDate(nextDueDate, isCurrentYear ? 'd MMM' : 'd MMM yyyy');
+}
+
 export function RecurringExpenseList({ recurringExpenses, onPress }: RecurringExpenseListProps) {
   const formatMoney = useMoneyFormatter();
-  const month = toLocalMonth(useCurrentDate());
+  const today = useCurrentDate();
+  const month = toLocalMonth(today);
   return (
     <ScreenScrollView hasFloatingButton>
       {/* Without a wrapper, the tile would grow to fill the screen. */}
@@ -40,7 +48,7 @@ export function RecurringExpenseList({ recurringExpenses, onPress }: RecurringEx
             key={recurringExpense.id}
             expense={recurringExpense}
             detail={FREQUENCY_LABELS[recurringExpense.frequency]}
-            caption={formatDate(recurringExpense.nextDueDate, 'd MMM yyyy')}
+            caption={formatDueDate(recurringExpense, today)}
             onPress={() => onPress(recurringExpense)}
           />
         ))}

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { ListGroupItem } from '../../../components/lists/ListGroupItem';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { EmptyState } from '../../../components/states/EmptyState';
@@ -19,6 +20,7 @@ interface SearchResultsProps {
   searchText: string;
   categories: readonly Category[];
   onExpensePress: (expense: Expense) => void;
+  onRestart: () => void;
 }
 
 /** Memoized, so that a keystroke renders only the search field. */
@@ -26,6 +28,7 @@ export const SearchResults = memo(function SearchResults({
   searchText,
   categories,
   onExpensePress,
+  onRestart,
 }: SearchResultsProps) {
   const { query, loadNextPage } = useExpenseSearch(parseSearchTerms(searchText, categories));
   const listRef = useRef<FlashListRef<ListedExpense>>(null);
@@ -56,7 +59,9 @@ export const SearchResults = memo(function SearchResults({
               smallIcons={ILLUSTRATION_ICONS}
               title="No matches"
               message="Try another note, category or amount."
-            />
+            >
+              <Button label="New search" variant="tinted" onPress={onRestart} />
+            </EmptyState>
           }
           renderItem={({ item: expense, index }) => (
             <ListGroupItem isFirst={index === 0} isLast={index === expenses.length - 1}>

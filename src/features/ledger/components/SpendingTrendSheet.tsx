@@ -35,10 +35,12 @@ export function SpendingTrendSheet({ onClose }: { onClose: () => void }) {
       title="Spending by month"
       onClose={onClose}
       footer={
-        <Button
-          label={`Go to ${formatMonth(targetMonth)}`}
-          onPress={() => openMonth(targetMonth)}
-        />
+        !query.isError && (
+          <Button
+            label={`Go to ${formatMonth(targetMonth)}`}
+            onPress={() => openMonth(targetMonth)}
+          />
+        )
       }
     >
       <QueryContent query={query} skeletonHeights={[44, 210, 172]} isInline>

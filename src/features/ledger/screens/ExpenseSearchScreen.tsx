@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { TextField } from '../../../components/forms/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/screen/Screen';
@@ -21,12 +21,18 @@ export function ExpenseSearchScreen() {
   const [inputText, setInputText] = useState('');
   const [editedExpense, setEditedExpense] = useState<Expense | null>(null);
   const searchText = useDebouncedSearchText(inputText.trim());
+  const inputRef = useRef<TextInput>(null);
+  const restartSearch = useCallback(() => {
+    setInputText('');
+    inputRef.current?.focus();
+  }, []);
 
   return (
     <Screen header={<StackHeader title="Search" />}>
       <View style={styles.searchRow}>
         <View style={styles.searchField}>
           <TextField
+            ref={inputRef}
             label="Search expenses"
             isLabelHidden
             icon={Search}
@@ -40,9 +46,7 @@ export function ExpenseSearchScreen() {
             returnKeyType="search"
           />
         </View>
-        {inputText !== '' && (
-          <IconButton label="Clear search" icon={X} onPress={() => setInputText('')} />
-        )}
+        {inputText !== '' && <IconButton label="Clear search" icon={X} onPress={restartSearch} />}
       </View>
       <QueryContent query={categoriesQuery} skeletonHeights={[24, 124]}>
         {categories =>
@@ -53,6 +57,7 @@ export function ExpenseSearchScreen() {
               searchText={searchText}
               categories={categories}
               onExpensePress={setEditedExpense}
+              onRestart={restartSearch}
             />
           )
         }

@@ -33,7 +33,7 @@ export function RecurringExpensesScreen() {
                 title="Nothing repeats yet"
                 message="Set rent, bills and subscriptions to repeat, and they'll add themselves."
               >
-                <Button label="Add a recurring expense" icon={Plus} onPress={openEntryForm} />
+                <Button label="Add expense" icon={Plus} onPress={openEntryForm} />
               </EmptyState>
             </ScreenScrollView>
           ) : (
