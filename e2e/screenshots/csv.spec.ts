@@ -78,6 +78,10 @@ test('an extreme file', async ({ page, openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /^Skipped rows/);
   await captureScreen(page, 'csv-skipped-extreme');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Import 1,200 expenses');
+  await page.getByText('1,200 expenses imported').waitFor();
+  await captureScreen(page, 'csv-import-result-extreme');
 });
 
 test('loading, errors and the decimal question', async ({ page, openApp }) => {

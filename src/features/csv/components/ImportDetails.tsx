@@ -40,42 +40,48 @@ export function ImportDetails({ plan }: { plan: ImportPlan }) {
   );
 
   return (
-    <TitledSection title="Check and adjust">
-      <ListGroup>
-        <DisclosureRow
-          title="Columns and formats"
-          icon={FileSpreadsheet}
-          iconColor={ACCENT_COLORS.blue}
-          onPress={() => navigation.navigate('CsvFormat')}
-        />
-        {categoryMappings.length > 0 && (
+    <>
+      <TitledSection title="Check and adjust">
+        <ListGroup>
           <DisclosureRow
-            title="Categories"
-            icon={Tag}
-            iconColor={ACCENT_COLORS.violet}
-            value={newCategories.size > 0 ? `${newCategories.size} new` : undefined}
-            onPress={() => navigation.navigate('CsvCategories')}
+            title="Columns and formats"
+            icon={FileSpreadsheet}
+            iconColor={ACCENT_COLORS.blue}
+            onPress={() => navigation.navigate('CsvFormat')}
           />
-        )}
-        {skippedRows.length > 0 && (
-          <DisclosureRow
-            title="Skipped rows"
-            icon={CircleSlash}
-            iconColor={ACCENT_COLORS.amber}
-            value={formatNumber(skippedRows.length, region)}
-            onPress={() => navigation.navigate('CsvSkippedRows')}
-          />
-        )}
-        {overrides.map(({ option, title, subtitle }) => (
-          <SwitchRow
-            key={option}
-            title={title}
-            subtitle={subtitle}
-            value={options[option]}
-            onChange={value => changeOptions({ [option]: value })}
-          />
-        ))}
-      </ListGroup>
-    </TitledSection>
+          {categoryMappings.length > 0 && (
+            <DisclosureRow
+              title="Categories"
+              icon={Tag}
+              iconColor={ACCENT_COLORS.violet}
+              value={newCategories.size > 0 ? `${newCategories.size} new` : undefined}
+              onPress={() => navigation.navigate('CsvCategories')}
+            />
+          )}
+          {skippedRows.length > 0 && (
+            <DisclosureRow
+              title="Skipped rows"
+              icon={CircleSlash}
+              iconColor={ACCENT_COLORS.amber}
+              value={formatNumber(skippedRows.length, region)}
+              onPress={() => navigation.navigate('CsvSkippedRows')}
+            />
+          )}
+        </ListGroup>
+      </TitledSection>
+      {overrides.length > 0 && (
+        <ListGroup>
+          {overrides.map(({ option, title, subtitle }) => (
+            <SwitchRow
+              key={option}
+              title={title}
+              subtitle={subtitle}
+              value={options[option]}
+              onChange={value => changeOptions({ [option]: value })}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
   );
 }

@@ -21,7 +21,7 @@ export function IntroStep({ onChooseFile }: { onChooseFile: () => void }) {
               icon={FileSpreadsheet}
               smallIcons={ILLUSTRATION_ICONS}
               title="Bring your spending along"
-              message="Choose a CSV file from your bank, a spreadsheet or another app. You'll see a preview before anything is added."
+              message="Choose a CSV file from your bank, a spreadsheet or another app, and check it before anything is added."
             />
           </>
         )}

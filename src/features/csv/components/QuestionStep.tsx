@@ -25,12 +25,12 @@ export function QuestionStep({ question, onChooseFile }: QuestionStepProps) {
       ? {
           icon: CalendarDays,
           title: `Which date is ${exampleCell}?`,
-          message: 'These dates can be read more than one way. Your answer applies to all of them.',
+          message: 'Your answer applies to every date in this file.',
         }
       : {
           icon: Banknote,
           title: 'Which is the decimal mark?',
-          message: `An amount like ${exampleCell} can be read two ways. Your answer applies to all of them.`,
+          message: `An amount like ${exampleCell} can be read in two different ways.`,
         };
 
   return (

@@ -7,13 +7,13 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { StackHeader } from '../../../components/screen/StackHeader';
-import { truncateWithEllipsis } from '../../../utils/truncateWithEllipsis';
 import { ImportSummaryCard } from '../components/ImportSummaryCard';
 import { useImportPlan } from '../hooks/useImportPlan';
 import type { CsvFormat, ImportPlan } from '../types';
 import { FIELD_TITLES, listFormatChoices } from '../utils/formatFields';
 
-const MAX_VALUE_LENGTH = 17;
+/** On a narrow screen, a longer value does not fit beside its title. */
+const MAX_INLINE_VALUE_LENGTH = 12;
 
 const SECTIONS: { title: string; fields: (keyof CsvFormat)[] }[] = [
   { title: 'Formats', fields: ['headerRowIndex', 'dateOrder', 'decimalMark', 'expenseSign'] },
@@ -24,9 +24,10 @@ const SECTIONS: { title: string; fields: (keyof CsvFormat)[] }[] = [
   { title: 'Columns that mark income', fields: ['incomeColumn', 'typeColumn'] },
 ];
 
-function formatFieldValue(plan: ImportPlan, field: keyof CsvFormat): string {
+function getValueProps(plan: ImportPlan, field: keyof CsvFormat) {
   const choice = listFormatChoices(plan, field).find(({ value }) => value === plan.format[field]);
-  return truncateWithEllipsis(choice?.label ?? 'None', MAX_VALUE_LENGTH);
+  const label = choice?.label ?? 'None';
+  return label.length > MAX_INLINE_VALUE_LENGTH ? { subtitle: label } : { value: label };
 }
 
 export function CsvFormatScreen() {
@@ -45,7 +46,7 @@ export function CsvFormatScreen() {
                   <ListRow
                     key={field}
                     title={FIELD_TITLES[field]}
-                    value={formatFieldValue(plan, field)}
+                    {...getValueProps(plan, field)}
                     valueColor="secondaryText"
                     hasChevron
                     onPress={() => setEditedField(field)}
