@@ -1,16 +1,8 @@
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
-import { createTestServices, type TestOptions } from '../../../../dev/testing/createTestServices';
-import { createInitialCategories } from '../../ledger/service/categoryOperations';
 import { createImportPlan, DEFAULT_IMPORT_OPTIONS } from '../service/createImportPlan';
 import { importExpenses } from '../service/importOperations';
 import { readCsvFile } from '../service/readCsvFile';
 import type { ImportOptions } from '../types';
-
-export async function createCsvServices(options?: TestOptions): Promise<FakeServices> {
-  const services = await createTestServices(options);
-  await createInitialCategories(services);
-  return services;
-}
 
 export async function planImport(
   services: FakeServices,

@@ -1,10 +1,11 @@
 import type { FakeServices } from '../../../../../dev/fakes/createFakeServices';
-import { createCsvServices, importLines, planImport } from '../../__tests__/csvTestData';
+import { createLedgerServices } from '../../../ledger/__tests__/ledgerFixtures';
+import { importLines, planImport } from '../../__tests__/csvTestData';
 
 let services: FakeServices;
 
 beforeEach(async () => {
-  services = await createCsvServices({ currentTime: '2027-01-21T09:41:00' });
+  services = await createLedgerServices({ currentTime: '2027-01-21T09:41:00' });
 });
 
 test.each([

@@ -6,7 +6,8 @@ import { createCategory } from '../../../ledger/service/categoryOperations';
 import { listCategories } from '../../../ledger/service/categoryRepository';
 import { insertExpenses } from '../../../ledger/service/expenseRepository';
 import { createCategoryDraft, findCategoryByName } from '../../../ledger/utils/categoryRules';
-import { createCsvServices, importLines, listStoredExpenses } from '../../__tests__/csvTestData';
+import { createLedgerServices } from '../../../ledger/__tests__/ledgerFixtures';
+import { importLines, listStoredExpenses } from '../../__tests__/csvTestData';
 import { exportExpenses } from '../exportExpenses';
 
 const RENT = { date: '2027-01-05', amountCents: 123450, categoryName: 'Housing', note: 'Rent' };
@@ -39,7 +40,7 @@ test.each([
     '\uFEFFDate;Amount;Category;Note\r\n2027-01-05;1234,50;"Housing";"Rent"\r\n',
   ],
 ])("writes a BOM, %s and the region's decimal mark", async (_, region, expectedText) => {
-  const services = await createCsvServices({ region });
+  const services = await createLedgerServices({ region });
   await storeExpenses(services, [RENT]);
 
   expect(await exportText(services)).toBe(expectedText);
@@ -48,7 +49,7 @@ test.each([
 test.each(['=1+1', '+1', '-1', '@A1', '=1\n+1'])(
   'prefixes the text %j with an apostrophe',
   async text => {
-    const services = await createCsvServices();
+    const services = await createLedgerServices();
     await storeExpenses(services, [{ ...RENT, categoryName: text, note: text }]);
 
     expect(await exportText(services)).toContain(`,"'${text}","'${text}"`);
@@ -56,14 +57,14 @@ test.each(['=1+1', '+1', '-1', '@A1', '=1\n+1'])(
 );
 
 test('writes each expense once when a date spans two pages', async () => {
-  const services = await createCsvServices();
+  const services = await createLedgerServices();
   await storeExpenses(services, new Array<typeof RENT>(2_001).fill(RENT));
 
   expect((await exportText(services)).match(/Rent/g)).toHaveLength(2_001);
 });
 
 test('shares no file when there are no expenses', async () => {
-  const services = await createCsvServices();
+  const services = await createLedgerServices();
 
   expect(await exportExpenses(services)).toBe('empty');
   expect(services.fileSharing.lastSharedFile).toBeNull();
@@ -73,8 +74,8 @@ test.each([
   ['U+FFFD', 'Caf\uFFFD', 'Caf\uFFFD'],
   ['NUL', 'Tea\0', 'Tea'],
 ])('imports an export whose note holds %s', async (_, note, expectedNote) => {
-  const source = await createCsvServices();
-  const target = await createCsvServices();
+  const source = await createLedgerServices();
+  const target = await createLedgerServices();
   await storeExpenses(source, [{ ...RENT, note }]);
 
   await importLines(target, [await exportText(source)]);
@@ -106,8 +107,8 @@ test('importing an export into an empty app gives the same expenses, in any regi
       regionArbitrary,
       regionArbitrary,
       async (expenses, sourceRegion, targetRegion) => {
-        const source = await createCsvServices({ region: sourceRegion });
-        const target = await createCsvServices({ region: targetRegion });
+        const source = await createLedgerServices({ region: sourceRegion });
+        const target = await createLedgerServices({ region: targetRegion });
         await storeExpenses(source, expenses);
 
         await importLines(target, [await exportText(source)]);

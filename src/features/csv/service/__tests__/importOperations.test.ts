@@ -10,7 +10,8 @@ import { listCategories } from '../../../ledger/service/categoryRepository';
 import { insertExpenses } from '../../../ledger/service/expenseRepository';
 import { removeExpense } from '../../../ledger/service/expenseRemoval';
 import { readLedgerOverview } from '../../../ledger/service/readLedgerOverview';
-import { createCsvServices, importLines, listStoredExpenses } from '../../__tests__/csvTestData';
+import { createLedgerServices } from '../../../ledger/__tests__/ledgerFixtures';
+import { importLines, listStoredExpenses } from '../../__tests__/csvTestData';
 import { readLastImport, undoLastImport } from '../importOperations';
 
 const LINES = [
@@ -23,7 +24,7 @@ const BUDGET = { month: '2027-01', scope: 'default', limitCents: 10000, alertPer
 let services: FakeServices;
 
 beforeEach(async () => {
-  services = await createCsvServices();
+  services = await createLedgerServices();
 });
 
 async function listCategoryNames(): Promise<string[]> {
@@ -118,7 +119,7 @@ describe('undoLastImport', () => {
   });
 
   test('removes nothing after a restore of equal expenses from another phone', async () => {
-    const otherServices = await createCsvServices();
+    const otherServices = await createLedgerServices();
     await importLines(otherServices, LINES);
     const bytes = otherServices.fileSystem.readBytes(
       await createExportFile(otherServices, jest.fn()),
