@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
-import { enterText, pressButton } from '../../../../dev/testing/userActions';
+import { advanceClock, enterText, pressButton } from '../../../../dev/testing/userActions';
 import type { Services } from '../../../services/Services';
 import { launchLedger } from './ledgerActions';
 import { createBudget, createExpense, createLedgerServices } from './ledgerFixtures';
@@ -49,4 +49,16 @@ test('a failed deletion keeps the expense and its form', async () => {
   expect(screen.getByText("Couldn't delete. Please try again.")).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Rent');
   expect(await readLedgerTables(services)).toEqual(expectedTables);
+});
+
+test('a failed Undo can be retried after the form has closed', async () => {
+  await pressButton(/^Rent/);
+  await pressButton('Delete');
+  await advanceClock(2_000);
+  services.database.failNextCommit();
+  await pressButton('Undo');
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('button', { name: /^Rent/ })).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { removeExpense, restoreExpense } from '../service/expenseRemoval';
 export function useRemoveExpense(onRemoved: () => void): (id: string) => void {
   const restoreMutation = useDatabaseMutation(restoreExpense, {
     getErrorMessage: () => "Couldn't bring the expense back.",
+    offersRetry: true,
   });
   const removeMutation = useDatabaseMutation(removeExpense, {
     getErrorMessage: () => "Couldn't delete. Please try again.",
