@@ -89,6 +89,17 @@ test('a refused permission is explained and leaves the switch off', async () => 
   expect(getSwitchValue('Advice prompts')).toBe(false);
 });
 
+test('a failed write leaves the switch off and schedules no prompt', async () => {
+  const { database, notifications } = await renderApp();
+  database.failNextWrite();
+
+  await enablePrompts();
+
+  expect(screen.getByText("Couldn't save. Please try again.")).toBeOnTheScreen();
+  expect(getSwitchValue('Advice prompts')).toBe(false);
+  expect(notifications.scheduled).toEqual([]);
+});
+
 test('a failed permission request shows a toast', async () => {
   const { notifications } = await renderApp();
   jest.spyOn(notifications, 'requestPermission').mockRejectedValue(new Error('busy'));

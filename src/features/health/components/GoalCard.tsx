@@ -22,7 +22,7 @@ interface GoalCardProps {
 export function GoalCard({ progress: { goal, currentValue }, onPress }: GoalCardProps) {
   const { region } = useServices();
   const { colors } = useTheme();
-  const { isLargeText } = useResponsiveLayout();
+  const { fontScale, isLargeText } = useResponsiveLayout();
   const { cardTitle, icon, color } = GOAL_PRESENTATIONS[goal.kind];
 
   const isGoalMet = goal.isActive && currentValue >= goal.target;
@@ -47,7 +47,7 @@ export function GoalCard({ progress: { goal, currentValue }, onPress }: GoalCard
           <View style={isLargeText ? undefined : styles.titleRow}>
             <ThemedText weight="medium">{cardTitle}</ThemedText>
             <View style={styles.figures}>
-              {isGoalMet && <Check size={16} strokeWidth={3} color={colors.success} />}
+              {isGoalMet && <Check size={16 * fontScale} strokeWidth={3} color={colors.success} />}
               <ThemedText variant="secondary" color="secondaryText" isTabular>
                 <ThemedText variant="secondary" weight="semibold" isTabular>
                   {valueText}
