@@ -64,7 +64,7 @@ test('a sick day in Blessings', async ({ page, openApp }) => {
   await openApp({ scenario: 'sample' });
   await pressButton(page, /^Blessings/);
   await pressControl(page, 'radio', /^Sunday 17 January/);
-  await page.getByText('Sick day').scrollIntoViewIfNeeded();
+  await page.getByText('Sick day', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'steps-blessings-sick-day');
 });
 
