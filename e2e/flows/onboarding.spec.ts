@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { doubleTap } from '../support/doubleTap';
 import { test } from '../support/fixtures';
 import { enterText, openTab, pressButton, reloadPreview } from '../support/previewActions';
 
@@ -9,14 +10,24 @@ async function expectStepsAndPoints(page: Page): Promise<void> {
   await expect(page.getByLabel('Blessing points today: 8')).toBeVisible();
 }
 
-test.beforeEach(async ({ page, openApp }) => {
-  await openApp({});
+async function openProfilePage(page: Page): Promise<void> {
   await pressButton(page, 'Get started');
   await pressButton(page, 'Connect health data');
   await pressButton(page, 'Allow motion access');
+}
+
+test.beforeEach(({ openApp }) => openApp({}));
+
+test('a double tap on "Skip for now" skips one page', async ({ page }) => {
+  await pressButton(page, 'Get started');
+
+  await doubleTap(page.getByRole('button', { name: 'Skip for now' }));
+
+  await expect(page.getByLabel('Page 3 of 4')).toBeVisible();
 });
 
 test("a new user's steps, points and budget warning survive a reload", async ({ page }) => {
+  await openProfilePage(page);
   await pressButton(page, 'Start walking');
   await expectStepsAndPoints(page);
   await openTab(page, 'Ledger');
@@ -37,6 +48,7 @@ test("a new user's steps, points and budget warning survive a reload", async ({ 
 });
 
 test('the goal and weight from first launch survive a reload', async ({ page }) => {
+  await openProfilePage(page);
   await enterText(page, 'Daily step goal', '7,500');
   await enterText(page, 'Body weight', '62.5');
   await pressButton(page, 'Start walking');

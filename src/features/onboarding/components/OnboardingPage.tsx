@@ -2,8 +2,10 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { announceAlert } from '../../../components/announceAlert';
 import { Button } from '../../../components/Button';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
@@ -15,6 +17,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import type { LabeledAction } from '../../../types/action';
+import { usePageTransition } from '../hooks/usePageTransition';
 import type { PageNavigation } from '../types';
 import { PageIndicator } from './PageIndicator';
 
@@ -31,7 +34,7 @@ interface OnboardingPageProps extends Omit<OrbitIllustrationProps, 'size'> {
 }
 
 export function OnboardingPage({
-  pageNavigation: { pageIndex, pageCount, goBack, goForward },
+  pageNavigation: { pageIndex, pageCount, direction, goBack, goForward },
   isCompact = false,
   title,
   message,
@@ -41,6 +44,7 @@ export function OnboardingPage({
   ...illustrationProps
 }: OnboardingPageProps) {
   const { isLargeText, isNarrow, isShort } = useResponsiveLayout();
+  const { fadeStyle, slideStyle } = usePageTransition(direction);
   const isAndroid = Platform.OS === 'android';
   const hasIllustration = !(isCompact && isShort);
   const illustrationSize = isCompact || isLargeText ? 124 : 236;
@@ -49,44 +53,54 @@ export function OnboardingPage({
   useEffect(() => announceAlert(title), [title]);
 
   return (
-    <Screen
-      footer={
-        <>
-          <PageIndicator pageIndex={pageIndex} pageCount={pageCount} />
-          <Button {...primaryAction} />
-          <Button {...secondaryAction} variant="text" size="small" />
-        </>
-      }
-    >
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        {pageIndex > 0 && (
-          <View style={hasIllustration && styles.floatingBackButton}>
-            <IconButton
-              label="Back"
-              icon={isAndroid ? ArrowLeft : ChevronLeft}
-              variant={isAndroid ? 'plain' : 'outlined'}
-              onPress={goBack}
-            />
-          </View>
-        )}
-        {hasIllustration && (
-          <OrbitIllustration {...illustrationProps} size={isShort ? 104 : illustrationSize} />
-        )}
-        <View style={styles.texts}>
-          <ThemedText role="heading" variant={isNarrow ? 'heading' : 'title'} align="center">
-            {title}
-          </ThemedText>
-          <ThemedText color="secondaryText" align="center" style={styles.message}>
-            {message}
-          </ThemedText>
-        </View>
-        {children}
-      </ScreenScrollView>
-    </Screen>
+    <View style={styles.page}>
+      <Screen
+        footer={
+          <>
+            <PageIndicator pageIndex={pageIndex} pageCount={pageCount} />
+            <Animated.View style={[styles.buttons, fadeStyle]}>
+              <Button {...primaryAction} />
+              <Button {...secondaryAction} variant="text" size="small" />
+            </Animated.View>
+          </>
+        }
+      >
+        <Animated.View style={[styles.body, fadeStyle, slideStyle]}>
+          <ScreenScrollView contentContainerStyle={styles.content}>
+            {pageIndex > 0 && (
+              <View style={hasIllustration && styles.floatingBackButton}>
+                <IconButton
+                  label="Back"
+                  icon={isAndroid ? ArrowLeft : ChevronLeft}
+                  variant={isAndroid ? 'plain' : 'outlined'}
+                  onPress={goBack}
+                />
+              </View>
+            )}
+            {hasIllustration && (
+              <OrbitIllustration {...illustrationProps} size={isShort ? 104 : illustrationSize} />
+            )}
+            <View style={styles.texts}>
+              <ThemedText role="heading" variant={isNarrow ? 'heading' : 'title'} align="center">
+                {title}
+              </ThemedText>
+              <ThemedText color="secondaryText" align="center" style={styles.message}>
+                {message}
+              </ThemedText>
+            </View>
+            {children}
+          </ScreenScrollView>
+        </Animated.View>
+      </Screen>
+      {direction !== 0 && <DoubleTapGuard />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden' },
+  body: { flex: 1 },
+  buttons: { gap: SPACING.sm },
   content: { justifyContent: 'center' },
   floatingBackButton: { position: 'absolute', top: SPACING.sm, left: 14 },
   texts: { gap: SPACING.sm, marginBottom: SPACING.sm },

@@ -6,7 +6,7 @@ import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { restoreCountState } from '../../backup/service/backupHistory';
 import { completeOnboarding } from '../service/completeOnboarding';
-import type { PageNavigation } from '../types';
+import type { PageDirection, PageNavigation } from '../types';
 
 const PAGE_NAMES = ['welcome', 'health', 'motion', 'profile'] as const;
 
@@ -14,6 +14,7 @@ export function useOnboardingFlow() {
   const runtime = useRuntime();
   const isFocused = useIsScreenFocused();
   const [pageIndex, setPageIndex] = useState(0);
+  const [direction, setDirection] = useState<PageDirection>(0);
   const [handledRestoreCount, setHandledRestoreCount] = useState(0);
   const restoreCount = useDatabaseQuery(['restoreCount'], restoreCountState.readValue).data ?? 0;
   const { runMutation: completeFlow } = useDatabaseMutation(completeOnboarding, {
@@ -21,9 +22,14 @@ export function useOnboardingFlow() {
     onSuccess: () => void runtime.refreshData(),
   });
 
+  function showPage(nextPageIndex: number) {
+    setDirection(nextPageIndex < pageIndex ? -1 : 1);
+    setPageIndex(nextPageIndex);
+  }
+
   if (restoreCount > handledRestoreCount) {
     setHandledRestoreCount(restoreCount);
-    setPageIndex(PAGE_NAMES.indexOf('health'));
+    showPage(PAGE_NAMES.indexOf('health'));
   }
 
   const isRestored = handledRestoreCount > 0;
@@ -32,9 +38,10 @@ export function useOnboardingFlow() {
   const pageNavigation: PageNavigation = {
     pageIndex,
     pageCount: pageNames.length,
-    goBack: () => setPageIndex(pageIndex - 1),
+    direction,
+    goBack: () => showPage(pageIndex - 1),
     goForward: () => {
-      if (pageIndex < pageNames.length - 1) setPageIndex(pageIndex + 1);
+      if (pageIndex < pageNames.length - 1) showPage(pageIndex + 1);
       else completeFlow(null);
     },
   };
