@@ -130,6 +130,38 @@ describe('goal and weight', () => {
     expect(await readSettings(database)).toMatchObject({ weightKg: 62.5 });
   });
 
+  it('selects the suggested goal that was typed with a group separator', async () => {
+    await renderFirstLaunch();
+    await openProfilePage();
+
+    await enterText('Daily step goal', '8,000');
+
+    expect(screen.getByRole('radio', { name: '8,000' })).toBeChecked();
+  });
+
+  it('keeps a typed weight when the user skips and then chooses "Keep editing"', async () => {
+    await renderFirstLaunch();
+    await openProfilePage();
+    await enterText('Body weight', '60');
+
+    await pressButton('Skip for now');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Body weight')).toHaveDisplayValue('60');
+  });
+
+  it('stores no typed weight when the user skips and then chooses "Discard"', async () => {
+    await renderFirstLaunch();
+    await openProfilePage();
+    await enterText('Body weight', '60');
+
+    await pressButton('Skip for now');
+    await pressButton('Discard');
+
+    await pressButton('Settings');
+    expect(screen.getByRole('button', { name: 'Body weight, Not set' })).toBeOnTheScreen();
+  });
+
   it('blocks a goal below 1,000 steps', async () => {
     await renderFirstLaunch();
     await openProfilePage();

@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { CloverMark } from '../../../components/CloverMark';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
+import { confirmDiscardChanges } from '../../../components/overlays/requestConfirmation';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { SPACING } from '../../../constants/spacing';
 import { useServices } from '../../../hooks/useServices';
@@ -17,7 +18,7 @@ import { formatStepCount } from '../../steps/utils/stepFormats';
 import type { ProfileForm } from '../hooks/useProfileForm';
 import { useTodayStepCount } from '../hooks/useTodayStepCount';
 import type { PageNavigation } from '../types';
-import type { Profile } from '../utils/profileSchema';
+import { createProfileSchema, type Profile } from '../utils/profileSchema';
 import { OnboardingPage } from './OnboardingPage';
 
 const SUGGESTED_GOALS = [6_000, 8_000, 10_000, 12_000];
@@ -38,6 +39,7 @@ interface ProfilePageProps {
 export function ProfilePage({ pageNavigation, form, onSubmit }: ProfilePageProps) {
   const { region } = useServices();
   const { control, handleSubmit } = form;
+  const { isDirty } = form.formState;
   const { field: goalField } = useController({ control, name: 'goalSteps' });
   const todayStepCount = useTodayStepCount();
   const todayText =
@@ -46,6 +48,13 @@ export function ProfilePage({ pageNavigation, form, onSubmit }: ProfilePageProps
     value: String(goalSteps),
     label: formatNumber(goalSteps, region),
   }));
+  const enteredGoalSteps = createProfileSchema(region).shape.goalSteps.safeParse(
+    goalField.value,
+  ).data;
+
+  async function skipPage() {
+    if (!isDirty || (await confirmDiscardChanges())) pageNavigation.goForward();
+  }
 
   return (
     <OnboardingPage
@@ -56,6 +65,7 @@ export function ProfilePage({ pageNavigation, form, onSubmit }: ProfilePageProps
       title="Set your pace"
       message={`${todayText}Meet your goal for ${GOAL_MET_POINTS} extra points.`}
       primaryAction={{ label: 'Start walking', onPress: handleSubmit(onSubmit) }}
+      secondaryAction={{ label: 'Skip for now', onPress: skipPage }}
     >
       <Card style={styles.card}>
         <FormTextField
@@ -69,7 +79,7 @@ export function ProfilePage({ pageNavigation, form, onSubmit }: ProfilePageProps
         <SegmentedControl
           label="Suggested goals"
           options={goalOptions}
-          value={goalField.value}
+          value={String(enteredGoalSteps ?? '')}
           onChange={goalField.onChange}
         />
       </Card>
