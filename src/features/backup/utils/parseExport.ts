@@ -8,6 +8,7 @@ declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 /** The start of a UTF-16 or UTF-32 object as UTF-8 decodes it: `{` with NUL characters around it. */
 const WIDE_ENCODING_PATTERN = /^[\uFFFD\0]{0,7}\{\0/;
+const BYTE_ORDER_MARK = '\uFEFF';
 const ZIP_SIGNATURE = 'PK';
 /** An earlier time has a four-digit year in every time zone. */
 const MAX_EXPORT_TIME_MS = Date.UTC(9999, 0);
@@ -34,12 +35,12 @@ function classifyUnparsableText(text: string): FileErrorCode {
 }
 
 function parseJson(text: string): unknown {
-  // trim also removes a byte order mark.
-  const trimmedText = text.trim();
   try {
-    return JSON.parse(trimmedText);
+    // On Hermes, every slice or trim copies `text`, which takes up to 200 MB.
+    return JSON.parse(text.startsWith(BYTE_ORDER_MARK) ? text.slice(1) : text);
   } catch {
-    throw new InvalidFileError(classifyUnparsableText(trimmedText));
+    // trim also removes a byte order mark.
+    throw new InvalidFileError(classifyUnparsableText(text.trim()));
   }
 }
 
