@@ -7,6 +7,7 @@ import {
 } from '../../wardrobe/service/photoDirectory';
 import { listExistingPhotoNames } from './listExistingPhotoNames';
 import { getStagingDirectory, pendingReplacementState } from './pendingReplacement';
+import { truncateWriteAheadLog } from './tableRepository';
 
 /** A stored photo that the file lacks is kept if a restored item refers to it. */
 async function finishRestore(services: Services): Promise<void> {
@@ -43,7 +44,6 @@ export async function finishReplacement(services: Services): Promise<void> {
   await (kind === 'restore' ? finishRestore(services) : finishDeletion(services));
   await fileSystem.removePath(getStagingDirectory(fileSystem));
   await imageProcessor.clearImageCaches();
-  // The write-ahead log still holds pages with the old rows.
-  await database.queryRows('PRAGMA wal_checkpoint(TRUNCATE)');
+  await truncateWriteAheadLog(database);
   await pendingReplacementState.writeValue(database, null);
 }

@@ -8,7 +8,7 @@ import { scaleProgress } from '../utils/scaleProgress';
 import { listExistingPhotoNames } from './listExistingPhotoNames';
 import { readRestoreFile } from './readRestoreFile';
 import { replaceTables } from './replaceTables';
-import { countRecords } from './tableRepository';
+import { countRecords, truncateWriteAheadLog } from './tableRepository';
 
 /** The part of the progress bar that reading the file fills. */
 const READ_PROGRESS_FRACTION = 0.4;
@@ -42,7 +42,8 @@ function runDryRestore(
     .catch((error: unknown) => {
       if (error instanceof DryRunRollback) return error.result;
       throw error;
-    });
+    })
+    .finally(() => truncateWriteAheadLog(database));
 }
 
 /** Validates all of `file` without changing any data. `describeRestoreError` explains a rejection. */

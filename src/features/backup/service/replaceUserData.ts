@@ -12,7 +12,7 @@ import { finishReplacement } from './finishReplacement';
 import { listExistingPhotoNames } from './listExistingPhotoNames';
 import { getStagingDirectory, pendingReplacementState } from './pendingReplacement';
 import { replaceTables } from './replaceTables';
-import { deleteExportedRows } from './tableRepository';
+import { deleteExportedRows, truncateWriteAheadLog } from './tableRepository';
 
 /** The part of a restore's progress bar that inserting the rows fills. The photos follow. */
 const ROW_PROGRESS_FRACTION = 0.8;
@@ -73,6 +73,7 @@ async function commitRestore(
   } catch (error) {
     // The same plan can then be tried again.
     if (extractedPhotos) await fileSystem.movePath(stagingDirectory, extractedPhotos.directory);
+    await truncateWriteAheadLog(database);
     throw error;
   }
 }

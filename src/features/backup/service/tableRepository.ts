@@ -1,5 +1,5 @@
 import { queryRequiredRow } from '../../../database/queries';
-import type { SqlExecutor } from '../../../services/Database';
+import type { Database, SqlExecutor } from '../../../services/Database';
 import type { PageBounds } from '../../../types/paging';
 import type { RecordCounts, TableColumn, TableName, TableRow } from '../types';
 import { EXPORTED_TABLE_NAMES, SUMMARY_TABLE_NAMES } from '../utils/exportFormat';
@@ -43,4 +43,9 @@ export async function deleteExportedRows(transaction: SqlExecutor): Promise<void
   for (const tableName of [...EXPORTED_TABLE_NAMES].reverse()) {
     await transaction.executeStatement(`DELETE FROM ${tableName}`);
   }
+}
+
+/** The log otherwise keeps deleted and rolled-back rows, and the storage that they took. */
+export async function truncateWriteAheadLog(database: Database): Promise<void> {
+  await database.queryRows('PRAGMA wal_checkpoint(TRUNCATE)');
 }
