@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { chooseRestoreFile, downloadSharedFile } from '../support/backupActions';
 import { captureScreen, scrollToEnd } from '../support/captureScreen';
@@ -5,6 +6,7 @@ import { test } from '../support/fixtures';
 import { openTab, pressButton, setReadMode } from '../support/previewActions';
 
 const EXPORT_FIXTURE_PATH = 'src/features/backup/__tests__/fixtures/export-v1.json';
+const LONGEST_FILE_NAME = `${'cloverpace_export_copy_2_'.repeat(10)}.json`;
 const ERROR_TOAST_DURATION_MS = 7_000;
 const DAY_MS = 86_400_000;
 
@@ -32,10 +34,10 @@ test('Your data, a backup and Delete all', async ({ page, openApp }) => {
   await pressButton(page, 'Delete all data');
   await captureScreen(page, 'backup-delete-first');
   await pressButton(page, 'Continue');
-  await expect(page.getByRole('button', { name: 'Delete everything' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Delete', exact: true })).toBeVisible();
   await captureScreen(page, 'backup-delete-second');
   await setReadMode(page, 'pending');
-  await pressButton(page, 'Delete everything');
+  await pressButton(page, 'Delete');
   await captureScreen(page, 'backup-delete-progress');
 });
 
@@ -52,6 +54,7 @@ test('Restore from Settings', async ({ page, openApp }) => {
     mimeType: 'application/zip',
     buffer: Buffer.from('PK'),
   });
+  await expect(page.getByText('Nothing was changed')).toBeVisible();
   await captureScreen(page, 'backup-restore-error');
 
   await chooseRestoreFile(page, backupPath);
@@ -72,9 +75,15 @@ test('Restore from Settings', async ({ page, openApp }) => {
 test('Restore of an export at first launch', async ({ page, openApp }) => {
   await openApp({ scenario: 'first-launch' });
   await pressButton(page, 'Restore from a file');
-  await chooseRestoreFile(page, EXPORT_FIXTURE_PATH);
-  await scrollToEnd(page);
+  await chooseRestoreFile(page, {
+    name: LONGEST_FILE_NAME,
+    mimeType: 'application/json',
+    buffer: await readFile(EXPORT_FIXTURE_PATH),
+  });
+  await expect(page.getByText('Export without photos')).toBeVisible();
   await captureScreen(page, 'backup-restore-review-export');
+  await scrollToEnd(page);
+  await captureScreen(page, 'backup-restore-review-export-end');
 });
 
 test('The overdue reminder', async ({ page, openApp }) => {

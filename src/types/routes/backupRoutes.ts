@@ -1,3 +1,3 @@
 export type BackupRoutes = {
-  Restore: undefined;
+  Restore: { isFirstLaunch: boolean };
 };

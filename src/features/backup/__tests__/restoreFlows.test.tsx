@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { ExternalFile } from '../../../../dev/fakes/FakeFileSharing';
-import { launchApp } from '../../../../dev/testing/renderApp';
+import { launchApp, renderApp } from '../../../../dev/testing/renderApp';
 import { openTab, pressButton } from '../../../../dev/testing/userActions';
 import {
   changeRow,
@@ -34,6 +34,12 @@ it('shows what the file holds beside what it will replace', async () => {
   expect(screen.getByLabelText('Expenses: 0 on this phone, 2 in the file')).toBeOnTheScreen();
 });
 
+it('warns that budgets and settings are replaced too', async () => {
+  await chooseFileInSettings(createSampleBackup());
+
+  expect(screen.getByText(/^Restoring replaces everything/)).toBeOnTheScreen();
+});
+
 it('says which items of a JSON file will have a photo', async () => {
   await chooseFileInSettings(createJsonFile());
 
@@ -61,6 +67,18 @@ it('syncs the steps that the file lacks', async () => {
   expect(screen.getByText('8,432')).toBeOnTheScreen();
 });
 
+it('asks before it replaces the settings of a phone without records', async () => {
+  const { fileSharing } = await renderApp({ healthPermission: 'denied' });
+  fileSharing.fileToPick = createSampleBackup();
+  await pressButton('Settings');
+  await pressButton('Restore from a file');
+  await pressButton('Choose a file');
+
+  await pressButton('Restore');
+
+  expect(screen.getByRole('heading', { name: 'Replace your data?' })).toBeOnTheScreen();
+});
+
 it('changes nothing and leaves no files when the user cancels and goes back', async () => {
   const services = await chooseFileInSettings(createSampleBackup());
 
@@ -82,6 +100,15 @@ it('keeps the review open and the data unchanged when the commit fails', async (
   expect(screen.getByText("Couldn't restore. Nothing was changed.")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Restore' })).toBeOnTheScreen();
   expect(await readUserData(services)).toEqual(expectedData);
+});
+
+it('asks for a restart when the rows are restored but the photos cannot be moved', async () => {
+  const { fileSystem } = await chooseFileInSettings(createSampleBackup());
+
+  jest.spyOn(fileSystem, 'createDirectory').mockRejectedValue(new Error('EIO'));
+  await confirmRestore();
+
+  expect(screen.getByText('Close and reopen Cloverpace to finish restoring.')).toBeOnTheScreen();
 });
 
 it('names the cause of a rejected file', async () => {

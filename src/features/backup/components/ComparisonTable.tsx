@@ -13,13 +13,13 @@ import { SUMMARY_ROWS } from './summaryRows';
 
 const ROW_KEYS = [...SUMMARY_TABLE_NAMES, 'photos'] as const;
 const COLUMN_TITLES = ['This phone', 'The file'];
-const COLUMN_WIDTH = 68;
+const MIN_COLUMN_WIDTH = 68;
 
 /** Compares what the phone holds with what the file would replace it with. */
 export function ComparisonTable({ plan }: { plan: RestorePlan }) {
   const { region } = useServices();
   const { fontScale, isLargeText, isNarrow } = useResponsiveLayout();
-  const cellProps = { align: 'right', style: { width: COLUMN_WIDTH * fontScale } } as const;
+  const cellProps = { align: 'right', style: { minWidth: MIN_COLUMN_WIDTH * fontScale } } as const;
 
   return (
     <ListGroup>

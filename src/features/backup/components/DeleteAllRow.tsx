@@ -19,7 +19,7 @@ export function DeleteAllRow() {
           onPress={startDeletion}
         />
       </ListGroup>
-      {progress && <ProgressDialog {...progress} />}
+      {progress && <ProgressDialog {...progress} isIndeterminate />}
     </>
   );
 }

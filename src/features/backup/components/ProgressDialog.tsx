@@ -6,10 +6,15 @@ import { SPACING } from '../../../constants/spacing';
 import { useTheme } from '../../../hooks/useTheme';
 import type { TaskProgress } from '../hooks/useProgressTask';
 
+interface ProgressDialogProps extends TaskProgress {
+  /** Omits the bar, for a task that never reports its progress. */
+  isIndeterminate?: boolean;
+}
+
 function ignoreCloseRequest(): void {}
 
 /** Blocks the app, Back included, so that the user changes no data while a task runs. */
-export function ProgressDialog({ title, percent }: TaskProgress) {
+export function ProgressDialog({ title, percent, isIndeterminate = false }: ProgressDialogProps) {
   const { colors } = useTheme();
   return (
     <Dialog title={title} onClose={ignoreCloseRequest}>
@@ -25,9 +30,11 @@ export function ProgressDialog({ title, percent }: TaskProgress) {
           </ThemedText>
         )}
       </View>
-      <View style={styles.bar}>
-        <ProgressBar label={title} fraction={(percent ?? 0) / 100} />
-      </View>
+      {!isIndeterminate && (
+        <View style={styles.bar}>
+          <ProgressBar label={title} fraction={(percent ?? 0) / 100} />
+        </View>
+      )}
     </Dialog>
   );
 }

@@ -15,7 +15,7 @@ export function RestoreIntro() {
       icon={ArchiveRestore}
       smallIcons={SMALL_ICONS}
       title="Pick up where you left off"
-      message="Choose a Cloverpace backup (.zip) or export (.json). You'll see what's in it before anything changes."
+      message="Choose a Cloverpace backup (.zip) or export (.json) to see what's in it before anything changes."
     />
   );
 }

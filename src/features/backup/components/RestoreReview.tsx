@@ -6,14 +6,18 @@ import { useServices } from '../../../hooks/useServices';
 import { formatNumber } from '../../../utils/numberFormats';
 import { pluralizeNoun } from '../../../utils/text';
 import type { RestorePlan } from '../types';
-import { hasRecords } from '../utils/hasRecords';
 import { ComparisonTable } from './ComparisonTable';
 import { RestoreFileCard } from './RestoreFileCard';
 
+interface RestoreReviewProps {
+  plan: RestorePlan;
+  hasDeviceData: boolean;
+}
+
 /** Shows what a valid file holds and what restoring it would change. */
-export function RestoreReview({ plan }: { plan: RestorePlan }) {
+export function RestoreReview({ plan, hasDeviceData }: RestoreReviewProps) {
   const { region } = useServices();
-  const { deviceSummary, fileSummary, missingPhotoCount } = plan;
+  const { fileSummary, missingPhotoCount } = plan;
   const keptPhotoCount = fileSummary.clothingItems - fileSummary.photos - missingPhotoCount;
 
   function formatItemCount(itemCount: number): string {
@@ -38,7 +42,7 @@ export function RestoreReview({ plan }: { plan: RestorePlan }) {
           title={`${formatItemCount(missingPhotoCount)} will have no photo. You can add photos in Wardrobe.`}
         />
       )}
-      {hasRecords(deviceSummary) && (
+      {hasDeviceData && (
         <Notice
           tone="warning"
           icon={TriangleAlert}

@@ -42,7 +42,7 @@ export function YourDataSection() {
           title="Restore from a file"
           icon={ArchiveRestore}
           iconColor={ACCENT_COLORS.blue}
-          onPress={() => navigation.navigate('Restore')}
+          onPress={() => navigation.navigate('Restore', { isFirstLaunch: false })}
         />
       </ListGroup>
       <ThemedText variant="secondary" color="secondaryText" style={styles.footnote}>

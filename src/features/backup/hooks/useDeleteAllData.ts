@@ -6,9 +6,6 @@ import { deleteAllData } from '../service/replaceUserData';
 import { useProgressTask } from './useProgressTask';
 import { useSuccessFeedback } from './useSuccessFeedback';
 
-/** Separates the two dialogs, so that one double tap cannot answer both. */
-const DOUBLE_TAP_TIMEOUT_MS = 300;
-
 async function confirmDeletion(): Promise<boolean> {
   const isConfirmedOnce = await requestConfirmation({
     title: 'Delete all data?',
@@ -18,11 +15,13 @@ async function confirmDeletion(): Promise<boolean> {
   });
   if (!isConfirmedOnce) return false;
 
-  await new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS));
   return requestConfirmation({
     title: "This can't be undone",
-    message: 'Only a backup or an export that you saved outside Cloverpace can bring it back.',
-    confirmLabel: 'Delete everything',
+    message:
+      'Only a backup or an export that you saved outside Cloverpace can bring your data back.',
+    // A longer label would widen the button into the position of Continue.
+    confirmLabel: 'Delete',
+    isConfirmFirst: true,
   });
 }
 

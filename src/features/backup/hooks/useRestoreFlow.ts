@@ -9,6 +9,7 @@ import { logError } from '../../../utils/logError';
 import { prepareRestore } from '../service/prepareRestore';
 import { removeExtractedFiles } from '../service/readRestoreFile';
 import { restoreData } from '../service/replaceUserData';
+import { requestNotificationsIfUsed } from '../service/requestNotificationsIfUsed';
 import type { RestorePlan } from '../types';
 import { describeRestoreError, type ErrorDescription } from '../utils/describeRestoreError';
 import { hasRecords } from '../utils/hasRecords';
@@ -23,12 +24,12 @@ type RestoreStep =
 function confirmReplacement(): Promise<boolean> {
   return requestConfirmation({
     title: 'Replace your data?',
-    message: "Anything on this phone that isn't in the file will be lost. This can't be undone.",
+    message: "Anything in Cloverpace that isn't in the file will be lost. This can't be undone.",
     confirmLabel: 'Replace',
   });
 }
 
-export function useRestoreFlow() {
+export function useRestoreFlow(isFirstLaunch: boolean) {
   const navigation = useNavigation();
   const runtime = useRuntime();
   const { services } = runtime;
@@ -36,6 +37,9 @@ export function useRestoreFlow() {
   const showSuccess = useSuccessFeedback();
   const { progress, runTask } = useProgressTask();
   const [step, setStep] = useState<RestoreStep>({ name: 'intro' });
+  // After first launch, a phone without records still has its own settings, goals and budgets.
+  const hasDeviceData =
+    !isFirstLaunch || (step.name === 'review' && hasRecords(step.plan.deviceSummary));
 
   useEffect(
     () => () => {
@@ -63,17 +67,19 @@ export function useRestoreFlow() {
   }
 
   async function confirmAndRestore(plan: RestorePlan) {
-    if (hasRecords(plan.deviceSummary) && !(await confirmReplacement())) return;
+    if (hasDeviceData && !(await confirmReplacement())) return;
     const result = await runTask('Restoring your data', onProgress =>
       restoreData(runtime, plan, onProgress),
     );
     if (result === 'finished') showSuccess('Your data is restored');
     else showToast({ type: 'error', message: 'Close and reopen Cloverpace to finish restoring.' });
     navigation.goBack();
+    await requestNotificationsIfUsed(runtime);
   }
 
   return {
     step,
+    hasDeviceData,
     progress,
     chooseFile: () =>
       runAction(pickAndCheckFile, { errorMessage: "Couldn't open your files. Please try again." }),

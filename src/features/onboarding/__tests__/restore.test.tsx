@@ -38,6 +38,12 @@ it('asks only for permissions, and keeps the restored weight and goals', async (
   expect(tables.settings).toEqual(SAMPLE_EXPORT.tables.settings);
 });
 
+it('requests the notification permission for a restored budget', async () => {
+  const { notifications } = await restoreAtFirstLaunch();
+
+  expect(notifications.permissionStatus).toBe('granted');
+});
+
 it('resumes at the permissions after a restart', async () => {
   const services = await restoreAtFirstLaunch();
 

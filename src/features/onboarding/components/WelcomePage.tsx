@@ -52,7 +52,7 @@ export function WelcomePage({ pageNavigation }: { pageNavigation: PageNavigation
       primaryAction={{ label: 'Get started', onPress: pageNavigation.goForward }}
       secondaryAction={{
         label: 'Restore from a file',
-        onPress: () => navigation.navigate('Restore'),
+        onPress: () => navigation.navigate('Restore', { isFirstLaunch: true }),
       }}
     >
       <HighlightList highlights={HIGHLIGHTS} />
