@@ -5,6 +5,8 @@ import { enterText, pressButton } from '../support/previewActions';
 test('first launch', async ({ page, openApp }) => {
   await openApp({ scenario: 'first-launch' });
   await captureScreen(page, 'onboarding-1-welcome');
+  await scrollToEnd(page);
+  await captureScreen(page, 'onboarding-1-welcome-end');
   await pressButton(page, 'Get started');
   await captureScreen(page, 'onboarding-2-health');
   await pressButton(page, 'Connect health data');
@@ -18,14 +20,27 @@ test('first launch', async ({ page, openApp }) => {
   await captureScreen(page, 'onboarding-4-profile-invalid');
 });
 
-test('first launch without a health store', async ({ page, openApp }) => {
+// Only Android reports install-required, so the preview shows that state with the wrong store name.
+for (const availability of ['unsupported', 'install-required'] as const) {
+  test(`first launch with health store availability ${availability}`, async ({ page, openApp }) => {
+    await openApp({ scenario: 'first-launch' });
+    await page.evaluate(value => {
+      const { appVisibility, healthStore } = window.previewServices;
+      healthStore.availability = value;
+      appVisibility.setForeground(false);
+      appVisibility.setForeground(true);
+    }, availability);
+    await pressButton(page, 'Get started');
+    await captureScreen(page, `onboarding-2-health-${availability}`);
+  });
+}
+
+test('first launch with a pending health request', async ({ page, openApp }) => {
   await openApp({ scenario: 'first-launch' });
   await page.evaluate(() => {
-    const { appVisibility, healthStore } = window.previewServices;
-    healthStore.availability = 'unsupported';
-    appVisibility.setForeground(false);
-    appVisibility.setForeground(true);
+    window.previewServices.healthStore.requestRead = () => new Promise(() => {});
   });
   await pressButton(page, 'Get started');
-  await captureScreen(page, 'onboarding-2-health-unavailable');
+  await pressButton(page, 'Connect health data');
+  await captureScreen(page, 'onboarding-2-health-loading');
 });

@@ -23,6 +23,20 @@ test('Settings and its sheets', async ({ page, openApp }) => {
   await captureScreen(page, 'settings-weight-sheet-invalid');
 });
 
+test('Settings with the longest values and a failed write', async ({ page, openApp }) => {
+  await openApp({ scenario: 'extreme' });
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Currency symbol/);
+  await enterText(page, 'Symbol', 'F CFA');
+  await page.evaluate(() => window.previewServices.database.failNextWrite());
+  await pressButton(page, 'Save');
+  await page.getByText("Couldn't save").waitFor();
+  await captureScreen(page, 'settings-currency-sheet-error');
+  await pressButton(page, 'Save');
+  await page.getByRole('button', { name: 'Currency symbol, F CFA' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-main-extreme');
+});
+
 test('Permissions and About', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty', healthPermission: 'denied' });
   await page.evaluate(() => {

@@ -84,6 +84,29 @@ it('saves the hemisphere', async () => {
   expect(screen.getByRole('button', { name: 'Seasons, Southern' })).toBeOnTheScreen();
 });
 
+it('keeps the Seasons sheet and shows a toast when the write fails', async () => {
+  const { database } = await renderApp();
+  await pressButton('Settings');
+  await pressButton('Seasons, Northern');
+  database.failNextWrite();
+
+  await pressControl('radio', 'Southern');
+
+  expect(screen.getByText("Couldn't save. Please try again.")).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Northern' })).toBeChecked();
+});
+
+it('keeps the theme and shows a toast when the write fails', async () => {
+  const { database } = await renderApp();
+  await pressButton('Settings');
+  database.failNextWrite();
+
+  await pressControl('radio', 'Dark');
+
+  expect(screen.getByText("Couldn't save. Please try again.")).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
+});
+
 it('applies the dark theme at once and after a restart', async () => {
   const services = await renderApp();
   await pressButton('Settings');
