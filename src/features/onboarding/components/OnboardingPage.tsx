@@ -23,7 +23,7 @@ import { PageIndicator } from './PageIndicator';
 
 interface OnboardingPageProps extends Omit<OrbitIllustrationProps, 'size'> {
   pageNavigation: PageNavigation;
-  /** Leaves room for a form: shrinks the illustration, or omits it on a short screen. */
+  /** Leaves room for a form: shrinks the illustration, or omits it where height is scarce. */
   isCompact?: boolean;
   title: string;
   message: string;
@@ -46,7 +46,8 @@ export function OnboardingPage({
   const { isLargeText, isNarrow, isShort } = useResponsiveLayout();
   const { fadeStyle, slideStyle } = usePageTransition(direction);
   const isAndroid = Platform.OS === 'android';
-  const hasIllustration = !(isCompact && isShort);
+  const hasIllustration = !(isCompact && (isShort || isLargeText));
+  const isTitleBesideBackButton = !hasIllustration && !isLargeText;
   const illustrationSize = isCompact || isLargeText ? 124 : 236;
 
   // Pages share one route, so the navigator announces no change.
@@ -68,7 +69,9 @@ export function OnboardingPage({
         <Animated.View style={[styles.body, fadeStyle, slideStyle]}>
           <ScreenScrollView contentContainerStyle={styles.content}>
             {pageIndex > 0 && (
-              <View style={hasIllustration && styles.floatingBackButton}>
+              <View
+                style={(hasIllustration || isTitleBesideBackButton) && styles.floatingBackButton}
+              >
                 <IconButton
                   label="Back"
                   icon={isAndroid ? ArrowLeft : ChevronLeft}
@@ -80,7 +83,7 @@ export function OnboardingPage({
             {hasIllustration && (
               <OrbitIllustration {...illustrationProps} size={isShort ? 104 : illustrationSize} />
             )}
-            <View style={styles.texts}>
+            <View style={[styles.texts, isTitleBesideBackButton && styles.textsBesideBackButton]}>
               <ThemedText role="heading" variant={isNarrow ? 'heading' : 'title'} align="center">
                 {title}
               </ThemedText>
@@ -102,7 +105,8 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   buttons: { gap: SPACING.sm },
   content: { justifyContent: 'center' },
-  floatingBackButton: { position: 'absolute', top: SPACING.sm, left: 14 },
+  floatingBackButton: { position: 'absolute', top: SPACING.sm, left: 14, zIndex: 1 },
   texts: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  textsBesideBackButton: { marginTop: SPACING.md },
   message: { maxWidth: 320, alignSelf: 'center' },
 });
