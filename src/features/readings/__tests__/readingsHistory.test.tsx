@@ -96,6 +96,17 @@ it('restores a reading that was deleted in its sheet with Undo', async () => {
   expect(await findLatestReading(database)).toEqual(FEVER_READING);
 });
 
+it('restores a reading with "Try again" after a failed Undo', async () => {
+  const { database } = await openHistory([FEVER_READING]);
+  await performDeleteAction(FEVER_ROW_NAME);
+  database.failNextCommit();
+  await pressButton('Undo');
+
+  await pressButton('Try again');
+
+  expect(await findLatestReading(database)).toEqual(FEVER_READING);
+});
+
 it('keeps the row and shows a toast when the deletion fails', async () => {
   const { database } = await openHistory([FEVER_READING]);
   database.failNextCommit();

@@ -7,6 +7,7 @@ import type { Reading } from '../types';
 export function useDeleteReading(onDeleted?: () => void): (reading: Reading) => void {
   const { runMutation: restoreReading } = useDatabaseMutation(saveReading, {
     getErrorMessage: () => "Couldn't bring that reading back.",
+    offersRetry: true,
   });
   const { runMutation } = useDatabaseMutation(deleteReading, {
     getErrorMessage: () => "Couldn't delete. Please try again.",
