@@ -8,10 +8,9 @@ import { SPACING } from '../../../constants/spacing';
 import { MODE_ICONS } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
-import { formatDateWithWeekday, formatTimeOfDay } from '../../../utils/dateFormats';
 import { calculateWorkoutPoints } from '../../steps/utils/blessingPoints';
 import type { Workout } from '../types';
-import { preventLineBreaks } from '../utils/workoutFormats';
+import { formatWorkoutInterval } from '../utils/workoutFormats';
 
 interface WorkoutHeadingProps {
   workout: Workout;
@@ -23,9 +22,6 @@ export function WorkoutHeading({ workout, title, personalBests = [] }: WorkoutHe
   const { region } = useServices();
   const today = useCurrentDate();
   const points = calculateWorkoutPoints(workout.activeSeconds);
-  const timeRange = [workout.startedAt, workout.endedAt]
-    .map(timestamp => formatTimeOfDay(new Date(timestamp), region))
-    .join('–');
 
   return (
     <View style={styles.heading}>
@@ -34,7 +30,7 @@ export function WorkoutHeading({ workout, title, personalBests = [] }: WorkoutHe
         {title}
       </ThemedText>
       <ThemedText variant="secondary" color="secondaryText" align="center">
-        {formatDateWithWeekday(workout.date, today)}, {preventLineBreaks(timeRange)}
+        {formatWorkoutInterval(workout, today, region)}
       </ThemedText>
       <View style={styles.pills}>
         {points > 0 && <StatusPill label={`+${points} blessings`} tone="gold" icon={CloverMark} />}

@@ -1,8 +1,11 @@
 import type { WorkoutMode } from '../../../constants/workoutModes';
 import type { Region } from '../../../services/Region';
+import type { LocalDate } from '../../../types/calendar';
+import { formatDateWithWeekday, formatTimeOfDay } from '../../../utils/dateFormats';
+import { toLocalDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numberFormats';
 import { pluralizeNoun } from '../../../utils/text';
-import type { WorkoutTotals } from '../types';
+import type { Workout, WorkoutTotals } from '../types';
 
 /** Over a shorter distance, the error of one fix dominates the pace. */
 const MIN_PACE_DISTANCE_M = 50;
@@ -55,6 +58,18 @@ export function formatShortDuration(totalSeconds: number): string {
   const { hours, minutes, seconds } = splitDuration(totalSeconds);
   if (hours > 0) return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
   return minutes > 0 ? `${minutes} min` : `${seconds} s`;
+}
+
+/** Returns "Sunday 4 April, 10:01–11:00". An end on a later day has its own date. */
+export function formatWorkoutInterval(workout: Workout, today: LocalDate, region: Region): string {
+  const startTime = new Date(workout.startedAt);
+  const endTime = new Date(workout.endedAt);
+  const formatTime = (time: Date) => preventLineBreaks(formatTimeOfDay(time, region));
+  const startText = `${formatDateWithWeekday(workout.date, today)}, ${formatTime(startTime)}`;
+  const endDate = toLocalDate(endTime);
+  return endDate === toLocalDate(startTime)
+    ? `${startText}–${formatTime(endTime)}`
+    : `${startText} to\n${formatDateWithWeekday(endDate, today)}, ${formatTime(endTime)}`;
 }
 
 /** Returns "2 workouts · 75 min". */

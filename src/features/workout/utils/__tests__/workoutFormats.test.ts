@@ -5,8 +5,10 @@ import {
   formatPace,
   formatShortDuration,
   formatTotals,
+  formatWorkoutInterval,
   joinFigure,
 } from '../workoutFormats';
+import { createWorkout } from './workoutFactories';
 
 it.each([
   [0, '00:00'],
@@ -50,4 +52,12 @@ it('formats totals in whole minutes', () => {
   expect(formatTotals({ workoutCount: 1, activeSeconds: 4559 }, US_REGION)).toBe(
     '1 workout · 75 min',
   );
+});
+
+it.each([
+  ['2027-01-20T23:59:00.000Z', 'Wednesday 20 January, 07:05–23:59'],
+  ['2027-01-21T08:00:00.000Z', 'Wednesday 20 January, 07:05 to\nThursday 21 January, 08:00'],
+])('formats the interval of a workout that ended at %s as %j', (endedAt, expectedText) => {
+  const workout = createWorkout({ startedAt: '2027-01-20T07:05:00.000Z', endedAt });
+  expect(formatWorkoutInterval(workout, '2027-01-21', GERMAN_REGION)).toBe(expectedText);
 });
