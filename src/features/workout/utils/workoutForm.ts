@@ -49,27 +49,30 @@ export type WorkoutFormValues = z.input<typeof fieldsSchema>;
 
 /** The unchanged start and duration of `savedWorkout` are always valid. */
 export function createWorkoutFormSchema(clock: Clock, savedWorkout?: Workout) {
-  return fieldsSchema.transform((fields, context): WorkoutInput => {
+  const isSavedDuration = (seconds: number) => seconds === savedWorkout?.activeSeconds;
+  const duration = durationSchema
+    .refine(seconds => seconds > 0 || isSavedDuration(seconds), {
+      path: ['minutes'],
+      message: 'Enter how long it took',
+    })
+    .refine(seconds => seconds <= MAX_HOURS * 3600 || isSavedDuration(seconds), {
+      path: ['minutes'],
+      message: `Max ${MAX_HOURS} hours`,
+    });
+
+  return fieldsSchema.extend({ duration }).transform((fields, context): WorkoutInput => {
     const { mode, duration: activeSeconds, distanceKm, note } = fields;
     const currentTime = clock.getCurrentTime();
     const startTime = fields.startTime ?? addSeconds(currentTime, -activeSeconds);
     const isTimingUnchanged =
-      activeSeconds === savedWorkout?.activeSeconds &&
-      startTime.toISOString() === savedWorkout.startedAt;
-
-    const message = isTimingUnchanged
-      ? null
-      : findTimingError(startTime, activeSeconds, currentTime);
-    if (message) context.addIssue({ code: 'custom', path: ['duration', 'minutes'], message });
+      isSavedDuration(activeSeconds) && startTime.toISOString() === savedWorkout?.startedAt;
+    if (!isTimingUnchanged && addSeconds(startTime, activeSeconds) > currentTime) {
+      const message = 'That would end in the future';
+      context.addIssue({ code: 'custom', path: ['duration', 'minutes'], message });
+    }
     const distanceM = distanceKm === null ? null : Math.round(distanceKm * 1000);
     return { mode, startTime, activeSeconds, distanceM, note };
   });
-}
-
-function findTimingError(startTime: Date, activeSeconds: number, currentTime: Date): string | null {
-  if (activeSeconds === 0) return 'Enter how long it took';
-  if (activeSeconds > MAX_HOURS * 3600) return `Max ${MAX_HOURS} hours`;
-  return addSeconds(startTime, activeSeconds) > currentTime ? 'That would end in the future' : null;
 }
 
 /** Returns the start of a workout of `duration` that ends at `endTime`. Invalid text counts as 0. */

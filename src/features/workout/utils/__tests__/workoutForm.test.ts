@@ -51,6 +51,11 @@ it.each([
   expect(parseForm(values).error?.issues.map(issue => issue.message)).toEqual([expectedMessage]);
 });
 
+it('reports a missing time together with an invalid distance', () => {
+  const { error } = parseForm({ ...createDuration(''), distanceKm: '1000' });
+  expect(error?.issues.map(issue => issue.path)).toEqual([['duration', 'minutes'], ['distanceKm']]);
+});
+
 it.each([US_REGION, GERMAN_REGION])(
   'changes nothing when opened and saved in $countryCode',
   region => {
