@@ -135,6 +135,12 @@ it('summarizes the temperatures of the selected period', async () => {
   expect(screen.getByLabelText('Temperature, last 30 days: 36.4–38.2 °C')).toBeOnTheScreen();
 });
 
+it('says how to fill the chart of a period without a temperature', async () => {
+  await openHistory([createReading('2027-01-20T08:00', { tempC: null, feeling: 'ok' })]);
+
+  expect(screen.getByText('Tap + to add a temperature.')).toBeOnTheScreen();
+});
+
 it('shows the value of a selected chart point', async () => {
   await openHistory([FEVER_READING]);
 

@@ -31,6 +31,7 @@ export function ReadingSummary({ reading, hasChevron = false }: ReadingSummaryPr
   const hasFever = isFeverish(tempC);
   const feelingOption = FEELING_OPTIONS.find(option => option.feeling === feeling);
   const { icon, color } = hasFever ? FEVER_ICON : (feelingOption ?? TEMPERATURE_ICON);
+  const separator = isLargeText ? '\n' : ' · ';
 
   return (
     <View style={styles.row}>
@@ -42,7 +43,7 @@ export function ReadingSummary({ reading, hasChevron = false }: ReadingSummaryPr
               {formatTemperature(tempC, region)}
             </ThemedText>
           )}
-          {tempC !== null && feeling !== null && ' · '}
+          {tempC !== null && feeling !== null && separator}
           {feeling !== null && formatFeeling(feeling)}
         </ThemedText>
         <ThemedText variant="secondary" color="secondaryText">
@@ -51,7 +52,7 @@ export function ReadingSummary({ reading, hasChevron = false }: ReadingSummaryPr
               Feverish
             </ThemedText>
           )}
-          {hasFever && ' · '}
+          {hasFever && separator}
           {formatReadingTime(takenAt, today, region)}
         </ThemedText>
         {note !== '' && (
