@@ -34,17 +34,17 @@ export function RecentWorkouts({ workouts }: { workouts: readonly Workout[] }) {
 
 /** Compact, so that it fits below Start, which is the action that fills it. */
 function EmptyHistoryCard() {
-  const { isLargeText } = useResponsiveLayout();
+  const { isLargeText, isNarrow } = useResponsiveLayout();
+  const isStacked = isLargeText || isNarrow;
+  const align = isStacked ? 'center' : 'left';
   return (
-    <Card style={styles.emptyCard}>
-      {!isLargeText && (
-        <OrbitIllustration icon={Timer} smallIcons={Object.values(MODE_ICONS)} size={112} />
-      )}
+    <Card style={[styles.emptyCard, !isStacked && styles.row]}>
+      <OrbitIllustration icon={Timer} smallIcons={Object.values(MODE_ICONS)} size={112} />
       <View style={styles.emptyTexts}>
-        <ThemedText role="heading" variant="headline">
+        <ThemedText role="heading" variant="headline" align={align}>
           No workouts yet
         </ThemedText>
-        <ThemedText variant="secondary" color="secondaryText">
+        <ThemedText variant="secondary" color="secondaryText" align={align}>
           Tap Start and keep going for {REWARD_MINUTES}&nbsp;minutes to earn {WORKOUT_POINTS}
           &nbsp;blessings.
         </ThemedText>
@@ -54,6 +54,7 @@ function EmptyHistoryCard() {
 }
 
 const styles = StyleSheet.create({
-  emptyCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  emptyTexts: { flex: 1, gap: SPACING.xs },
+  emptyCard: { alignItems: 'center', gap: SPACING.lg },
+  row: { flexDirection: 'row' },
+  emptyTexts: { flexShrink: 1, gap: SPACING.xs },
 });

@@ -11,7 +11,12 @@ import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../hooks/useTheme';
 import { useRecorderValue, useSessionValue } from '../hooks/useWorkoutRecorder';
 import { getSessionDistanceM } from '../utils/sessionDistance';
-import { formatDistance, formatElapsedTime, joinFigure } from '../utils/workoutFormats';
+import {
+  formatDistance,
+  formatElapsedTime,
+  joinFigure,
+  preventLineBreaks,
+} from '../utils/workoutFormats';
 import { getActiveSeconds } from '../utils/workoutSession';
 import { SESSION_STATE_TEXTS } from './sessionStateTexts';
 
@@ -57,7 +62,7 @@ function StatusText() {
     const stateText = SESSION_STATE_TEXTS[session.state];
     const distanceM = getSessionDistanceM(session);
     return distanceM
-      ? `${stateText} · ${joinFigure(formatDistance(distanceM, region))}`
+      ? `${stateText} · ${preventLineBreaks(joinFigure(formatDistance(distanceM, region)))}`
       : stateText;
   });
   return (

@@ -24,7 +24,7 @@ export function LiveWorkoutScreen({ navigation }: StackScreenProps<'LiveWorkout'
     <Screen>
       <WorkoutEmptyState
         title="No workout running"
-        message="If you saved that workout, it's in your history."
+        message="Saved workouts are in your history."
         action={{ label: 'Back to workouts', onPress: navigation.goBack }}
       />
     </Screen>
