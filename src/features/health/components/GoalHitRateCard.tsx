@@ -7,9 +7,8 @@ import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../hooks/useTheme';
 import { formatDate } from '../../../utils/dateFormats';
-import { formatDayCount } from '../../../utils/text';
+import { formatDayCount, preventLineBreaks } from '../../../utils/text';
 import { formatStepCount } from '../../steps/utils/stepFormats';
-import { preventLineBreaks } from '../../workout/utils/workoutFormats';
 import type { ReportPeriod, StepMetrics } from '../types';
 
 interface GoalHitRateCardProps {

@@ -3,6 +3,7 @@ import type { LocalDate, Timestamp } from '../../../types/calendar';
 import { formatRelativeDate, formatTimeOfDay } from '../../../utils/dateFormats';
 import { toLocalDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numberFormats';
+import { preventLineBreaks } from '../../../utils/text';
 import type { Feeling, Reading } from '../types';
 import { isFeverish } from './feverRules';
 
@@ -25,7 +26,7 @@ export function formatFeeling(feeling: Feeling): string {
 /** Returns "Today, 7:40 AM", with a no-break space inside the time. */
 export function formatReadingTime(takenAt: Timestamp, today: LocalDate, region: Region): string {
   const time = new Date(takenAt);
-  const timeText = formatTimeOfDay(time, region).replace(' ', '\u00A0');
+  const timeText = preventLineBreaks(formatTimeOfDay(time, region));
   return `${formatRelativeDate(toLocalDate(time), today)}, ${timeText}`;
 }
 

@@ -5,13 +5,13 @@ import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
 import { formatDate, formatRelativeDate } from '../../../utils/dateFormats';
+import { preventLineBreaks } from '../../../utils/text';
 import type { Workout } from '../types';
 import {
   formatDistance,
   formatKcal,
   formatShortDuration,
   joinFigure,
-  preventLineBreaks,
 } from '../utils/workoutFormats';
 
 interface WorkoutRowProps {

@@ -4,7 +4,7 @@ import type { LocalDate } from '../../../types/calendar';
 import { formatDateWithWeekday, formatTimeOfDay } from '../../../utils/dateFormats';
 import { toLocalDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numberFormats';
-import { pluralizeNoun } from '../../../utils/text';
+import { pluralizeNoun, preventLineBreaks } from '../../../utils/text';
 import type { Workout, WorkoutTotals } from '../types';
 
 /** Over a shorter distance, the error of one fix dominates the pace. */
@@ -22,11 +22,6 @@ const MISSING_FIGURE: Figure = { value: '—' };
 
 export function joinFigure({ value, unit }: Figure): string {
   return unit ? `${value} ${unit}` : value;
-}
-
-/** Replaces each space of `text` with a no-break space. */
-export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
 }
 
 export function splitDuration(totalSeconds: number) {
