@@ -118,6 +118,11 @@ test('a run of more than a day with a note that is too long', async ({ page, ope
   await pressButton(page, 'Finish');
   await enterText(page, 'Note', 'Windy all the way. '.repeat(11));
   await captureScreen(page, 'workout-summary-extreme');
+  await pressButton(page, /^Show all \d+ splits$/);
+  await captureScreen(page, 'workout-splits-extreme');
+  await scrollToEnd(page);
+  await captureScreen(page, 'workout-splits-extreme-end');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Minimise');
   await captureScreen(page, 'workout-tab-unsaved-extreme');
 });

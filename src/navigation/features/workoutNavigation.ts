@@ -4,6 +4,7 @@ import { LiveWorkoutScreen } from '../../features/workout/screens/LiveWorkoutScr
 import { WorkoutDetailScreen } from '../../features/workout/screens/WorkoutDetailScreen';
 import { WorkoutHistoryScreen } from '../../features/workout/screens/WorkoutHistoryScreen';
 import { WorkoutScreen } from '../../features/workout/screens/WorkoutScreen';
+import { WorkoutSplitsScreen } from '../../features/workout/screens/WorkoutSplitsScreen';
 import type { FeatureNavigation } from '../types';
 
 export const workoutNavigation: FeatureNavigation = {
@@ -17,5 +18,6 @@ export const workoutNavigation: FeatureNavigation = {
     },
     { name: 'WorkoutHistory', getComponent: () => WorkoutHistoryScreen },
     { name: 'WorkoutDetail', getComponent: () => WorkoutDetailScreen },
+    { name: 'WorkoutSplits', getComponent: () => WorkoutSplitsScreen },
   ],
 };

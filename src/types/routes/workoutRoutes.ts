@@ -2,4 +2,5 @@ export type WorkoutRoutes = {
   LiveWorkout: undefined;
   WorkoutHistory: undefined;
   WorkoutDetail: { workoutId: string };
+  WorkoutSplits: { splitSeconds: number[] };
 };

@@ -43,6 +43,7 @@ export async function visitEveryScreen(connection: SqlJsConnection): Promise<voi
     ItemDetail: { itemId: readFirstId(connection, 'clothingItems') },
     Report: { period: 'week', periodStart: '2027-01-11' },
     WorkoutDetail: { workoutId: readFirstId(connection, 'workouts') },
+    WorkoutSplits: { splitSeconds: [300] },
   };
 
   for (const { name } of TABS) {
