@@ -7,7 +7,7 @@ import { SPACING } from '../../../constants/spacing';
 import { useServices } from '../../../hooks/useServices';
 import type { WorkoutWithSplits } from '../types';
 import { createSplitBars } from '../utils/splitBars';
-import { formatPace, formatSplitTime, joinFigure } from '../utils/workoutFormats';
+import { formatPace, joinFigure } from '../utils/workoutFormats';
 import { SplitRow } from './SplitRow';
 
 const MAX_VISIBLE_SPLIT_COUNT = 6;
