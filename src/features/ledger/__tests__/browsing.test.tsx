@@ -101,6 +101,14 @@ describe('a ledger with history', () => {
     expect(screen.getByRole('heading', { name: '5 October 2026' })).toBeOnTheScreen();
   });
 
+  test('shows an empty state for twelve months without expenses', async () => {
+    await pressButton('January 2027');
+
+    await pressButton('Previous year');
+
+    expect(screen.getByText('These months have no expenses.')).toBeOnTheScreen();
+  });
+
   test('runs no search query while typing continues', async () => {
     await pressButton('Search');
     const querySpy = jest.spyOn(services.database, 'queryRows');

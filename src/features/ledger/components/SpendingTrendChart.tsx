@@ -1,14 +1,21 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from '../../../components/charts/BarChart';
 import { FittedText } from '../../../components/FittedText';
+import { OrbitIllustration } from '../../../components/states/OrbitIllustration';
+import { StateMessage } from '../../../components/states/StateMessage';
 import { ThemedText } from '../../../components/ThemedText';
 import type { LocalMonth } from '../../../types/calendar';
 import { formatDate, formatMonth } from '../../../utils/dateFormats';
 import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
 import { useLedgerView } from '../hooks/useLedgerView';
 import type { SpendingTrend } from '../service/readSpendingTrend';
+import { ILLUSTRATION_ICONS } from './categoryIcons';
 
 const TOOLTIP_CLEARANCE = 38;
+
+/** Makes the empty state as high as the chart, so that the sheet's year arrows do not move. */
+const ILLUSTRATION_SIZE = 140;
 
 interface SpendingTrendChartProps {
   trend: SpendingTrend;
@@ -19,11 +26,26 @@ interface SpendingTrendChartProps {
 export function SpendingTrendChart({ trend, selectedMonth, onSelect }: SpendingTrendChartProps) {
   const formatMoney = useMoneyFormatter();
   const { currentMonth } = useLedgerView();
-  const fallbackCaption =
-    trend.totalCents > 0 ? 'So far this month' : 'No expenses in these months';
+
+  if (trend.totalCents === 0) {
+    return (
+      <StateMessage
+        illustration={
+          <OrbitIllustration
+            icon={CalendarDays}
+            smallIcons={ILLUSTRATION_ICONS}
+            size={ILLUSTRATION_SIZE}
+          />
+        }
+        title="Nothing to chart"
+        message="These months have no expenses."
+      />
+    );
+  }
+
   const caption =
     trend.averageCents === null
-      ? fallbackCaption
+      ? 'So far this month'
       : `${formatMoney(trend.averageCents)} in an average month`;
 
   return (
