@@ -54,3 +54,16 @@ test('Permissions and About', async ({ page, openApp }) => {
   await scrollToEnd(page);
   await captureScreen(page, 'settings-about-scrolled');
 });
+
+test('Permissions with a pending and a failed read', async ({ page, openApp }) => {
+  await openApp({ scenario: 'empty' });
+  await pressButton(page, 'Settings');
+  await page.evaluate(() => {
+    const { locationSource, pedometer } = window.previewServices;
+    pedometer.getPermission = () => Promise.reject(new Error('Status unavailable'));
+    locationSource.getPermission = () => new Promise(() => {});
+  });
+  await pressButton(page, 'Permissions');
+  await page.getByLabel('Location: Checking…').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-permissions-loading-error');
+});

@@ -12,7 +12,11 @@ export function usePermission(serviceName: PermissionServiceName) {
   const queryClient = useQueryClient();
   const queryKey = ['permission', serviceName];
 
-  const { data: status, refetch } = useQuery({
+  const {
+    data: status,
+    isError,
+    refetch,
+  } = useQuery({
     queryKey,
     queryFn: () => service.getPermission(),
     staleTime: 0,
@@ -33,5 +37,5 @@ export function usePermission(serviceName: PermissionServiceName) {
     return requestedStatus;
   }
 
-  return { status, requestPermission };
+  return { status, isError, refetch, requestPermission };
 }

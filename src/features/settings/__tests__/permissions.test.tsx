@@ -80,3 +80,22 @@ it.each(['granted', 'denied'] as const)(
     expect(openSettings).toHaveBeenCalledTimes(1);
   },
 );
+
+it('says that it is checking while a status is pending', async () => {
+  const { camera } = await renderApp();
+  jest.spyOn(camera, 'getPermission').mockReturnValue(new Promise(() => {}));
+
+  await openPermissions();
+
+  expect(screen.getByLabelText('Camera: Checking…')).toBeOnTheScreen();
+});
+
+it('reads a status again on Retry after a failed read', async () => {
+  const { camera } = await renderApp();
+  jest.spyOn(camera, 'getPermission').mockRejectedValueOnce(new Error('Status unavailable'));
+  await openPermissions();
+
+  await pressButton('Retry: Camera');
+
+  expect(screen.getByLabelText('Camera: Allowed')).toBeOnTheScreen();
+});

@@ -12,7 +12,7 @@ interface DevicePermissionCardProps extends PermissionDescription {
 
 export function DevicePermissionCard({ serviceName, ...description }: DevicePermissionCardProps) {
   const runtime = useRuntime();
-  const { status, requestPermission } = usePermission(serviceName);
+  const { status, isError, refetch, requestPermission } = usePermission(serviceName);
   const { runAction } = useExclusiveAction();
   const openSettingsAction = useOpenSettingsAction();
 
@@ -24,11 +24,12 @@ export function DevicePermissionCard({ serviceName, ...description }: DevicePerm
   return (
     <PermissionCard
       {...description}
-      status={status}
+      status={isError ? 'failed' : (status ?? 'loading')}
       hint={status === 'unavailable' ? UNAVAILABLE_HINT : undefined}
       action={
         status === 'undetermined' ? { label: 'Allow', onPress: showPrompt } : openSettingsAction
       }
+      onRetry={refetch}
     />
   );
 }

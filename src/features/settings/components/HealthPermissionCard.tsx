@@ -29,7 +29,7 @@ const CARD_STATES: Record<HealthAccessStatus, { status: PermissionStatus; hint?:
 
 export function HealthPermissionCard() {
   const { healthStore } = useServices();
-  const { status, action } = useHealthAccess();
+  const { status, isError, refetch, action } = useHealthAccess();
   const { runAction } = useExclusiveAction();
   const openHealthSettings = () => runAction(() => healthStore.openSettings());
   const cardState = status && CARD_STATES[status];
@@ -40,11 +40,12 @@ export function HealthPermissionCard() {
       icon={HeartPulse}
       iconColor={ACCENT_COLORS.pink}
       purpose={`Reads your daily steps from ${HEALTH_STORE_NAME}. Without it, only steps from workouts count.`}
-      status={cardState?.status}
+      status={isError ? 'failed' : (cardState?.status ?? 'loading')}
       hint={cardState?.hint}
       action={
         status === 'granted' ? { label: 'Open settings', onPress: openHealthSettings } : action
       }
+      onRetry={refetch}
     />
   );
 }

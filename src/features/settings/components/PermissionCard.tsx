@@ -11,7 +11,11 @@ import type { PermissionStatus } from '../../../services/Permission';
 import type { LabeledAction } from '../../../types/action';
 import type { IconComponent } from '../../../types/icon';
 
-const STATUS_PILLS: Record<PermissionStatus, { label: string; tone: Tone }> = {
+type CardStatus = PermissionStatus | 'loading' | 'failed';
+
+const STATUS_PILLS: Record<CardStatus, { label: string; tone: Tone }> = {
+  loading: { label: 'Checking…', tone: 'neutral' },
+  failed: { label: "Couldn't check", tone: 'warning' },
   granted: { label: 'Allowed', tone: 'success' },
   denied: { label: 'Off', tone: 'warning' },
   undetermined: { label: 'Not set up', tone: 'neutral' },
@@ -26,11 +30,12 @@ export interface PermissionDescription {
 }
 
 interface PermissionCardProps extends PermissionDescription {
-  /** `undefined` while it loads. */
-  status: PermissionStatus | undefined;
+  status: CardStatus;
   /** Explains `status`, or how to change it. */
   hint?: string;
   action?: LabeledAction;
+  /** Replaces `action` while `status` is `failed`. */
+  onRetry: () => void;
 }
 
 export function PermissionCard({
@@ -41,31 +46,28 @@ export function PermissionCard({
   status,
   hint,
   action,
+  onRetry,
 }: PermissionCardProps) {
   const { isLargeText } = useResponsiveLayout();
-  const pill = status && STATUS_PILLS[status];
+  const pill = STATUS_PILLS[status];
+  const buttonAction = status === 'failed' ? { label: 'Retry', onPress: onRetry } : action;
   return (
     <Card style={styles.card}>
-      <View
-        accessible
-        role="heading"
-        aria-label={pill ? `${title}: ${pill.label}` : title}
-        style={styles.header}
-      >
+      <View accessible role="heading" aria-label={`${title}: ${pill.label}`} style={styles.header}>
         {!isLargeText && <IconCircle icon={icon} color={iconColor} size={32} />}
         <ThemedText variant="headline" style={styles.title}>
           {title}
         </ThemedText>
-        {pill && <StatusPill {...pill} />}
+        <StatusPill {...pill} />
       </View>
       <ThemedText variant="secondary" color="secondaryText">
         {purpose}
       </ThemedText>
       {hint !== undefined && <ThemedText variant="secondary">{hint}</ThemedText>}
-      {action && (
+      {buttonAction && (
         <Button
-          {...action}
-          accessibleName={`${action.label}: ${title}`}
+          {...buttonAction}
+          accessibleName={`${buttonAction.label}: ${title}`}
           variant={status === 'granted' ? 'neutral' : 'tinted'}
           size="small"
           style={styles.button}

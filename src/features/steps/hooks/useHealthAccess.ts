@@ -17,13 +17,19 @@ const ACTION_LABELS: Partial<Record<HealthAccessStatus, string>> = {
 interface HealthAccess {
   /** `undefined` while it loads. */
   status: HealthAccessStatus | undefined;
+  isError: boolean;
+  refetch: () => unknown;
   /** Connects, installs or opens settings. `undefined` if `status` leaves the user nothing to do. */
   action: LabeledAction | undefined;
 }
 
 export function useHealthAccess(): HealthAccess {
   const runtime = useRuntime();
-  const { data: status } = useDatabaseQuery(['healthAccessStatus'], readHealthAccessStatus);
+  const {
+    data: status,
+    isError,
+    refetch,
+  } = useDatabaseQuery(['healthAccessStatus'], readHealthAccessStatus);
   const { runAction } = useExclusiveAction();
 
   function changeHealthAccess() {
@@ -37,5 +43,10 @@ export function useHealthAccess(): HealthAccess {
   }
 
   const label = status && ACTION_LABELS[status];
-  return { status, action: label ? { label, onPress: changeHealthAccess } : undefined };
+  return {
+    status,
+    isError,
+    refetch,
+    action: label ? { label, onPress: changeHealthAccess } : undefined,
+  };
 }
