@@ -8,15 +8,14 @@ import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../hooks/useTheme';
 import { formatDate, formatTimeOfDay } from '../../../utils/dateFormats';
 import { toLocalDate } from '../../../utils/dates';
+import { preventLineBreaks } from '../../../utils/text';
 import type { RestorePlan } from '../types';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 export function RestoreFileCard({ plan }: { plan: RestorePlan }) {
   const { colors } = useTheme();
   const { region } = useServices();
   const exportTime = new Date(plan.exportedAt);
-  const timeText = formatTimeOfDay(exportTime, region).replace(' ', NO_BREAK_SPACE);
+  const timeText = preventLineBreaks(formatTimeOfDay(exportTime, region));
   const Watermark = plan.extractedPhotos ? Archive : FileText;
 
   return (
