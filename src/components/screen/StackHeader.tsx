@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/spacing';
+import { BackButton } from '../BackButton';
 import { ThemedText } from '../ThemedText';
-import { IconButton } from '../IconButton';
 
 interface StackHeaderProps {
   title: string;
@@ -22,14 +20,7 @@ export function StackHeader({ title, leading, actions }: StackHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={[styles.side, !isAndroid && styles.growingSide]}>
-        {leading ?? (
-          <IconButton
-            label="Back"
-            icon={isAndroid ? ArrowLeft : ChevronLeft}
-            variant={isAndroid ? 'plain' : 'outlined'}
-            onPress={navigation.goBack}
-          />
-        )}
+        {leading ?? <BackButton onPress={navigation.goBack} />}
       </View>
       <ThemedText
         role="heading"

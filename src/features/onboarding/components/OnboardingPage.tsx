@@ -1,12 +1,11 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { announceAlert } from '../../../components/announceAlert';
+import { BackButton } from '../../../components/BackButton';
 import { Button } from '../../../components/Button';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
-import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import {
@@ -45,8 +44,8 @@ export function OnboardingPage({
 }: OnboardingPageProps) {
   const { isLargeText, isNarrow, isShort } = useResponsiveLayout();
   const { fadeStyle, slideStyle } = usePageTransition(direction);
-  const isAndroid = Platform.OS === 'android';
-  const hasIllustration = !(isCompact && (isShort || isLargeText));
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const hasIllustration = !(isCompact && (isShort || isLargeText || isKeyboardVisible));
   const isTitleBesideBackButton = !hasIllustration && !isLargeText;
   const illustrationSize = isCompact || isLargeText ? 124 : 236;
 
@@ -72,12 +71,7 @@ export function OnboardingPage({
               <View
                 style={(hasIllustration || isTitleBesideBackButton) && styles.floatingBackButton}
               >
-                <IconButton
-                  label="Back"
-                  icon={isAndroid ? ArrowLeft : ChevronLeft}
-                  variant={isAndroid ? 'plain' : 'outlined'}
-                  onPress={goBack}
-                />
+                <BackButton onPress={goBack} />
               </View>
             )}
             {hasIllustration && (

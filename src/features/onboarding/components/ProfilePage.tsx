@@ -13,6 +13,7 @@ import { ACCENT_COLORS } from '../../../constants/colors';
 import { SPACING } from '../../../constants/spacing';
 import { useServices } from '../../../hooks/useServices';
 import { formatNumber } from '../../../utils/numberFormats';
+import { GOAL_PRESENTATIONS } from '../../health/components/goalPresentation';
 import { GOAL_MET_POINTS } from '../../steps/utils/blessingPoints';
 import { formatStepCount } from '../../steps/utils/stepFormats';
 import type { ProfileForm } from '../hooks/useProfileForm';
@@ -20,8 +21,6 @@ import { useTodayStepCount } from '../hooks/useTodayStepCount';
 import type { PageNavigation } from '../types';
 import { createProfileSchema, type Profile } from '../utils/profileSchema';
 import { OnboardingPage } from './OnboardingPage';
-
-const SUGGESTED_GOALS = [6_000, 8_000, 10_000, 12_000];
 
 const SMALL_ICONS = [
   { icon: Footprints, color: ACCENT_COLORS.blue },
@@ -44,7 +43,7 @@ export function ProfilePage({ pageNavigation, form, onSubmit }: ProfilePageProps
   const todayStepCount = useTodayStepCount();
   const todayText =
     todayStepCount > 0 ? `You've walked ${formatStepCount(todayStepCount, region)} today.\n` : '';
-  const goalOptions = SUGGESTED_GOALS.map(goalSteps => ({
+  const goalOptions = GOAL_PRESENTATIONS.daily_steps.presetTargets.map(goalSteps => ({
     value: String(goalSteps),
     label: formatNumber(goalSteps, region),
   }));
@@ -74,6 +73,7 @@ export function ProfilePage({ pageNavigation, form, onSubmit }: ProfilePageProps
           label="Daily step goal"
           unit="steps"
           keyboardType="number-pad"
+          autoFocus
           selectTextOnFocus
         />
         <SegmentedControl
