@@ -22,8 +22,9 @@ export function BarChart({ selectedKey, onSelect, ...plotProps }: BarChartProps)
   const { bars } = plotProps;
   const selectedIndex = bars.findIndex(bar => bar.key === selectedKey);
   const selectedBar = bars[selectedIndex];
+  const lastSelectableIndex = bars.map(bar => !bar.isFuture).lastIndexOf(true);
   const columns = bars
-    .filter(bar => !bar.isFuture)
+    .slice(0, lastSelectableIndex + 1)
     .map(bar => ({ ...bar, widthFraction: 1 / bars.length }));
 
   return (

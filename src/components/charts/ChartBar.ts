@@ -10,6 +10,6 @@ export interface ChartBar {
   /** The bar represents today or the current month. */
   isCurrent?: boolean;
   isGoalMet?: boolean;
-  /** The bar's period has not started, so it cannot be selected. */
+  /** The bar's period has not started. Such bars at the end of a chart cannot be selected. */
   isFuture?: boolean;
 }
