@@ -15,7 +15,7 @@ export interface StateMessageProps {
 export function StateMessage({ illustration, title, message, children }: StateMessageProps) {
   return (
     <View style={styles.container}>
-      {illustration && <View style={styles.illustration}>{illustration}</View>}
+      <View style={styles.illustration}>{illustration}</View>
       <ThemedText role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </ThemedText>

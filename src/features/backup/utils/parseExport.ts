@@ -1,10 +1,8 @@
 import { z } from 'zod/v3';
+import { hasInvalidBytes } from '../../../utils/hasInvalidBytes';
 import type { ExportDocument, RowsByTable } from '../types';
 import { APP_NAME, ENCODING_CHECK, EXPORTED_TABLE_NAMES, FORMAT_VERSION } from './exportFormat';
 import { InvalidFileError, InvalidSectionError, type FileErrorCode } from './restoreErrors';
-
-/** Hermes provides it, but React Native's types do not declare it. */
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 /** The start of a UTF-16 or UTF-32 object as UTF-8 decodes it: `{` with NUL characters around it. */
 const WIDE_ENCODING_PATTERN = /^[\uFFFD\0]{0,7}\{\0/;
@@ -42,11 +40,6 @@ function parseJson(text: string): unknown {
     // trim also removes a byte order mark.
     throw new InvalidFileError(classifyUnparsableText(text.trim()));
   }
-}
-
-/** A U+FFFD that is in the file takes three bytes there. One that replaced invalid bytes does not. */
-function hasInvalidBytes(text: string, sizeBytes: number): boolean {
-  return text.includes('\uFFFD') && new TextEncoder().encode(text).length !== sizeBytes;
 }
 
 function parseSections<Sections>(schema: z.ZodType<Sections>, json: unknown): Sections {
