@@ -95,5 +95,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     fontSize: TEXT_VARIANTS.body.fontSize,
   },
   // iOS aligns multiline text to the top, so the padding centers a single line.
-  multilineInput: { maxHeight: 140, paddingTop: FRAME_PADDING, paddingBottom: FRAME_PADDING },
+  multilineInput: { maxHeight: 190, paddingTop: FRAME_PADDING, paddingBottom: FRAME_PADDING },
 }));
