@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ListGroupItem } from './ListGroupItem';
 
-/** A card with a separator between its rows. For a long list, use `ListGroupItem` in `ScreenList`. */
+/** A card with a separator between its rows. For a long list, use `GroupedScreenList`. */
 export function ListGroup({ children }: { children: ReactNode }) {
   const rows = Children.toArray(children);
   return (

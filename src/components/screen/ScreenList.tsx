@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { Ref } from 'react';
 import { useContentPadding } from './useContentPadding';
 
-interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerStyle'> {
+export interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerStyle'> {
   hasFloatingButton?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }

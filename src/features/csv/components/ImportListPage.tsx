@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListGroupItem } from '../../../components/lists/ListGroupItem';
+import { GroupedScreenList } from '../../../components/screen/GroupedScreenList';
 import { Screen } from '../../../components/screen/Screen';
-import { ScreenList } from '../../../components/screen/ScreenList';
 import { StackHeader } from '../../../components/screen/StackHeader';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
@@ -23,18 +22,14 @@ export function ImportListPage<Item>({
 }: ImportListPageProps<Item>) {
   return (
     <Screen header={<StackHeader title={title} />}>
-      <ScreenList
+      <GroupedScreenList
         data={items}
         ListHeaderComponent={
           <ThemedText variant="secondary" color="secondaryText" style={styles.description}>
             {description}
           </ThemedText>
         }
-        renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-            {renderRow(item)}
-          </ListGroupItem>
-        )}
+        renderRow={renderRow}
       />
     </Screen>
   );

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
-import { ListGroupItem } from '../../../components/lists/ListGroupItem';
+import { GroupedScreenList } from '../../../components/screen/GroupedScreenList';
 import { Screen } from '../../../components/screen/Screen';
-import { ScreenList } from '../../../components/screen/ScreenList';
 import { StackHeader } from '../../../components/screen/StackHeader';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { SPACING } from '../../../constants/spacing';
@@ -41,16 +40,12 @@ export function ReportsScreen({ navigation }: StackScreenProps<'Reports'>) {
       <QueryContent query={query} skeletonHeights={[56, 56, 56, 56, 56, 56]}>
         {summaries =>
           summaries.length > 0 ? (
-            <ScreenList
+            <GroupedScreenList
               key={filter}
               data={summaries}
               keyExtractor={summary => summary.id}
               onEndReached={loadNextPage}
-              renderItem={({ item, index }) => (
-                <ListGroupItem isFirst={index === 0} isLast={index === summaries.length - 1}>
-                  <ReportRow summary={item} />
-                </ListGroupItem>
-              )}
+              renderRow={item => <ReportRow summary={item} />}
             />
           ) : (
             <EmptyReportState

@@ -3,8 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ListGroupItem } from '../../../components/lists/ListGroupItem';
-import { ScreenList } from '../../../components/screen/ScreenList';
+import { GroupedScreenList } from '../../../components/screen/GroupedScreenList';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { SPACING } from '../../../constants/spacing';
@@ -40,7 +39,7 @@ export const SearchResults = memo(function SearchResults({
   return (
     <QueryContent query={query} skeletonHeights={[24, 360]}>
       {([total, expenses]) => (
-        <ScreenList
+        <GroupedScreenList
           ref={listRef}
           data={expenses}
           keyExtractor={expense => expense.id}
@@ -63,14 +62,12 @@ export const SearchResults = memo(function SearchResults({
               <Button label="New search" variant="tinted" onPress={onRestart} />
             </EmptyState>
           }
-          renderItem={({ item: expense, index }) => (
-            <ListGroupItem isFirst={index === 0} isLast={index === expenses.length - 1}>
-              <ExpenseRow
-                expense={expense}
-                caption={formatDate(expense.date, 'd MMM yyyy')}
-                onPress={() => onExpensePress(expense)}
-              />
-            </ListGroupItem>
+          renderRow={expense => (
+            <ExpenseRow
+              expense={expense}
+              caption={formatDate(expense.date, 'd MMM yyyy')}
+              onPress={() => onExpensePress(expense)}
+            />
           )}
         />
       )}

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { FloatingAddButton } from '../../../components/FloatingAddButton';
-import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
+import { GroupedScreenList } from '../../../components/screen/GroupedScreenList';
 import { Screen } from '../../../components/screen/Screen';
-import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { StackHeader } from '../../../components/screen/StackHeader';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { CategoryBadge } from '../components/CategoryBadge';
@@ -20,21 +19,19 @@ export function CategoriesScreen() {
       <QueryContent query={query} skeletonHeights={[54, 54, 54, 54, 54, 54]}>
         {categories => (
           <>
-            <ScreenScrollView hasFloatingButton>
-              <ListGroup>
-                {categories
-                  .filter(category => !category.archived)
-                  .map(category => (
-                    <ListRow
-                      key={category.id}
-                      title={category.name}
-                      leading={<CategoryBadge icon={category.icon} color={category.color} />}
-                      hasChevron
-                      onPress={() => setSheet({ category })}
-                    />
-                  ))}
-              </ListGroup>
-            </ScreenScrollView>
+            <GroupedScreenList
+              data={categories.filter(category => !category.archived)}
+              keyExtractor={category => category.id}
+              hasFloatingButton
+              renderRow={category => (
+                <ListRow
+                  title={category.name}
+                  leading={<CategoryBadge icon={category.icon} color={category.color} />}
+                  hasChevron
+                  onPress={() => setSheet({ category })}
+                />
+              )}
+            />
             <FloatingAddButton label="Add category" onPress={() => setSheet({})} />
           </>
         )}

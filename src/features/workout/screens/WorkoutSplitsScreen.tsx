@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { ListGroupItem } from '../../../components/lists/ListGroupItem';
+import { GroupedScreenList } from '../../../components/screen/GroupedScreenList';
 import { Screen } from '../../../components/screen/Screen';
-import { ScreenList } from '../../../components/screen/ScreenList';
 import { StackHeader } from '../../../components/screen/StackHeader';
 import { SPACING } from '../../../constants/spacing';
 import type { StackScreenProps } from '../../../types/routes';
@@ -12,14 +11,12 @@ export function WorkoutSplitsScreen({ route }: StackScreenProps<'WorkoutSplits'>
   const bars = createSplitBars(route.params.splitSeconds);
   return (
     <Screen header={<StackHeader title="Splits" />}>
-      <ScreenList
+      <GroupedScreenList
         data={bars}
-        renderItem={({ item: bar, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === bars.length - 1}>
-            <View style={styles.row}>
-              <SplitRow {...bar} />
-            </View>
-          </ListGroupItem>
+        renderRow={bar => (
+          <View style={styles.row}>
+            <SplitRow {...bar} />
+          </View>
         )}
       />
     </Screen>
