@@ -5,7 +5,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { StateMessage } from '../../../components/states/StateMessage';
 import { StatusPill } from '../../../components/StatusPill';
 import { useTheme } from '../../../hooks/useTheme';
-import type { ErrorDescription } from '../utils/describeRestoreError';
+import type { ErrorDescription } from '../../../types/errorDescription';
 
 export function RejectedFileMessage({ title, message }: ErrorDescription) {
   const { colors } = useTheme();

@@ -5,13 +5,14 @@ import { requestConfirmation } from '../../../components/overlays/requestConfirm
 import { showToast } from '../../../components/toast/showToast';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useRuntime } from '../../../hooks/useRuntime';
+import type { ErrorDescription } from '../../../types/errorDescription';
 import { logError } from '../../../utils/logError';
 import { prepareRestore } from '../service/prepareRestore';
 import { removeExtractedFiles } from '../service/readRestoreFile';
 import { restoreData } from '../service/replaceUserData';
 import { requestNotificationsIfUsed } from '../service/requestNotificationsIfUsed';
 import type { RestorePlan } from '../types';
-import { describeRestoreError, type ErrorDescription } from '../utils/describeRestoreError';
+import { describeRestoreError } from '../utils/describeRestoreError';
 import { hasRecords } from '../utils/hasRecords';
 import { useProgressTask } from './useProgressTask';
 import { useSuccessFeedback } from './useSuccessFeedback';

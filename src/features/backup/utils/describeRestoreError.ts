@@ -1,3 +1,4 @@
+import type { ErrorDescription } from '../../../types/errorDescription';
 import { truncateCodePoints } from '../../../utils/text';
 import type { TableName } from '../types';
 import {
@@ -6,11 +7,6 @@ import {
   InvalidSectionError,
   type FileErrorCode,
 } from './restoreErrors';
-
-export interface ErrorDescription {
-  title: string;
-  message: string;
-}
 
 /** An unknown key comes from the file, so it can have any length. */
 const MAX_QUOTED_KEY_LENGTH = 30;

@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
 import { StateMessage } from '../../../components/states/StateMessage';
 import { useTheme } from '../../../hooks/useTheme';
-import type { ErrorDescription } from '../utils/fileErrors';
+import type { ErrorDescription } from '../../../types/errorDescription';
 import { ImportPage } from './ImportPage';
 
 interface RejectedStepProps {

@@ -1,15 +1,17 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { announceAlert } from '../../../components/announceAlert';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { useIsMountedRef } from '../../../hooks/useIsMountedRef';
 import { useServices } from '../../../hooks/useServices';
+import type { ErrorDescription } from '../../../types/errorDescription';
 import { logError } from '../../../utils/logError';
 import { createImportPlan, DEFAULT_IMPORT_OPTIONS } from '../service/createImportPlan';
 import { importExpenses } from '../service/importOperations';
 import { readCsvFile } from '../service/readCsvFile';
 import { setImportPlan } from '../store/importStore';
 import type { ImportPlan } from '../types';
-import { describeFileError, type ErrorDescription } from '../utils/fileErrors';
+import { describeFileError } from '../utils/fileErrors';
 
 type ImportStep =
   | { name: 'intro' | 'reading' | 'preview' }
@@ -20,15 +22,9 @@ export function useImportFlow() {
   const services = useServices();
   const { runAction } = useExclusiveAction();
   const [step, setStep] = useState<ImportStep>({ name: 'intro' });
-  const isMountedRef = useRef(false);
+  const isMountedRef = useIsMountedRef();
 
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-      setImportPlan(null);
-    };
-  }, []);
+  useEffect(() => () => setImportPlan(null), []);
 
   async function pickAndReadFile() {
     const pickedFile = await services.fileSharing.pickFile();

@@ -1,10 +1,7 @@
+import type { ErrorDescription } from '../../../types/errorDescription';
+
 export const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
 export const MAX_ROW_COUNT = 200_000;
-
-export interface ErrorDescription {
-  title: string;
-  message: string;
-}
 
 const DATE_FORMAT_ADVICE =
   'In a spreadsheet, format the dates like 2027-01-31, save the file, then choose it again.';

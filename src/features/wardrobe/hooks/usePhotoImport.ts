@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { showToast } from '../../../components/toast/showToast';
 import { STORAGE_FULL_MESSAGE } from '../../../constants/messages';
+import { useIsMountedRef } from '../../../hooks/useIsMountedRef';
 import { useServices } from '../../../hooks/useServices';
 import { logError } from '../../../utils/logError';
 import { createDraftPhotos, discardTemporaryPhotos, isStorageFull } from '../service/draftPhotos';
@@ -18,14 +19,7 @@ export function usePhotoImport() {
   const services = useServices();
   const { fileSystem } = services;
   const [isImporting, setIsImporting] = useState(false);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   async function showFailure(message: string): Promise<void> {
     const isFull = await isStorageFull(fileSystem);
