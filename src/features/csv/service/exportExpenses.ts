@@ -11,6 +11,11 @@ const HEADER_CELLS = ['Date', 'Amount', 'Category', 'Note'];
 const QUOTED_COLUMNS = [false, false, true, true];
 const NEWLINE = '\r\n';
 
+/** A pasted NUL would make the import take the file for UTF-16. */
+function removeNulCharacters(text: string): string {
+  return text.replaceAll('\0', '');
+}
+
 /** Resolves with `null` if there are no expenses. */
 async function createCsvText(executor: SqlExecutor, region: Region): Promise<string | null> {
   let page = await listExportPage(executor);
@@ -32,14 +37,13 @@ async function createCsvText(executor: SqlExecutor, region: Region): Promise<str
     const rows = page.map(({ date, amountCents, categoryName, note }) => [
       date,
       formatAmountInput(amountCents, amountRegion),
-      categoryName,
-      note,
+      removeNulCharacters(categoryName),
+      removeNulCharacters(note),
     ]);
     text += unparse(rows, config) + NEWLINE;
     page = await listExportPage(executor, page.at(-1));
   }
-  // A pasted NUL would make the import take the file for UTF-16.
-  return text.replaceAll('\0', '');
+  return text;
 }
 
 export async function exportExpenses({

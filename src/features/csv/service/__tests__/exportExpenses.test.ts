@@ -56,6 +56,13 @@ test.each(['=1+1', '+1', '-1', '@A1', '=1\n+1'])(
   },
 );
 
+test('escapes a formula that follows a NUL', async () => {
+  const services = await createLedgerServices();
+  await storeExpenses(services, [{ ...RENT, note: '\0=1+1' }]);
+
+  expect(await exportText(services)).toContain(`,"'=1+1"`);
+});
+
 test('writes each expense once when a date spans two pages', async () => {
   const services = await createLedgerServices();
   await storeExpenses(services, new Array<typeof RENT>(2_001).fill(RENT));
