@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/spacing';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { BackButton } from '../BackButton';
 import { ThemedText } from '../ThemedText';
 
@@ -17,9 +18,12 @@ export function StackHeader({ title, leading, actions }: StackHeaderProps) {
   const navigation = useNavigation();
   const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
   const isAndroid = Platform.OS === 'android';
+  const { isLargeText, isNarrow } = useResponsiveLayout();
+  // Equal sides center the title. Where width is scarce, the title takes the leading side's share.
+  const leadingWidth = isLargeText || isNarrow ? MIN_TOUCH_SIZE : actionsWidth;
   return (
     <View style={styles.header}>
-      <View style={[styles.side, !isAndroid && styles.growingSide]}>
+      <View style={[styles.side, !isAndroid && [styles.growingSide, { minWidth: leadingWidth }]]}>
         {leading ?? <BackButton onPress={navigation.goBack} />}
       </View>
       <ThemedText
@@ -32,7 +36,7 @@ export function StackHeader({ title, leading, actions }: StackHeaderProps) {
       >
         {title}
       </ThemedText>
-      {/* Equal sides center the title. Yoga gives a side no minimum width from its content. */}
+      {/* Yoga gives a side no minimum width from its content. */}
       <View style={[styles.growingSide, styles.trailingSide, { minWidth: actionsWidth }]}>
         <View
           onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
