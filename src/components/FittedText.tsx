@@ -5,7 +5,11 @@ import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
 import { useTheme } from '../hooks/useTheme';
 import { clampNumber } from '../utils/clampNumber';
 import { ThemedText, type ThemedTextProps } from './ThemedText';
-import { fitFontSize } from './fitFontSize';
+import { estimateTextWidthEm, fitFontSize } from './fitFontSize';
+
+function getUnitFontSize(fontSize: number): number {
+  return clampNumber(fontSize * 0.5, 14, fontSize);
+}
 
 interface FittedTextProps extends Omit<ThemedTextProps, 'children' | 'style'> {
   text: string;
@@ -35,10 +39,15 @@ export function FittedText({
 
   const metrics = TEXT_VARIANTS[variant];
   const maxFontSize = (fontSize ?? metrics.fontSize) * Math.min(fontScale, metrics.maxFontScale);
-  const fittedFontSize = fitFontSize(text + secondarySuffix + unit, availableWidth, maxFontSize);
+  const unitText = unit && ` ${unit}`;
+  const unitWidth = estimateTextWidthEm(unitText) * getUnitFontSize(maxFontSize);
+  const fittedFontSize = fitFontSize(
+    text + secondarySuffix,
+    availableWidth - unitWidth,
+    maxFontSize,
+  );
   const sizeRatio = fittedFontSize / metrics.fontSize;
   const lineHeight = Math.ceil(metrics.lineHeight * sizeRatio);
-  const unitFontSize = clampNumber(fittedFontSize * 0.5, 14, fittedFontSize);
 
   return (
     <View
@@ -68,9 +77,9 @@ export function FittedText({
             weight="medium"
             color="secondaryText"
             allowFontScaling={false}
-            style={{ fontSize: unitFontSize, lineHeight: undefined }}
+            style={{ fontSize: getUnitFontSize(fittedFontSize), lineHeight: undefined }}
           >
-            {` ${unit}`}
+            {unitText}
           </ThemedText>
         )}
       </ThemedText>

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { TONES, type Tone } from '../constants/colors';
 import { RADIUS, SPACING } from '../constants/spacing';
+import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
 import { useTheme } from '../hooks/useTheme';
 import type { LabeledAction } from '../types/action';
 import type { IconComponent } from '../types/icon';
@@ -22,6 +23,7 @@ interface NoticeProps {
 /** A tinted banner for a state that needs the user's attention. */
 export function Notice({ tone, icon: Icon, title, message, action, onDismiss }: NoticeProps) {
   const { colors } = useTheme();
+  const { isLargeText } = useResponsiveLayout();
   const { foreground, background } = TONES[tone];
   return (
     <LiveRegion
@@ -29,7 +31,7 @@ export function Notice({ tone, icon: Icon, title, message, action, onDismiss }: 
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       <View style={styles.row}>
-        <Icon size={20} color={colors[foreground]} />
+        {!isLargeText && <Icon size={20} color={colors[foreground]} />}
         <View style={styles.texts}>
           {title !== undefined && (
             <ThemedText variant={message ? 'body' : 'secondary'} weight="semibold">

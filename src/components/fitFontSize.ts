@@ -8,8 +8,11 @@ function estimateCharacterWidthEm(character: string): number {
   return WIDE_CHARACTER_PATTERN.test(character) ? 1.05 : 0.67;
 }
 
+export function estimateTextWidthEm(text: string): number {
+  return sumNumbers(Array.from(text, estimateCharacterWidthEm));
+}
+
 /** Returns the largest font size, up to `maxFontSize`, at which bold `text` fits `availableWidth`. */
 export function fitFontSize(text: string, availableWidth: number, maxFontSize: number): number {
-  const widthEm = sumNumbers(Array.from(text, estimateCharacterWidthEm));
-  return Math.min(maxFontSize, Math.floor(availableWidth / widthEm));
+  return Math.min(maxFontSize, Math.floor(availableWidth / estimateTextWidthEm(text)));
 }

@@ -3,6 +3,9 @@ import { SPACING } from '../../constants/spacing';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { ThemedText } from '../ThemedText';
 
+/** The space that a tooltip needs above a chart without value labels. */
+export const TOOLTIP_CLEARANCE = 36;
+
 interface ChartTooltipProps {
   text: string;
   /** The horizontal position in the parent, from 0 to 1. */

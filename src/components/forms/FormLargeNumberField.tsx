@@ -16,6 +16,8 @@ const MAX_FONT_SIZE = 56;
 const FIELD_HEIGHT = 68;
 /** Holds a new digit until the next layout, which prevents horizontal scrolling. */
 const INPUT_OVERHANG = 38;
+/** Lowers the half-size suffix from the middle of the line to the number's baseline. */
+const SUFFIX_OFFSET_EM = 0.18;
 
 interface LargeNumberFieldProps {
   /** The accessible name. The sheet's title and the affixes name the field on screen. */
@@ -53,13 +55,13 @@ export function FormLargeNumberField<Values extends FieldValues, Output>({
   );
   const numberFont = { fontFamily: FONT_FAMILIES.bold, fontSize, letterSpacing: -0.03 * fontSize };
 
-  const renderAffix = (affix: string) =>
+  const renderAffix = (affix: string, top: number) =>
     affix !== '' && (
       <ThemedText
         weight="bold"
         color={color === 'text' ? 'secondaryText' : color}
         allowFontScaling={false}
-        style={[styles.affix, { fontSize: fontSize / 2 }]}
+        style={[styles.affix, { fontSize: fontSize / 2, top }]}
       >
         {affix}
       </ThemedText>
@@ -70,7 +72,7 @@ export function FormLargeNumberField<Values extends FieldValues, Output>({
       onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || availableWidth)}
     >
       <View style={styles.row}>
-        {renderAffix(prefix)}
+        {renderAffix(prefix, 0)}
         <View>
           {/* The invisible copy gives the input the width of its text, so the affixes stay adjacent. */}
           <ThemedText
@@ -98,7 +100,7 @@ export function FormLargeNumberField<Values extends FieldValues, Output>({
             />
           </View>
         </View>
-        {renderAffix(suffix)}
+        {renderAffix(suffix, SUFFIX_OFFSET_EM * fontSize)}
       </View>
       <FieldError message={errorMessage} align="center" />
     </View>

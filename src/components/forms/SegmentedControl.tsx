@@ -62,7 +62,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   segment: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: 3, borderRadius: RADIUS.input },
   equalSegment: { flexBasis: 0 },
-  pairedSegment: { minWidth: '40%' },
+  pairedSegment: { flexBasis: '40%' },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

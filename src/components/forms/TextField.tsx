@@ -18,6 +18,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus
   icon?: IconComponent;
   unit?: string;
   errorMessage?: string;
+  /** Marks the frame of a field whose message is shown elsewhere. */
+  isInvalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -27,6 +29,7 @@ export function TextField({
   icon: Icon,
   unit,
   errorMessage,
+  isInvalid = Boolean(errorMessage),
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
@@ -37,11 +40,7 @@ export function TextField({
     <View style={styles.field}>
       {!isLabelHidden && <FieldLabel label={label} />}
       <View
-        style={[
-          styles.frame,
-          isFocused && styles.focusedFrame,
-          !!errorMessage && styles.invalidFrame,
-        ]}
+        style={[styles.frame, isFocused && styles.focusedFrame, isInvalid && styles.invalidFrame]}
       >
         {Icon && <Icon size={18} color={colors.secondaryText} />}
         <TextInput

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { TOOLTIP_CLEARANCE } from '../../../components/charts/ChartTooltip';
 import { FittedText } from '../../../components/FittedText';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/spacing';
 import { useServices } from '../../../hooks/useServices';
 import { formatNumber } from '../../../utils/numberFormats';
-import { StepDaysChart, TOOLTIP_CLEARANCE } from '../../steps/components/StepDaysChart';
+import { StepDaysChart } from '../../steps/components/StepDaysChart';
 import type { Report } from '../types';
 import { formatPreviousPeriod } from '../utils/reportFormats';
 import { StepChangePill } from './StepChangePill';

@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from '../../../components/charts/BarChart';
+import { TOOLTIP_CLEARANCE } from '../../../components/charts/ChartTooltip';
 import { FittedText } from '../../../components/FittedText';
 import { OrbitIllustration } from '../../../components/states/OrbitIllustration';
 import { StateMessage } from '../../../components/states/StateMessage';
@@ -12,10 +13,8 @@ import { useLedgerView } from '../hooks/useLedgerView';
 import type { SpendingTrend } from '../service/readSpendingTrend';
 import { ILLUSTRATION_ICONS } from './categoryIcons';
 
-const TOOLTIP_CLEARANCE = 38;
-
 /** Makes the empty state as high as the chart, so that the sheet's year arrows do not move. */
-const ILLUSTRATION_SIZE = 140;
+const ILLUSTRATION_SIZE = 138;
 
 interface SpendingTrendChartProps {
   trend: SpendingTrend;

@@ -9,6 +9,7 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { ThemedText } from '../../../components/ThemedText';
 import { useServices } from '../../../hooks/useServices';
 import { formatMoney } from '../../../utils/money';
+import { preventLineBreaks } from '../../../utils/text';
 import { useSettings } from '../../preferences/hooks/useSettings';
 import { useUpdateSettings } from '../../preferences/hooks/useUpdateSettings';
 import { currencySchema } from '../../preferences/utils/settingsSchemas';
@@ -30,7 +31,7 @@ export function CurrencySheet({ onClose }: { onClose: () => void }) {
     successMessage: 'Currency symbol saved',
     onSuccess: onClose,
   });
-  const exampleSymbol = currencySchema.safeParse(field.value).data ?? currency;
+  const exampleSymbol = preventLineBreaks(currencySchema.safeParse(field.value).data ?? currency);
 
   return (
     <Sheet

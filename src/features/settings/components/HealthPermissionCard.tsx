@@ -12,7 +12,7 @@ import { PermissionCard } from './PermissionCard';
 // iOS hides a refusal, and cannot link to the page that holds the switch.
 const DENIED_HINT = Platform.select({
   android: 'In Health Connect, open App permissions, then Cloverpace.',
-  default: 'No steps could be read. In Health, tap your picture, then Apps, then Cloverpace.',
+  default: 'No steps could be read. In the Health app, check Profile › Apps › Cloverpace.',
 });
 
 const CARD_STATES: Record<HealthAccessStatus, { status: PermissionStatus; hint?: string }> = {

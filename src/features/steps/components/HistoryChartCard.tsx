@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { BarChart } from '../../../components/charts/BarChart';
+import { TOOLTIP_CLEARANCE } from '../../../components/charts/ChartTooltip';
 import { FittedText } from '../../../components/FittedText';
 import { PeriodSwitcher } from '../../../components/PeriodSwitcher';
 import { ThemedText } from '../../../components/ThemedText';
@@ -21,7 +22,7 @@ import {
 import { createMonthlyBars } from '../utils/stepChartBars';
 import { formatDistanceKm, formatStepCount } from '../utils/stepFormats';
 import { summarizeStepDays } from '../utils/summarizeStepDays';
-import { StepDaysChart, TOOLTIP_CLEARANCE } from './StepDaysChart';
+import { StepDaysChart } from './StepDaysChart';
 
 const CHART_HEIGHT = 120;
 
@@ -70,7 +71,13 @@ export function HistoryChartCard({ period, days, minDate, onChangePeriod }: Hist
         onShift={periodOffset => onChangePeriod(shiftHistoryPeriod(period, periodOffset))}
         style={styles.switcher}
       >
-        <ThemedText role="heading" variant="headline" align="center" maxFontSizeMultiplier={1.5}>
+        <ThemedText
+          role="heading"
+          variant="headline"
+          align="center"
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {formatHistoryPeriod(period, today)}
         </ThemedText>
       </PeriodSwitcher>
@@ -92,6 +99,7 @@ export function HistoryChartCard({ period, days, minDate, onChangePeriod }: Hist
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs },
   switcher: { marginHorizontal: -SPACING.md },
+  title: { paddingVertical: SPACING.sm },
   captionedChart: { gap: SPACING.sm },
   total: { marginBottom: SPACING.md },
   totalAboveTooltip: { marginBottom: TOOLTIP_CLEARANCE },

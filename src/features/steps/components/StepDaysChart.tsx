@@ -8,9 +8,6 @@ import { createDailyBars } from '../utils/stepChartBars';
 import { formatStepCount } from '../utils/stepFormats';
 import { summarizeStepDays } from '../utils/summarizeStepDays';
 
-/** The space that a tooltip needs above a chart without the value labels that only a week has. */
-export const TOOLTIP_CLEARANCE = 34;
-
 interface StepDaysChartProps {
   /** A week or a month of consecutive days. The goal line is that of the last one. */
   days: readonly StepDay[];

@@ -11,7 +11,12 @@ const MAX_FONT_SCALE = 1.5;
 const LABEL_WIDTH = 56;
 
 /** Memoized, because each keystroke in the summary's note renders the card. */
-export const SplitRow = memo(function SplitRow({ kilometre, seconds, fraction, isFastest }: SplitBar) {
+export const SplitRow = memo(function SplitRow({
+  kilometre,
+  seconds,
+  fraction,
+  isFastest,
+}: SplitBar) {
   const { colors } = useTheme();
   const { fontScale } = useResponsiveLayout();
   const timeText = formatSplitTime(seconds);

@@ -65,7 +65,11 @@ export function DurationField({ control }: FieldProps) {
 }
 
 function DurationPartInput({ control, part }: FieldProps & { part: keyof typeof DURATION_PARTS }) {
-  const { field } = useController({ control, name: `duration.${part}`, rules: TIMING_RULES });
+  const { field, fieldState } = useController({
+    control,
+    name: `duration.${part}`,
+    rules: TIMING_RULES,
+  });
   const { ref, value, onChange } = field;
   return (
     <TextField
@@ -73,6 +77,7 @@ function DurationPartInput({ control, part }: FieldProps & { part: keyof typeof 
       ref={ref}
       value={value}
       onChangeText={onChange}
+      isInvalid={fieldState.invalid}
       isLabelHidden
       placeholder="0"
       keyboardType="number-pad"

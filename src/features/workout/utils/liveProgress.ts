@@ -13,7 +13,7 @@ export function getLiveProgress(session: WorkoutSession): { fraction: number; ca
     const nextKilometre = Math.floor(distanceM / 1000) + 1;
     return {
       fraction: completedM / 1000,
-      caption: `${1000 - completedM} m to ${nextKilometre} km`,
+      caption: completedM === 0 ? '1 km to go' : `${1000 - completedM} m to ${nextKilometre} km`,
     };
   }
 

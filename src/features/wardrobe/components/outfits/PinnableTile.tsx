@@ -16,7 +16,8 @@ interface PinnableTileProps {
 
 /** The badges lie on a photo, so they are opaque and keep their light colors in both themes. */
 export function PinnableTile({ item, isPinned, onPress }: PinnableTileProps) {
-  const { isNarrow } = useResponsiveLayout();
+  const { isLargeText, isNarrow } = useResponsiveLayout();
+  const isCompact = isLargeText || isNarrow;
   const pinColor = isPinned ? LIGHT_COLORS.onAction : LIGHT_COLORS.secondaryText;
   return (
     <Touchable
@@ -24,18 +25,18 @@ export function PinnableTile({ item, isPinned, onPress }: PinnableTileProps) {
       role="checkbox"
       aria-checked={isPinned}
       onPress={onPress}
-      style={[styles.tile, isNarrow && styles.narrowTile]}
+      style={[styles.tile, isCompact && styles.compactTile]}
     >
       <ItemPhoto photoName={item.photoPath} style={StyleSheet.absoluteFill} />
       <View style={[styles.pinBadge, isPinned && styles.activePinBadge]}>
         <Pin size={16} color={pinColor} fill={isPinned ? pinColor : 'none'} />
       </View>
-      <View style={styles.nameBadge}>
+      <View style={[styles.nameBadge, isCompact && styles.compactNameBadge]}>
         <ThemedText
-          variant="caption"
+          variant={isNarrow ? 'tabLabel' : 'caption'}
           weight="semibold"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.2}
           style={styles.name}
         >
           {item.name}
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     borderRadius: RADIUS.photo,
   },
-  narrowTile: { padding: SPACING.xs },
+  compactTile: { padding: SPACING.xs },
   pinBadge: {
     alignSelf: 'flex-end',
     padding: SPACING.sm,
@@ -69,5 +70,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.input,
     backgroundColor: LIGHT_COLORS.card,
   },
+  compactNameBadge: { paddingHorizontal: 6 },
   name: { color: LIGHT_COLORS.text },
 });

@@ -8,6 +8,10 @@ it('shows the current kilometre of a run', () => {
   });
 });
 
+it('shows a whole kilometre at the start of a run', () => {
+  expect(getLiveProgress(createTestSession({ routeDistanceM: 0 })).caption).toBe('1 km to go');
+});
+
 it.each([
   ['aerobic', { mode: 'aerobic', steps: 500, strideSteps: 500 }],
   ['a ride without GPS', { mode: 'cycling' }],
