@@ -1,10 +1,9 @@
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import type { Region } from '../../src/services/Region';
-import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import type { FakeServices } from '../fakes/createFakeServices';
 import { applyDeviceOptions, type DeviceOptions } from '../fakes/deviceOptions';
-import { FakeFileSystem } from '../fakes/FakeFileSystem';
-import { FakeImageProcessor } from '../fakes/FakeImageProcessor';
 import { completeFirstLaunch } from '../sampleData/completeFirstLaunch';
+import { createNodeServices } from './createNodeServices';
 import { US_REGION } from './regions';
 
 export interface TestOptions extends DeviceOptions {
@@ -27,24 +26,8 @@ export async function createTestServices({
   sqlJs ??= await initSqlJs();
   jest.useFakeTimers({ now: new Date(currentTime).getTime() });
 
-  const fileSystem = new FakeFileSystem();
-  const services = createFakeServices({
-    CameraView: () => null,
-    DatePicker: () => null,
-    connection: new sqlJs.Database(),
-    fileSystem,
-    generateId,
-    imageProcessor: new FakeImageProcessor(fileSystem),
-    region,
-  });
+  const services = createNodeServices(new sqlJs.Database(), region);
   applyDeviceOptions(services, deviceOptions);
   if (!isFirstLaunch) await completeFirstLaunch(services);
   return services;
-}
-
-let generatedIdCount = 0;
-
-function generateId(): string {
-  generatedIdCount += 1;
-  return `00000000-0000-4000-8000-${String(generatedIdCount).padStart(12, '0')}`;
 }

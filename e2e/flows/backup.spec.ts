@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
-import { chooseRestoreFile, downloadSharedFile } from '../support/backupActions';
+import { chooseRestoreFile } from '../support/backupActions';
+import { downloadSharedFile } from '../support/fileActions';
 import { test } from '../support/fixtures';
+import { readCenter } from '../support/geometry';
 import { openTab, pressButton, reloadPreview } from '../support/previewActions';
 
 async function deleteAllData(page: Page): Promise<void> {
@@ -15,10 +17,7 @@ async function getButtonCenter(page: Page, name: string): Promise<{ x: number; y
   const button = page.getByRole('button', { name });
   // hover waits until the button has stopped moving and takes touches.
   await button.hover();
-  return button.evaluate(element => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    return { x: x + width / 2, y: y + height / 2 };
-  });
+  return readCenter(button);
 }
 
 function countStoredFiles(page: Page): Promise<number> {

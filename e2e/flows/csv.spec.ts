@@ -2,13 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { chooseCsvFile, openCsvImport } from '../support/csvActions';
 import { doubleTap } from '../support/doubleTap';
+import { downloadSharedFile } from '../support/fileActions';
 import { test } from '../support/fixtures';
 import { pressButton, reloadPreview } from '../support/previewActions';
 
 async function downloadExport(page: Page): Promise<string> {
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Export expenses as CSV');
-  return readFile(await (await download).path(), 'utf8');
+  return readFile(await downloadSharedFile(page, 'Export expenses as CSV'), 'utf8');
 }
 
 test('an empty app that imports an export writes the same file', async ({ page, openApp }) => {

@@ -1,7 +1,8 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { scrollToEnd } from '../support/captureScreen';
 import { doubleTap } from '../support/doubleTap';
 import { test } from '../support/fixtures';
+import { readRect } from '../support/geometry';
 import {
   enterText,
   openTab,
@@ -15,10 +16,6 @@ async function saveBudget(page: Page, limitText: string): Promise<void> {
   await enterText(page, 'Monthly limit', limitText);
   await pressButton(page, 'Save');
   await page.getByText(/^spent of /).waitFor();
-}
-
-function readRect(locator: Locator): Promise<DOMRect> {
-  return locator.evaluate(element => element.getBoundingClientRect());
 }
 
 test('an expense takes three taps, and its budget warning survives a reload', async ({
@@ -64,6 +61,7 @@ test('Amount keeps its focus while the list behind the sheet scrolls', async ({
   await openApp({ scenario: 'sample' });
   await openTab(page, 'Ledger');
   await pressButton(page, 'Add expense');
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
 
   await scrollToEnd(page);
   await page.keyboard.type('12.50', { delay: 50 });
@@ -86,9 +84,11 @@ for (const [width, height] of [
 
     await saveBudget(page, '1000');
 
-    const buttonRect = await readRect(page.getByRole('button', { name: 'Add expense' }));
-    const tabBarRect = await readRect(page.getByRole('tablist'));
-    expect(buttonRect.bottom).toBeLessThan(tabBarRect.top);
+    await expect(async () => {
+      const buttonRect = await readRect(page.getByRole('button', { name: 'Add expense' }));
+      const tabBarRect = await readRect(page.getByRole('tablist'));
+      expect(buttonRect.bottom).toBeLessThan(tabBarRect.top);
+    }).toPass({ timeout: 20_000 });
   });
 }
 

@@ -16,6 +16,8 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
       await openApp({ scenario: 'empty' });
       await pressButton(page, 'Add reading');
       await expect(getSheet(page)).toBeInViewport({ ratio: 0.999 });
+      // hover waits until the sheet takes touches.
+      await getSheet(page).hover();
     });
 
     test('a long drag closes a sheet', async ({ page }) => {

@@ -1,13 +1,7 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { test } from '../support/fixtures';
+import { readCenter } from '../support/geometry';
 import { pressButton } from '../support/previewActions';
-
-function getCenterX(locator: Locator): Promise<number> {
-  return locator.evaluate(element => {
-    const { x, width } = element.getBoundingClientRect();
-    return Math.round(x + width / 2);
-  });
-}
 
 test('the title of a pushed screen is centered in a window of 390 points', async ({
   page,
@@ -17,5 +11,6 @@ test('the title of a pushed screen is centered in a window of 390 points', async
 
   await pressButton(page, 'Settings');
 
-  await expect.poll(() => getCenterX(page.getByRole('heading', { name: 'Settings' }))).toBe(195);
+  const title = page.getByRole('heading', { name: 'Settings' });
+  await expect.poll(async () => Math.round((await readCenter(title)).x)).toBe(195);
 });

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { scrollToEnd } from '../support/captureScreen';
+import { chooseFiles } from '../support/fileActions';
 import { test } from '../support/fixtures';
-import { getGarmentPath, providePhotos } from '../support/photoActions';
+import { getGarmentPath } from '../support/getGarmentPath';
 import {
   enterText,
   openTab,
@@ -32,7 +33,7 @@ test.describe('adding an item', () => {
   });
 
   test('a 3,000 × 4,000 photo survives a reload at 960 × 1,280', async ({ page }) => {
-    await providePhotos(page, /^Choose from library/, [await createPngFile(page, 3_000, 4_000)]);
+    await chooseFiles(page, /^Choose from library/, [await createPngFile(page, 3_000, 4_000)]);
     await enterText(page, 'Name', 'Raincoat');
     await pressButton(page, 'Save');
     await expect(page.getByText('1 item')).toBeVisible();
@@ -48,10 +49,7 @@ test.describe('adding an item', () => {
 
   test('an unreadable file is reported, and the other photo opens its form', async ({ page }) => {
     const textFile = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('notes') };
-    await providePhotos(page, /^Choose from library/, [
-      textFile,
-      await createPngFile(page, 30, 40),
-    ]);
+    await chooseFiles(page, /^Choose from library/, [textFile, await createPngFile(page, 30, 40)]);
 
     await expect(page.getByText("Couldn't read 1 of the 2 photos.")).toBeVisible();
     await expect(page.getByRole('dialog', { name: 'New item', exact: true })).toBeVisible();
@@ -59,7 +57,7 @@ test.describe('adding an item', () => {
 
   test('Save opens the next form with its name focused', async ({ page }) => {
     const photos = ['white-tee', 'coral-tee'].map(getGarmentPath);
-    await providePhotos(page, /^Choose from library/, photos);
+    await chooseFiles(page, /^Choose from library/, photos);
     await pressButton(page, 'Save');
 
     const nextForm = page.getByRole('dialog', { name: 'New item 2 of 2' });
@@ -67,7 +65,7 @@ test.describe('adding an item', () => {
   });
 
   test('the detail shows a tall photo uncropped', async ({ page }) => {
-    await providePhotos(page, /^Choose from library/, [await createPngFile(page, 300, 600)]);
+    await chooseFiles(page, /^Choose from library/, [await createPngFile(page, 300, 600)]);
     await pressButton(page, 'Save');
     await pressButton(page, /^Black top/);
 
@@ -77,7 +75,7 @@ test.describe('adding an item', () => {
   });
 
   test('dragging the slider to its start sets warmth 1', async ({ page }) => {
-    await providePhotos(page, /^Choose from library/, [getGarmentPath('white-tee')]);
+    await chooseFiles(page, /^Choose from library/, [getGarmentPath('white-tee')]);
     const slider = page.getByRole('slider', { name: 'Warmth' });
     await slider.dragTo(slider, { targetPosition: { x: 2, y: 10 } });
 

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { scrollToEnd } from '../support/captureScreen';
 import { doubleTap } from '../support/doubleTap';
 import { test } from '../support/fixtures';
+import { readRect } from '../support/geometry';
 import { enterText, pressButton, reloadPreview } from '../support/previewActions';
 import { emitRun, startWorkout } from '../support/workoutActions';
 
@@ -45,8 +46,8 @@ test('the last row of a tab scrolls clear of the workout bar', async ({ page, op
   // The content's padding follows the bar's measured height, one layout later.
   await expect(async () => {
     await scrollToEnd(page);
-    const rowBottom = await lastRow.evaluate(row => row.getBoundingClientRect().bottom);
-    const barTop = await workoutBar.evaluate(bar => bar.getBoundingClientRect().top);
+    const { bottom: rowBottom } = await readRect(lastRow);
+    const { top: barTop } = await readRect(workoutBar);
     expect(rowBottom).toBeLessThan(barTop);
   }).toPass({ timeout: 20_000 });
 });

@@ -2,13 +2,16 @@ import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { openTab, pressButton, reloadPreview } from '../support/previewActions';
 
-for (const [stateName, damagingSql] of [
+for (const [stateName, corruptingSql] of [
   ['unreadable', 'DROP TABLE settings'],
   ['newer', 'PRAGMA user_version = 999'],
 ] as const) {
   test(`startup failure: ${stateName} database`, async ({ page, openApp }) => {
     await openApp({ scenario: 'empty' });
-    await page.evaluate(sql => window.previewServices.database.executeStatement(sql), damagingSql);
+    await page.evaluate(
+      sql => window.previewServices.database.executeStatement(sql),
+      corruptingSql,
+    );
     await reloadPreview(page);
     await page.getByText("Couldn't open your data").waitFor();
     await captureScreen(page, `app-startup-${stateName}-database`);

@@ -1,14 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { chooseRestoreFile, downloadSharedFile } from '../support/backupActions';
+import { chooseRestoreFile } from '../support/backupActions';
 import { captureScreen, scrollToEnd } from '../support/captureScreen';
+import { downloadSharedFile } from '../support/fileActions';
 import { test } from '../support/fixtures';
-import { openTab, pressButton, setReadMode } from '../support/previewActions';
+import {
+  openTab,
+  pressButton,
+  returnToForeground,
+  setReadMode,
+  skipToast,
+} from '../support/previewActions';
 
 const EXPORT_FIXTURE_PATH = 'src/features/backup/__tests__/fixtures/export-v1.json';
 const LONGEST_FILE_NAME = `${'cloverpace_export_copy_2_'.repeat(10)}.json`;
-const ERROR_TOAST_DURATION_MS = 7_000;
-const DAY_MS = 86_400_000;
 
 test('Your data, a backup and Delete all', async ({ page, openApp }) => {
   await openApp({ scenario: 'sample' });
@@ -29,7 +34,7 @@ test('Your data, a backup and Delete all', async ({ page, openApp }) => {
   await page.evaluate(() => (window.previewServices.fileSystem.freeSpaceBytes = 0));
   await pressButton(page, 'Export all data');
   await captureScreen(page, 'backup-settings-error');
-  await page.clock.fastForward(ERROR_TOAST_DURATION_MS);
+  await skipToast(page, "Couldn't make the file");
 
   await pressButton(page, 'Delete all data');
   await captureScreen(page, 'backup-delete-first');
@@ -88,12 +93,7 @@ test('Restore of an export at first launch', async ({ page, openApp }) => {
 
 test('The overdue reminder', async ({ page, openApp }) => {
   await openApp({ scenario: 'sample' });
-  await page.evaluate(offsetMs => {
-    const { appVisibility, clock } = window.previewServices;
-    appVisibility.setForeground(false);
-    clock.offsetMs += offsetMs;
-    appVisibility.setForeground(true);
-  }, 30 * DAY_MS);
+  await returnToForeground(page, 30);
   await openTab(page, 'Wardrobe');
   await expect(page.getByText('Back up now')).toBeVisible();
   await captureScreen(page, 'backup-reminder-due');

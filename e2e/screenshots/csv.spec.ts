@@ -3,7 +3,7 @@ import { chooseCsvFile, openCsvImport } from '../support/csvActions';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl, setReadMode } from '../support/previewActions';
 
-const STATEMENT = `Current account
+const BANK_CSV = `Current account
 Date,Description,Category,Money out,Money in
 Pending,Bakery,Food,6.40,
 12/01/2027,Corner market,Groceries,43.90,
@@ -15,7 +15,7 @@ Pending,Bakery,Food,6.40,
 04/01/2027,Salary,,,"2,850.00"
 02/01/2027,Rent,Housing,"1,040.00",`;
 
-const EXTREME_STATEMENT = `Date,Description,Category,Amount in the currency of the account
+const EXTREME_BANK_CSV = `Date,Description,Category,Amount in the currency of the account
 ${`2016-09-30,${'Wide words '.repeat(12)},Home improvement and garden,9999999.99\n`.repeat(1_200)}
 ${`2099-09-30,${'Wide words '.repeat(12)},Home improvement and garden,9999999.99\n`.repeat(1_200)}`;
 
@@ -23,7 +23,7 @@ test('importing a statement', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty' });
   await openCsvImport(page);
   await captureScreen(page, 'csv-import-intro');
-  await chooseCsvFile(page, STATEMENT);
+  await chooseCsvFile(page, BANK_CSV);
   await captureScreen(page, 'csv-import-date-question');
   await pressControl(page, 'radio', '12 January 2027');
   await captureScreen(page, 'csv-import-preview');
@@ -36,7 +36,7 @@ test('importing a statement', async ({ page, openApp }) => {
   await pressButton(page, 'Undo import');
   await captureScreen(page, 'csv-import-undo-dialog');
   await pressButton(page, 'Cancel');
-  await chooseCsvFile(page, STATEMENT);
+  await chooseCsvFile(page, BANK_CSV);
   await pressControl(page, 'radio', '12 January 2027');
   await captureScreen(page, 'csv-import-nothing-new');
 });
@@ -44,7 +44,7 @@ test('importing a statement', async ({ page, openApp }) => {
 test('adjusting an import', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty' });
   await openCsvImport(page);
-  await chooseCsvFile(page, STATEMENT);
+  await chooseCsvFile(page, BANK_CSV);
   await pressControl(page, 'radio', '12 January 2027');
   await pressButton(page, 'Columns and formats');
   await captureScreen(page, 'csv-format-full');
@@ -65,7 +65,7 @@ test('adjusting an import', async ({ page, openApp }) => {
 test('an extreme file', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty' });
   await openCsvImport(page);
-  await chooseCsvFile(page, EXTREME_STATEMENT, `${'TransactionHistory_'.repeat(5)}.csv`);
+  await chooseCsvFile(page, EXTREME_BANK_CSV, `${'TransactionHistory_'.repeat(5)}.csv`);
   await captureScreen(page, 'csv-import-extreme');
   await scrollToEnd(page);
   await captureScreen(page, 'csv-import-extreme-scrolled');
@@ -98,6 +98,6 @@ test('loading, errors and the decimal question', async ({ page, openApp }) => {
   await chooseCsvFile(page, '2027-01-05;1.500');
   await captureScreen(page, 'csv-import-decimal-question');
   await setReadMode(page, 'pending');
-  await chooseCsvFile(page, STATEMENT);
+  await chooseCsvFile(page, BANK_CSV);
   await captureScreen(page, 'csv-import-loading');
 });

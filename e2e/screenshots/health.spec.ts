@@ -10,6 +10,7 @@ import {
   reloadPreview,
   READ_STATES,
   setReadMode,
+  skipToast,
 } from '../support/previewActions';
 
 async function syncSteps(page: Page, stepsByDate: Record<string, number>): Promise<void> {
@@ -31,13 +32,14 @@ test('Health, its goal editors and its reports', async ({ page, openApp }) => {
   await captureScreen(page, 'health-goal-invalid');
   await pressControl(page, 'radio', '8,000');
   await pressButton(page, 'Save');
+  await skipToast(page, 'Goal saved');
 
   await pressButton(page, /^Active minutes/);
   await captureScreen(page, 'health-goal-weekly');
   await pressControl(page, 'switch', 'Track this goal');
   await captureScreen(page, 'health-goal-off');
   await pressButton(page, 'Save');
-  await page.clock.fastForward(3_000);
+  await skipToast(page, 'Goal saved');
   await captureScreen(page, 'health-tab-goal-met');
   await scrollToEnd(page);
   await captureScreen(page, 'health-tab-end');

@@ -9,14 +9,13 @@ import {
   pressControl,
   READ_STATES,
   setReadMode,
+  skipToast,
 } from '../support/previewActions';
-
-const TOAST_DURATION_MS = 3_000;
 
 async function saveForm(page: Page) {
   await pressButton(page, 'Save');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await page.clock.fastForward(TOAST_DURATION_MS);
+  await skipToast(page, / saved$/);
 }
 
 async function captureSheet(page: Page, buttonName: string | RegExp, captureName: string) {

@@ -1,6 +1,6 @@
 import { captureScreen, scrollToEnd } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { enterText, pressButton } from '../support/previewActions';
+import { enterText, pressButton, returnToForeground } from '../support/previewActions';
 
 test('first launch', async ({ page, openApp }) => {
   await openApp({ scenario: 'first-launch' });
@@ -25,11 +25,9 @@ for (const availability of ['unsupported', 'install-required'] as const) {
   test(`first launch with health store availability ${availability}`, async ({ page, openApp }) => {
     await openApp({ scenario: 'first-launch' });
     await page.evaluate(value => {
-      const { appVisibility, healthStore } = window.previewServices;
-      healthStore.availability = value;
-      appVisibility.setForeground(false);
-      appVisibility.setForeground(true);
+      window.previewServices.healthStore.availability = value;
     }, availability);
+    await returnToForeground(page);
     await pressButton(page, 'Get started');
     await captureScreen(page, `onboarding-2-health-${availability}`);
   });

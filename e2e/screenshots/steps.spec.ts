@@ -3,18 +3,13 @@ import type { HealthAvailability } from '../../src/services/HealthStore';
 import { captureScreen, scrollToEnd } from '../support/captureScreen';
 import { tapChartBar } from '../support/chartActions';
 import { test } from '../support/fixtures';
-import { pressButton, pressControl, READ_STATES, setReadMode } from '../support/previewActions';
-
-const DAY_MS = 86_400_000;
-
-function returnToForeground(page: Page, elapsedMs = 0): Promise<void> {
-  return page.evaluate(offsetMs => {
-    const { appVisibility, clock } = window.previewServices;
-    appVisibility.setForeground(false);
-    clock.offsetMs += offsetMs;
-    appVisibility.setForeground(true);
-  }, elapsedMs);
-}
+import {
+  pressButton,
+  pressControl,
+  READ_STATES,
+  returnToForeground,
+  setReadMode,
+} from '../support/previewActions';
 
 async function setHealthAvailability(page: Page, availability: HealthAvailability): Promise<void> {
   await page.evaluate(value => {
@@ -30,8 +25,8 @@ for (const scenario of ['sample', 'extreme'] as const) {
     await openApp({ scenario });
     await expect(page.getByText('Goal reached!', { exact: true })).toBeHidden();
     await captureScreen(page, `steps-tab-${state}`);
-    await scrollToEnd(page);
     await tapChartBar(page, 2, 7);
+    await scrollToEnd(page);
     await captureScreen(page, `steps-tab-${state}-end`);
 
     await pressButton(page, /^Blessings/);
@@ -168,6 +163,6 @@ test('a pending read on Steps', async ({ page, openApp }) => {
 test('a failed read on Steps', async ({ page, openApp }) => {
   await openApp({ scenario: 'empty' });
   await setReadMode(page, 'failing');
-  await returnToForeground(page, DAY_MS);
+  await returnToForeground(page, 1);
   await captureScreen(page, 'steps-tab-error');
 });

@@ -1,6 +1,7 @@
 import { captureScreen, scrollToEnd } from '../support/captureScreen';
+import { chooseFiles } from '../support/fileActions';
 import { test } from '../support/fixtures';
-import { getGarmentPath, providePhotos } from '../support/photoActions';
+import { getGarmentPath } from '../support/getGarmentPath';
 import {
   enterText,
   openTab,
@@ -8,6 +9,7 @@ import {
   pressControl,
   READ_STATES,
   setReadMode,
+  skipToast,
 } from '../support/previewActions';
 
 test('grid and filters', async ({ page, openApp }) => {
@@ -47,11 +49,13 @@ test('suggestions and saved outfits', async ({ page, openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Suggest outfit');
   await pressButton(page, 'Save outfit');
+  await skipToast(page, 'Outfit saved');
   await pressButton(page, 'Back');
   await pressButton(page, /^Chelsea boots/);
   await pressButton(page, 'Delete item');
   await captureScreen(page, 'wardrobe-detail-delete');
   await pressButton(page, 'Delete');
+  await skipToast(page, 'Item deleted');
   await pressButton(page, 'Saved outfits');
   await captureScreen(page, 'wardrobe-saved-full');
   await page.getByRole('button', { name: 'Delete outfit' }).first().click();
@@ -88,7 +92,7 @@ test('adding the first item', async ({ page, openApp }) => {
   await captureScreen(page, 'wardrobe-source-full');
   await pressButton(page, /^Take a photo/);
   await captureScreen(page, 'wardrobe-camera-live');
-  await providePhotos(page, 'Take photo', [getGarmentPath('forest-sweater')]);
+  await chooseFiles(page, 'Take photo', [getGarmentPath('forest-sweater')]);
   await page.getByText('Use this photo?').waitFor();
   await captureScreen(page, 'wardrobe-camera-review');
   await pressButton(page, 'Use photo');
@@ -101,6 +105,7 @@ test('adding the first item', async ({ page, openApp }) => {
   await captureScreen(page, 'wardrobe-form-invalid');
   await enterText(page, 'Name', '');
   await pressButton(page, 'Save');
+  await skipToast(page, 'Item saved');
   await pressButton(page, 'Saved outfits');
   await captureScreen(page, 'wardrobe-saved-empty');
   await pressButton(page, 'Suggest outfit');
@@ -128,6 +133,8 @@ test('a series of photos that clash', async ({ page, openApp }) => {
   await pressControl(page, 'radio', 'Shoes');
   await pressControl(page, 'radio', 'Formal');
   await pressButton(page, 'Save');
+  await page.getByText('2 items').waitFor();
+  await skipToast(page, 'Item saved');
   await pressButton(page, /^Black dress/);
   await pressButton(page, /^Style it/);
   await captureScreen(page, 'wardrobe-suggestion-clash');

@@ -4,9 +4,10 @@ import {
   enterText,
   openTab,
   pressButton,
-  reloadPreview,
   READ_STATES,
+  reloadPreview,
   setReadMode,
+  skipToast,
 } from '../support/previewActions';
 import { emitRun, startWorkout } from '../support/workoutActions';
 
@@ -79,12 +80,14 @@ test('a manual workout and its deletion', async ({ page, openApp }) => {
   await pressButton(page, 'Add past workout');
   await enterText(page, 'Minutes', '40');
   await pressButton(page, 'Save');
+  await skipToast(page, 'Workout saved');
   await pressButton(page, 'See all');
   await pressButton(page, /^Running, Today/);
   await captureScreen(page, 'workout-detail-manual');
   await pressButton(page, 'Delete workout');
   await captureScreen(page, 'workout-detail-delete');
   await pressButton(page, 'Delete');
+  await skipToast(page, 'Workout deleted');
   await captureScreen(page, 'workout-history-empty');
 });
 
@@ -139,6 +142,7 @@ test('denied sensors and a kill in the background', async ({ page, openApp }) =>
   await openApp({ scenario: 'empty', locationPermission: 'denied', motionPermission: 'denied' });
   await startWorkout(page, 'Running');
   await emitRun(page, 4000, 3);
+  await page.getByText('10 min reached').waitFor();
   await captureScreen(page, 'workout-live-denied');
   await scrollToEnd(page);
   await captureScreen(page, 'workout-live-denied-end');

@@ -12,7 +12,7 @@ const CONTROL_SELECTOR = [
   ...['button', 'checkbox', 'link', 'radio', 'slider', 'tab'].map(role => `[role="${role}"]`),
 ].join();
 
-async function finishAnimations(page: Page): Promise<void> {
+async function waitForAnimations(page: Page): Promise<void> {
   await page.evaluate(
     () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
@@ -48,7 +48,7 @@ function listSmallTouchTargets(page: Page): Promise<string[]> {
  * a control smaller than `MIN_TOUCH_SIZE`.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  await finishAnimations(page);
+  await waitForAnimations(page);
   await page.screenshot({ path: `output/screenshots/${test.info().project.name}/${name}.png` });
   expect.soft(await listAccessibilityViolations(page), `axe-core on ${name}`).toEqual([]);
   expect.soft(await listSmallTouchTargets(page), `touch targets on ${name}`).toEqual([]);
@@ -56,7 +56,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
 /** Scrolls every vertical scroll view to its end. */
 export async function scrollToEnd(page: Page): Promise<void> {
-  await finishAnimations(page);
+  await waitForAnimations(page);
   await page.evaluate(() => {
     for (const element of document.querySelectorAll('div')) {
       if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;

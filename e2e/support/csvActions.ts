@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { chooseFiles } from './fileActions';
 import { pressButton } from './previewActions';
 
 export async function openCsvImport(page: Page): Promise<void> {
@@ -11,7 +12,6 @@ export async function chooseCsvFile(
   content: string | Buffer,
   name = 'statement.csv',
 ): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Choose (a|another) file$/);
-  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  const file = { name, mimeType: 'text/csv', buffer: Buffer.from(content) };
+  await chooseFiles(page, /^Choose (a|another) file$/, file);
 }

@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 
 const TAP_INTERVAL_MS = 150;
-const PAUSE_LEAD_MS = 2_000;
+/** `pauseAt` rejects a past time, so it jumps this far ahead of the running clock. */
+const PAUSE_LEAD_MS = 30_000;
 
 /**
  * Taps the center of `target` twice, whichever control the first tap reveals there. The page's clock

@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { readCenter } from './geometry';
 
 const STEP_DISTANCE = 10;
 const STEP_INTERVAL_MS = 30;
@@ -7,10 +8,7 @@ const STEP_INTERVAL_MS = 30;
 export async function dragMouse(target: Locator, { deltaX = 0, deltaY = 0 }): Promise<void> {
   const page = target.page();
   await target.hover();
-  const start = await target.evaluate(element => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    return { x: x + width / 2, y: y + height / 2 };
-  });
+  const start = await readCenter(target);
   const stepCount = Math.ceil(Math.hypot(deltaX, deltaY) / STEP_DISTANCE);
 
   await page.mouse.down();

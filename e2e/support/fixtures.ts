@@ -18,16 +18,16 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
   fontScale: [1, { option: true }],
 
   openApp: async ({ page, fontScale }, provideFixture) => {
-    const consoleProblems: string[] = [];
-    page.on('pageerror', error => consoleProblems.push(error.stack ?? error.message));
+    const consoleErrors: string[] = [];
+    page.on('pageerror', error => consoleErrors.push(error.stack ?? error.message));
     page.on('console', message => {
       if (message.text().startsWith(REDUCED_MOTION_NOTICE)) return;
-      if (['error', 'warning'].includes(message.type())) consoleProblems.push(message.text());
+      if (['error', 'warning'].includes(message.type())) consoleErrors.push(message.text());
     });
     await page.clock.install({ time: START_TIME });
 
     await provideFixture(parameters => openPreview(page, { fontScale, ...parameters }));
 
-    expect(consoleProblems).toEqual([]);
+    expect(consoleErrors).toEqual([]);
   },
 });

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { UrlParameters } from '../../dev/browser/urlParameters';
 import type { FakeDatabase } from '../../dev/fakes/FakeDatabase';
 
@@ -6,6 +7,7 @@ import type { FakeDatabase } from '../../dev/fakes/FakeDatabase';
 export const START_TIME = new Date('2027-01-21T09:41:00Z');
 
 const LAUNCH_TIMEOUT_MS = 240_000;
+const MAX_TOAST_DURATION_MS = 7_000;
 
 async function waitForLaunch(page: Page): Promise<void> {
   await page.waitForFunction(() => window.previewLaunchTimes?.endMs !== undefined, null, {
@@ -59,4 +61,20 @@ export function setReadMode(page: Page, readMode: FakeDatabase['readMode']): Pro
   return page.evaluate(mode => {
     window.previewServices.database.readMode = mode;
   }, readMode);
+}
+
+/** Sends the app to the background, and brings it back `elapsedDayCount` days later. */
+export function returnToForeground(page: Page, elapsedDayCount = 0): Promise<void> {
+  return page.evaluate(offsetMs => {
+    const { appVisibility, clock } = window.previewServices;
+    appVisibility.setForeground(false);
+    clock.offsetMs += offsetMs;
+    appVisibility.setForeground(true);
+  }, elapsedDayCount * millisecondsInDay);
+}
+
+/** Waits for the toast with `message`, and moves the clock past the time for which it shows. */
+export async function skipToast(page: Page, message: string | RegExp): Promise<void> {
+  await page.getByText(message).waitFor();
+  await page.clock.fastForward(MAX_TOAST_DURATION_MS);
 }

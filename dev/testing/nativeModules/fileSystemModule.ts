@@ -27,14 +27,14 @@ export function listFilePaths(directory = ''): string[] {
   return [...filesByPath.keys()].filter(path => `${path}/`.startsWith(`${directory}/`));
 }
 
-function requirePath(path: string): void {
+function assertPathExists(path: string): void {
   if (listFilePaths(path).length === 0) {
     throw createNativeError('ENOENT', `ENOENT: no such file or directory, open '${path}'`);
   }
 }
 
 function readBytes(path: string): Buffer {
-  requirePath(path);
+  assertPathExists(path);
   return filesByPath.get(path) ?? Buffer.alloc(0);
 }
 
@@ -48,7 +48,7 @@ export const fileSystemModule = installNativeModule('ReactNativeFs', {
     readBytes(path).toString('base64', position, position + length),
   ),
   async readDir(directory: string) {
-    requirePath(directory);
+    assertPathExists(directory);
     const names = listFilePaths(directory).map(path => path.slice(directory.length).split('/')[1]);
     return Array.from(new Set(names), name => ({ name, path: `${directory}/${name}` }));
   },
@@ -67,7 +67,7 @@ export const fileSystemModule = installNativeModule('ReactNativeFs', {
     filesByPath.delete(sourcePath);
   }),
   unlink: createMethodStub(async (path: string) => {
-    requirePath(path);
+    assertPathExists(path);
     listFilePaths(path).forEach(filePath => filesByPath.delete(filePath));
   }),
 });

@@ -42,6 +42,7 @@ export async function visitEveryScreen(connection: SqlJsConnection): Promise<voi
   const routeParameters: Partial<StackRoutes> = {
     ItemDetail: { itemId: readFirstId(connection, 'clothingItems') },
     Report: { period: 'week', periodStart: '2027-01-11' },
+    Restore: { isFirstLaunch: false },
     WorkoutDetail: { workoutId: readFirstId(connection, 'workouts') },
     WorkoutSplits: { splitSeconds: [300] },
   };

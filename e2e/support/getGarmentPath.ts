@@ -1,0 +1,3 @@
+export function getGarmentPath(garmentName: string): string {
+  return `dev/sampleData/garments/${garmentName}.jpg`;
+}
