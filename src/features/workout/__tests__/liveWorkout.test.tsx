@@ -133,26 +133,48 @@ describe('the live screen', () => {
     expect(screen.queryByText(/^Motion access is off/)).toBeNull();
   });
 
-  it('adds an edited part of the missing time after a kill in the background', async () => {
+  it('says that no workout is running when an old notification opens it', async () => {
+    const { notifications } = await renderWorkoutTab();
+    await runDeviceEvent(() => notifications.pressNotification('workout'));
+    expect(screen.getByText('No workout running')).toBeOnTheScreen();
+  });
+});
+
+describe('the missing time form', () => {
+  /** Kills the app in the background at minute 5 of a workout, and reopens it 40 minutes later. */
+  async function renderMissingTimeForm() {
     const services = await renderWorkoutTab();
     await startWorkout('Aerobic');
     await skipMinutes(5);
     await runDeviceEvent(() => services.appVisibility.setForeground(false));
     await restartApp(services, 40 * 60_000);
     await pressButton(/^Return to workout/);
-
     await pressButton('Add missing time');
-    await enterText('Minutes', '41');
-    await pressButton('Add time');
-    expect(screen.getByText('Enter up to 40 min')).toBeOnTheScreen();
+    return services;
+  }
+
+  it('adds the entered minutes', async () => {
+    await renderMissingTimeForm();
     await enterText('Minutes', '25');
     await pressButton('Add time');
     expect(screen.getByText('30:00')).toBeOnTheScreen();
   });
 
-  it('says that no workout is running when an old notification opens it', async () => {
-    const { notifications } = await renderWorkoutTab();
-    await runDeviceEvent(() => notifications.pressNotification('workout'));
-    expect(screen.getByText('No workout running')).toBeOnTheScreen();
+  it('rejects more minutes than the app was closed for', async () => {
+    await renderMissingTimeForm();
+    await enterText('Minutes', '41');
+    await pressButton('Add time');
+    expect(screen.getByText('Enter up to 40 min')).toBeOnTheScreen();
+  });
+
+  it('stays open and adds no time when the write fails', async () => {
+    const { database } = await renderMissingTimeForm();
+    await enterText('Minutes', '25');
+    database.failNextWrite();
+    await pressButton('Add time');
+
+    expect(screen.getByText("Couldn't save. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('25');
+    expect(screen.queryAllByText('30:00', { includeHiddenElements: true })).toEqual([]);
   });
 });

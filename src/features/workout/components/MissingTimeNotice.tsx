@@ -1,13 +1,17 @@
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import { Notice } from '../../../components/Notice';
+import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useRecorderValue, useWorkoutRecorder } from '../hooks/useWorkoutRecorder';
 import { formatShortDuration } from '../utils/workoutFormats';
 import { MissingTimeSheet } from './MissingTimeSheet';
 
 /** Offers the time between the last snapshot and the restart, if the workout may have gone on. */
 export function MissingTimeNotice() {
-  const { addMissingMinutes } = useWorkoutRecorder();
+  const recorder = useWorkoutRecorder();
+  const { runMutation: addMissingMinutes } = useDatabaseMutation((_services, minutes: number) =>
+    recorder.addMissingMinutes(minutes),
+  );
   const missingMinutes = useRecorderValue(({ session }) => session?.missingMinutes);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!missingMinutes) return null;

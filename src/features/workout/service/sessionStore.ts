@@ -67,6 +67,14 @@ export function createSessionStore({ appVisibility, clock, database, generateId 
     if (!isStillRunning || hasCrossedSnapshotInterval(previous, next)) void writeSnapshot();
   }
 
+  /** Applies `update` to a stopped session once its result is stored. A failed write rejects. */
+  async function commitSessionUpdate(update: SessionUpdate): Promise<void> {
+    const { session } = getState();
+    if (!session || session.state === 'running' || isClosing) return;
+    await saveSnapshot({ session: update(session, getTimeMs()), isSuspensionExpected: false });
+    updateSession(update);
+  }
+
   function updateSensorStatus(changes: Partial<SensorStatus>): void {
     setState({ sensorStatus: { ...getState().sensorStatus, ...changes } });
   }
@@ -109,6 +117,7 @@ export function createSessionStore({ appVisibility, clock, database, generateId 
     subscribe,
     openSession,
     updateSession,
+    commitSessionUpdate,
     updateSensorStatus,
     writeSnapshot,
     closeSession,

@@ -28,6 +28,11 @@ function createWorkoutRecorder(services: Services) {
     void syncStepHistory(services.pedometer, store);
   }
 
+  async function addMissingMinutes(minutes: number): Promise<void> {
+    await store.commitSessionUpdate(session => extendSession(session, minutes));
+    void syncStepHistory(services.pedometer, store);
+  }
+
   async function restoreWorkout(): Promise<void> {
     await store.loadSession();
     void syncStepHistory(services.pedometer, store);
@@ -47,7 +52,7 @@ function createWorkoutRecorder(services: Services) {
     pauseWorkout: () => endSegment(pauseSession),
     resumeWorkout: () => store.updateSession(resumeSession),
     finishWorkout: () => endSegment(finishSession),
-    addMissingMinutes: (minutes: number) => endSegment(session => extendSession(session, minutes)),
+    addMissingMinutes,
     setNote: (note: string) => store.updateSession(session => ({ ...session, note })),
     saveWorkout: () =>
       store.closeSession((transaction, session) =>

@@ -109,7 +109,7 @@ describe('the offer of missing time', () => {
     services.pedometer.recordSteps(400);
     const recorder = await restartRecorder(services);
 
-    recorder.addMissingMinutes(10);
+    await recorder.addMissingMinutes(10);
     expect(await finishRecording(recorder)).toMatchObject({ activeSeconds: 900, steps: 1000 });
   });
 
@@ -122,8 +122,8 @@ describe('the offer of missing time', () => {
 
   it('can be accepted only once', async () => {
     const recorder = await restartRecorder(await setUpSuspendedWalk(), 1500);
-    recorder.addMissingMinutes(10);
-    recorder.addMissingMinutes(10);
+    await recorder.addMissingMinutes(10);
+    await recorder.addMissingMinutes(10);
     expect(getSession(recorder).activeMs).toBe(900_000);
   });
 
