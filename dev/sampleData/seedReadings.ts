@@ -31,7 +31,8 @@ const TODAY_READING: SampleReading = {
   note: '',
 };
 
-const LONGEST_NOTE = 'Shivering, aching all over and far too warm. '.repeat(5).slice(0, 200);
+const LONGEST_NOTE =
+  'Shivering, aching all over and far too warm. '.repeat(4) + 'Then slept till two.';
 const EXTREME_READINGS: SampleReading[] = [
   { timeOfDay: '00:00', tempC: 34, feeling: 'great', note: '' },
   { timeOfDay: '08:48', tempC: 43, feeling: 'unwell', note: LONGEST_NOTE },

@@ -57,6 +57,7 @@ div:has(> input[role='switch']:checked) > :nth-child(2) {
   padding: 12px;
   border: 1px solid GrayText;
   border-radius: 12px;
+  background: transparent;
   font: 18px Inter-Medium;
 }
 .camera-view {

@@ -30,6 +30,7 @@ test('importing a statement', async ({ page, openApp }) => {
   await pressButton(page, 'Import 6 expenses');
   await captureScreen(page, 'csv-import-result');
   await pressButton(page, 'Back');
+  await page.getByRole('button', { name: 'Import from a CSV file' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'csv-settings-section');
   await pressButton(page, 'Import from a CSV file');
   await captureScreen(page, 'csv-import-last-import');

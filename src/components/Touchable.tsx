@@ -27,6 +27,7 @@ export function Touchable({
 }: TouchableProps) {
   const { colors } = useTheme();
   const usesRipple = Platform.OS === 'android';
+  const isUnavailable = pressableProps.disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       {...pressableProps}
@@ -37,7 +38,7 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         usesRipple ? styles.rippleBounds : pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        isUnavailable && styles.unavailable,
       ]}
     />
   );
@@ -46,5 +47,5 @@ export function Touchable({
 const styles = StyleSheet.create({
   rippleBounds: { overflow: 'hidden' },
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.4 },
+  unavailable: { opacity: 0.4 },
 });

@@ -29,7 +29,7 @@ export function RestoreFileCard({ plan }: { plan: RestorePlan }) {
       <ThemedText variant="heading" color="onFeatureCard">
         {formatDate(toLocalDate(exportTime), 'd MMM yyyy')}, {timeText}
       </ThemedText>
-      <ThemedText variant="caption" color="onFeatureCardSecondary">
+      <ThemedText variant="caption" color="onFeatureCardSecondary" numberOfLines={2}>
         {plan.fileName}
       </ThemedText>
     </Card>

@@ -12,7 +12,16 @@ import { LastImportSection } from './LastImportSection';
 export function IntroStep({ onChooseFile }: { onChooseFile: () => void }) {
   const lastImportQuery = useDatabaseQuery(['lastImport'], readLastImport);
   return (
-    <ImportPage footer={<Button label="Choose a file" icon={FolderOpen} onPress={onChooseFile} />}>
+    <ImportPage
+      footer={
+        <Button
+          label="Choose a file"
+          variant={lastImportQuery.isError ? 'tinted' : 'primary'}
+          icon={FolderOpen}
+          onPress={onChooseFile}
+        />
+      }
+    >
       <QueryContent query={lastImportQuery} skeletonHeights={[120, 320]} isInline>
         {lastImport => (
           <>

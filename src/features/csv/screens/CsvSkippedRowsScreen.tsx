@@ -32,7 +32,6 @@ export function CsvSkippedRowsScreen() {
           <ListRow
             title={REASON_LABELS[skippedRow.reason]}
             value={`Row ${skippedRow.row.rowNumber}`}
-            valueColor="secondaryText"
             subtitle={formatSkippedRow(skippedRow, plan.format)}
           />
         )

@@ -36,6 +36,7 @@ export function RecurringExpenseList({ recurringExpenses, onPress }: RecurringEx
         <FigureTile
           size="large"
           label={`Still due in ${formatDate(month, 'MMMM')}`}
+          hasShortLabel
           value={formatMoney(sumUpcomingCents(recurringExpenses, getMonthRange(month)))}
           icon={Repeat}
           iconColor={ACCENT_COLORS.blue}

@@ -16,7 +16,7 @@ export function formatShare(partCents: number, totalCents: number): string {
   return percent === 0 ? '<1%' : `${percent}%`;
 }
 
-/** Returns "for January 2027" or "from January 2027 on". */
+/** Returns "for January 2027" or "from January 2027 onwards". */
 export function formatBudgetPeriod(month: LocalMonth, scope: BudgetScope): string {
-  return scope === 'month' ? `for ${formatMonth(month)}` : `from ${formatMonth(month)} on`;
+  return scope === 'month' ? `for ${formatMonth(month)}` : `from ${formatMonth(month)} onwards`;
 }
