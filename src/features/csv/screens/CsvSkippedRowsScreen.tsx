@@ -16,7 +16,7 @@ const REASON_LABELS: Record<SkipReason, string> = {
   notANumber: "Amount can't be read",
   tooManyDecimals: 'More than 2 decimals',
   tooLarge: 'Amount too large',
-  extraCells: 'More cells than the header',
+  extraCells: 'Too many cells',
   recorded: 'Already recorded',
 };
 

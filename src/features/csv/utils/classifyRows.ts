@@ -3,6 +3,7 @@ import { truncateWithEllipsis } from '../../../utils/truncateWithEllipsis';
 import { MAX_NOTE_LENGTH } from '../../ledger/utils/formSchemas';
 import type { CsvFormat, CsvRow, ParsedExpense, SkippedRow } from '../types';
 import { visitInBatches } from './batches';
+import { createExtraCellsCheck } from './extraCells';
 import { parseCsvAmount } from './parseCsvAmount';
 import { findUnsupportedDateFormat, parseCsvDate } from './parseCsvDate';
 import { isIncomeLabel, isTransferLabel } from './transactionLabels';
@@ -87,14 +88,12 @@ async function mergeContinuationRows(rows: readonly CsvRow[], { payeeColumn }: C
 /** Turns each of the `rows` below the header row into an expense or a reason to skip it. */
 export async function classifyRows(rows: readonly CsvRow[], rules: RowRules) {
   const { headerRowIndex } = rules.format;
-  const columnCount = rows[headerRowIndex]?.cells.length ?? Infinity;
+  const hasExtraCells = createExtraCellsCheck(rows, rules.format);
   const dataRows = await mergeContinuationRows(rows.slice(headerRowIndex + 1), rules.format);
 
   const results: (ParsedExpense | SkippedRow)[] = [];
   await visitInBatches(dataRows, row => {
-    // An unquoted delimiter, as in 1,250.00, shifts the cells that follow it.
-    const hasExtraCells = row.cells.slice(columnCount).some(Boolean);
-    results.push(hasExtraCells ? { row, reason: 'extraCells' } : classifyRow(row, rules));
+    results.push(hasExtraCells(row) ? { row, reason: 'extraCells' } : classifyRow(row, rules));
   });
   return results;
 }

@@ -1,9 +1,16 @@
-import type { CsvFormat, CsvRow, DateOrder, DecimalMark, FormatQuestion } from '../types';
+import type {
+  CsvColumns,
+  CsvFormat,
+  CsvRow,
+  DateOrder,
+  DecimalMark,
+  FormatQuestion,
+} from '../types';
 import { findHighestScoring } from './findHighestScoring';
 import { guessColumns, guessHeaderRowIndex, listColumnCells } from './guessColumns';
 import { DECIMAL_MARKS, isAmountCell, parseCsvAmount } from './parseCsvAmount';
 import { DATE_ORDERS, parseCsvDate } from './parseCsvDate';
-import { isIncomeLabel } from './transactionLabels';
+import { isIncomeLabel, isTransferLabel } from './transactionLabels';
 
 const SAMPLE_ROW_COUNT = 400;
 /** A separator before exactly three digits can also be a group separator. */
@@ -47,14 +54,20 @@ function guessDecimalMark(cells: readonly string[]): Guess<DecimalMark> {
   };
 }
 
-/** Most rows are expenses, but a bank account has more income rows than a card has refunds. */
-function guessExpenseSign(cells: readonly string[], decimalMark: DecimalMark) {
+function guessExpenseSign(rows: readonly CsvRow[], columns: CsvColumns, decimalMark: DecimalMark) {
+  const spendingRows = rows.filter(row => {
+    const typeCell = row.cells[columns.typeColumn] ?? '';
+    return !isIncomeLabel(typeCell) && !isTransferLabel(typeCell);
+  });
   const counts = { minus: 0, plus: 0, unsigned: 0 };
-  for (const cell of cells) {
+  for (const cell of listColumnCells(spendingRows, columns.amountColumn)) {
     const amount = parseCsvAmount(cell, decimalMark);
     if ('sign' in amount && amount.amountCents > 0) counts[amount.sign] += 1;
   }
-  return counts.minus * 2 >= counts.unsigned ? 'minus' : 'unsigned';
+  // Most rows are expenses, but a bank account has more income rows than a card has refunds.
+  const isMinus =
+    columns.incomeColumn < 0 ? counts.minus * 2 >= counts.unsigned : counts.minus > counts.unsigned;
+  return isMinus ? 'minus' : 'unsigned';
 }
 
 /** Guesses each field that `overrides` lacks. Later guesses build on the overridden fields. */
@@ -71,14 +84,11 @@ export function guessFormat(
     decimalMark: guessDecimalMark(listColumnCells(sampleRows, columns.amountColumn)),
   };
   const decimalMark = overrides.decimalMark ?? guesses.decimalMark.value;
-  const spendingRows = sampleRows.filter(
-    row => !isIncomeLabel(row.cells[columns.typeColumn] ?? ''),
-  );
   const format: CsvFormat = {
     headerRowIndex,
     dateOrder: guesses.dateOrder.value,
     decimalMark,
-    expenseSign: guessExpenseSign(listColumnCells(spendingRows, columns.amountColumn), decimalMark),
+    expenseSign: guessExpenseSign(sampleRows, columns, decimalMark),
     ...columns,
     ...overrides,
   };

@@ -34,6 +34,28 @@ test.each([
   expect(plan.skippedRows).toMatchObject([{ row: { rowNumber: 3 }, reason }]);
 });
 
+describe('an unquoted group separator', () => {
+  const LINES = ['2027-01-04,12.50,Food,', '2027-01-05,1,250.00,Housing,', '2027-01-06,3.10,Food,'];
+
+  test.each([
+    ['with a header row', ['Date,Amount,Category,Note', ...LINES]],
+    ['without a header row', LINES],
+  ])('skips a row that ends in an empty cell, %s', async (_, lines) => {
+    const plan = await planImport(services, lines);
+
+    expect(plan).toMatchObject({ totalCents: 1560, skippedRows: [{ reason: 'extraCells' }] });
+  });
+});
+
+test.each([
+  ['every row ends in a delimiter', ['2027-01-04,800,900,', '2027-01-05,300,600,']],
+  ['most rows omit it', ['2027-01-03,500', '2027-01-04,300', '2027-01-05,300,600']],
+])('keeps a whole amount before a balance when %s', async (_, lines) => {
+  const plan = await planImport(services, ['Date,Amount,Balance', ...lines]);
+
+  expect(plan).toMatchObject({ totalCents: 110_000, skippedRows: [] });
+});
+
 test('totals the debit column and skips the credit column', async () => {
   const plan = await planImport(services, [
     'Date,Paid out,Paid in',

@@ -69,6 +69,21 @@ test.each<[string, string[], Partial<CsvFormat>]>([
     ['2027-01-05;4', '2027-01-06;5', '2027-01-07;6', '2027-01-08;-15'],
     { expenseSign: 'unsigned' },
   ],
+  [
+    'positive debits beside a reversal',
+    ['Date;Debit;Credit', '2027-01-05;12.50;', '2027-01-06;30.00;', '2027-01-07;-5.00;'],
+    { expenseSign: 'unsigned' },
+  ],
+  [
+    'negative debits',
+    ['Date;Debit;Credit', '2027-01-05;-12.50;', '2027-01-06;;900.00'],
+    { expenseSign: 'minus' },
+  ],
+  [
+    'positive expenses beside a negative transfer',
+    ['Date;Type;Amount', '2027-01-05;Expense;12.50', '2027-01-06;Transfer;-500.00'],
+    { expenseSign: 'unsigned' },
+  ],
 ])('finds %s', (_, lines, expectedFormat) => {
   expect(guessFromLines(lines)).toMatchObject({ format: expectedFormat, question: null });
 });
