@@ -3,11 +3,16 @@ import { countCodePoints, pluralizeNoun } from './text';
 
 /** Validates a text field: trimmed, then at most `maxLength` code points. */
 export function createTextSchema(maxLength: number, requiredMessage?: string) {
-  return z
+  const lengthSchema = z
     .string()
     .trim()
     .min(requiredMessage ? 1 : 0, requiredMessage)
     .refine(text => countCodePoints(text) <= maxLength, `Max ${maxLength} characters`);
+  // SQLite would cut the text at a pasted NUL character.
+  return z
+    .string()
+    .transform(text => text.replaceAll('\0', ''))
+    .pipe(lengthSchema);
 }
 
 interface NumberRules {

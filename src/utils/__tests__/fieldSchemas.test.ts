@@ -18,6 +18,10 @@ describe('createTextSchema', () => {
     expect(createTextSchema(3).parse('  🍀é茶 ')).toBe('🍀é茶');
   });
 
+  it('removes NUL characters', () => {
+    expect(createTextSchema(3).parse('a\0b')).toBe('ab');
+  });
+
   it('rejects text longer than maxLength', () => {
     expect(() => createTextSchema(3).parse('four')).toThrow('Max 3 characters');
   });
