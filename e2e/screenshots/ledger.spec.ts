@@ -87,7 +87,7 @@ for (const [scenario, state] of [
     await pressButton(page, /^(Food|Supermarkets), \d+ expenses/);
     await tapChartBar(page, 20, 31);
     await scrollToEnd(page);
-    await captureScreen(page, `ledger-month-filtered-${state}`);
+    await captureScreen(page, `ledger-month-filtered-${state === 'full' ? 'full' : 'no-match'}`);
 
     await pressButton(page, 'Previous month');
     await captureScreen(page, `ledger-month-finished-${state}`);

@@ -17,6 +17,11 @@ test('reading sheet', async ({ page, openApp }) => {
   await pressButton(page, 'Save');
   await scrollToEnd(page);
   await captureScreen(page, 'readings-card-feverish');
+  await pressButton(page, 'Add reading');
+  await pressControl(page, 'radio', 'OK');
+  await pressButton(page, 'Save');
+  await scrollToEnd(page);
+  await captureScreen(page, 'readings-card-two-readings');
 });
 
 test('history with sample data', async ({ page, openApp }) => {

@@ -9,5 +9,7 @@ export const READINGS_SCHEMA = [
     CHECK (tempC IS NOT NULL OR feeling IS NOT NULL)
   ) STRICT`,
   'CREATE INDEX readingsByTakenAt ON readings (takenAt)',
+  'CREATE INDEX temperaturesByTakenAt ON readings (takenAt) WHERE tempC IS NOT NULL',
+  'CREATE INDEX feelingsByTakenAt ON readings (takenAt) WHERE feeling IS NOT NULL',
   'CREATE INDEX readingsByDate ON readings (date, tempC, feeling)',
 ];

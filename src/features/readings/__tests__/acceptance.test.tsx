@@ -49,6 +49,20 @@ it('shows a temperature with a decimal comma after a restart', async () => {
   expect(screen.getByText('36,9 °C')).toBeOnTheScreen();
 });
 
+it('keeps the latest temperature on Steps after a reading with only a feeling', async () => {
+  await renderApp();
+  await addTemperature('36.4');
+  await addTemperature('37.8');
+
+  await pressButton('Add reading');
+  await pressControl('radio', 'Tired');
+  await pressButton('Save');
+
+  expect(screen.getByText('Feeling tired')).toBeOnTheScreen();
+  expect(screen.getByText('37.8 °C')).toBeOnTheScreen();
+  expect(screen.queryByText('36.4 °C')).toBeNull();
+});
+
 it('stores no temperature for a feeling and a note', async () => {
   const services = await renderApp();
 

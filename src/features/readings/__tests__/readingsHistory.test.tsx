@@ -9,7 +9,7 @@ import {
   selectChartValue,
 } from '../../../../dev/testing/userActions';
 import { insertRows } from '../../../database/queries';
-import { findLatestReading } from '../service/readingRepository';
+import { listLatestReadings } from '../service/readingRepository';
 import type { Reading } from '../types';
 import { createReading } from './createReading';
 
@@ -81,7 +81,7 @@ it('deletes a reading through its accessibility action', async () => {
   await performDeleteAction(FEVER_ROW_NAME);
 
   expect(screen.getByText('Reading deleted')).toBeOnTheScreen();
-  expect(await findLatestReading(database)).toBeNull();
+  expect(await listLatestReadings(database)).toEqual([]);
 });
 
 it('restores a reading that was deleted in its sheet with Undo', async () => {
@@ -93,7 +93,7 @@ it('restores a reading that was deleted in its sheet with Undo', async () => {
   await pressButton('Undo');
 
   expect(screen.getByRole('button', { name: FEVER_ROW_NAME })).toBeOnTheScreen();
-  expect(await findLatestReading(database)).toEqual(FEVER_READING);
+  expect(await listLatestReadings(database)).toEqual([FEVER_READING]);
 });
 
 it('restores a reading with "Try again" after a failed Undo', async () => {
@@ -104,7 +104,7 @@ it('restores a reading with "Try again" after a failed Undo', async () => {
 
   await pressButton('Try again');
 
-  expect(await findLatestReading(database)).toEqual(FEVER_READING);
+  expect(await listLatestReadings(database)).toEqual([FEVER_READING]);
 });
 
 it('keeps the row and shows a toast when the deletion fails', async () => {

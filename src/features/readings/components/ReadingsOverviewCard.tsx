@@ -11,23 +11,24 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { SPACING } from '../../../constants/spacing';
-import { useLatestReading } from '../hooks/useLatestReading';
+import { useLatestReadings } from '../hooks/useLatestReadings';
 import { ReadingSheet } from './ReadingSheet';
 import { ReadingSummary } from './ReadingSummary';
 
 export function ReadingsOverviewCard() {
   const navigation = useNavigation();
-  const query = useLatestReading();
+  const query = useLatestReadings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
       <QueryContent query={query} skeletonHeights={[122]} isInline>
-        {reading => (
+        {readings => (
           <Card style={styles.card}>
-            {reading ? (
-              <ReadingSummary reading={reading} />
-            ) : (
+            {readings.map(reading => (
+              <ReadingSummary key={reading.id} reading={reading} />
+            ))}
+            {readings.length === 0 && (
               <ListRow
                 title="No readings yet"
                 subtitle="Log your temperature or how you feel."

@@ -1,4 +1,4 @@
-import { queryOptionalRow, queryRequiredRow } from '../../../database/queries';
+import { queryRequiredRow } from '../../../database/queries';
 import type { SqlExecutor } from '../../../services/Database';
 import type { DateRange, LocalDate, Timestamp } from '../../../types/calendar';
 import type { PageBounds } from '../../../types/paging';
@@ -21,8 +21,17 @@ export function deleteReadingById(executor: SqlExecutor, id: string): Promise<vo
   return executor.executeStatement('DELETE FROM readings WHERE id = ?', [id]);
 }
 
-export function findLatestReading(executor: SqlExecutor): Promise<Reading | null> {
-  return queryOptionalRow<Reading>(executor, `SELECT * FROM readings ${NEWEST_FIRST} LIMIT 1`);
+/** Lists the latest reading and, if it lacks a temperature or a feeling, the latest that has it. */
+export async function listLatestReadings(executor: SqlExecutor): Promise<Reading[]> {
+  const [latestReading] = await listReadings(executor, { limit: 1, offset: 0 });
+  if (!latestReading) return [];
+  if (latestReading.tempC !== null && latestReading.feeling !== null) return [latestReading];
+
+  const missingColumn = latestReading.tempC === null ? 'tempC' : 'feeling';
+  const earlierReadings = await executor.queryRows<Reading>(
+    `SELECT * FROM readings WHERE ${missingColumn} IS NOT NULL ${NEWEST_FIRST} LIMIT 1`,
+  );
+  return [latestReading, ...earlierReadings];
 }
 
 export function listReadings(

@@ -2,7 +2,7 @@ import { createTestServices } from '../../../../../dev/testing/createTestService
 import { setTimeZone } from '../../../../../dev/testing/setTimeZone';
 import { createReading } from '../../__tests__/createReading';
 import { recordReading, editReading, saveReading } from '../readingOperations';
-import { findLatestReading, listReadings } from '../readingRepository';
+import { listLatestReadings, listReadings } from '../readingRepository';
 
 const INPUT = { tempC: 36.6, feeling: null, note: '', selectedTime: null };
 
@@ -16,10 +16,12 @@ describe('recordReading', () => {
 
     await recordReading(services, INPUT);
 
-    expect(await findLatestReading(services.database)).toMatchObject({
-      date: '2027-08-31',
-      takenAt: expectedTakenAt,
-    });
+    expect(await listLatestReadings(services.database)).toMatchObject([
+      {
+        date: '2027-08-31',
+        takenAt: expectedTakenAt,
+      },
+    ]);
   });
 
   it('stores the note as typed', async () => {
@@ -27,9 +29,11 @@ describe('recordReading', () => {
 
     await recordReading(services, { ...INPUT, note: `Fièvre 発熱 🤒 'x' "y" 100%` });
 
-    expect(await findLatestReading(services.database)).toMatchObject({
-      note: `Fièvre 発熱 🤒 'x' "y" 100%`,
-    });
+    expect(await listLatestReadings(services.database)).toMatchObject([
+      {
+        note: `Fièvre 発熱 🤒 'x' "y" 100%`,
+      },
+    ]);
   });
 });
 
@@ -54,6 +58,6 @@ describe('editReading', () => {
 
     await editReading(services, reading, INPUT);
 
-    expect(await findLatestReading(services.database)).toMatchObject({ date: '2027-01-21' });
+    expect(await listLatestReadings(services.database)).toMatchObject([{ date: '2027-01-21' }]);
   });
 });

@@ -3,7 +3,7 @@ import { insertRows } from '../../../../database/queries';
 import { createReading } from '../../__tests__/createReading';
 import type { Reading } from '../../types';
 import {
-  findLatestReading,
+  listLatestReadings,
   listReadings,
   listReadingsSince,
   listSickDates,
@@ -18,14 +18,14 @@ async function createDatabaseWith(readings: Reading[]) {
   return database;
 }
 
-describe('findLatestReading', () => {
+describe('listLatestReadings', () => {
   it('ignores an earlier reading that was saved later', async () => {
     const database = await createDatabaseWith([
       createReading('2027-01-21T08:00', { id: 'latest' }),
       createReading('2027-01-20T08:00', { id: 'backdated' }),
     ]);
 
-    expect(await findLatestReading(database)).toMatchObject({ id: 'latest' });
+    expect(await listLatestReadings(database)).toMatchObject([{ id: 'latest' }]);
   });
 
   it('returns the last saved of two readings with the same time', async () => {
@@ -34,7 +34,7 @@ describe('findLatestReading', () => {
       createReading('2027-01-21T08:00', { id: 'second' }),
     ]);
 
-    expect(await findLatestReading(database)).toMatchObject({ id: 'second' });
+    expect(await listLatestReadings(database)).toMatchObject([{ id: 'second' }]);
   });
 });
 
