@@ -1,3 +1,4 @@
+import Toast from 'react-native-toast-message';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import type { FeatureLifecycle } from '../../types/runtime';
 import { createRuntime } from '../createRuntime';
@@ -40,6 +41,13 @@ describe('replaceData', () => {
     await runtime.replaceData(recordCall('operation'));
 
     expect(callNames).toEqual(['start', 'stop', 'operation', 'start']);
+  });
+
+  it('hides an Undo toast before operation runs', async () => {
+    const runtime = await startRuntime([]);
+    const hideToast = jest.spyOn(Toast, 'hide').mockClear();
+
+    await runtime.replaceData(async () => expect(hideToast).toHaveBeenCalledTimes(1));
   });
 
   it('starts the features again when operation rejects', async () => {

@@ -66,6 +66,16 @@ it('leaves health sync off until the user connects it again', async () => {
   expect(screen.getByText('8,432')).toBeOnTheScreen();
 });
 
+it('returns the Ledger to the current month', async () => {
+  await launchWithData();
+  await openTab('Ledger');
+  await pressButton('Previous month');
+
+  await deleteAllAndReturn();
+
+  expect(screen.getByRole('button', { name: 'January 2027' })).toBeOnTheScreen();
+});
+
 it('ends a running workout', async () => {
   const services = await launchWithData();
   await openTab('Workout');

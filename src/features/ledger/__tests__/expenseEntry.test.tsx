@@ -78,6 +78,16 @@ test('shows the month of a backdated expense after saving it', async () => {
   expect(screen.getByRole('heading', { name: '24 December 2026' })).toBeOnTheScreen();
 });
 
+test('limits the date picker to today', async () => {
+  await launchLedger(services);
+  await startExpense('5');
+  await pickDateTime('Date', '2027-01-22T12:00:00');
+
+  await pressButton('Save');
+
+  expect(await listStoredExpenses(services)).toMatchObject([{ date: '2027-01-21' }]);
+});
+
 test('fills the note, the category and the amount from a frequent expense', async () => {
   await createExpense(services, { note: 'Bus', categoryName: 'Transport', amountCents: 280 });
   await createExpense(services, { note: 'Bus', categoryName: 'Transport', amountCents: 280 });
