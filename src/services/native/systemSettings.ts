@@ -1,7 +1,11 @@
-import { Appearance, Linking } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import type { SystemSettings } from '../SystemSettings';
+import { clearOneTimePermissionRefusals } from './trackAndroidRefusal';
 
 export const systemSettings: SystemSettings = {
-  openAppSettings: () => Linking.openSettings(),
+  async openAppSettings() {
+    if (Platform.OS === 'android') await clearOneTimePermissionRefusals();
+    await Linking.openSettings();
+  },
   applyTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };

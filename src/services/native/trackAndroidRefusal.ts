@@ -5,6 +5,25 @@ import { fileSystem } from './fileSystem';
 
 type PermissionName = 'camera' | 'location' | 'motion' | 'notifications';
 
+function getMarkerPath(permissionName: PermissionName): string {
+  return `${fileSystem.dataDirectory}/${permissionName}-permission-refused`;
+}
+
+async function recordRefusal(permissionName: PermissionName, isRefused: boolean): Promise<void> {
+  const markerPath = getMarkerPath(permissionName);
+  try {
+    await (isRefused ? fileSystem.writeText(markerPath, '') : fileSystem.removePath(markerPath));
+  } catch (error) {
+    logError('recordRefusal', error);
+  }
+}
+
+/** Android's settings offer "Ask every time" for these permissions, which reads like a refusal. */
+export async function clearOneTimePermissionRefusals(): Promise<void> {
+  await recordRefusal('camera', false);
+  await recordRefusal('location', false);
+}
+
 /**
  * Android reports only whether a permission is granted. A marker file tells a refusal (`denied`)
  * from a permission that was never requested or whose grant expired (`undetermined`). The marker
@@ -17,21 +36,12 @@ export function trackAndroidRefusal(
   if (Platform.OS !== 'android') {
     return systemPermission;
   }
-  const markerPath = `${fileSystem.dataDirectory}/${permissionName}-permission-refused`;
-
-  async function recordRefusal(isRefused: boolean): Promise<void> {
-    try {
-      await (isRefused ? fileSystem.writeText(markerPath, '') : fileSystem.removePath(markerPath));
-    } catch (error) {
-      logError('recordRefusal', error);
-    }
-  }
 
   async function getPermission(): Promise<PermissionStatus> {
     const status = await systemPermission.getPermission();
-    const wasRefused = await fileSystem.hasPath(markerPath);
+    const wasRefused = await fileSystem.hasPath(getMarkerPath(permissionName));
     if (status === 'granted' && wasRefused) {
-      await recordRefusal(false);
+      await recordRefusal(permissionName, false);
     }
     if (status === 'granted' || status === 'unavailable') {
       return status;
@@ -47,7 +57,7 @@ export function trackAndroidRefusal(
         return 'denied';
       }
       const status = await systemPermission.requestPermission();
-      await recordRefusal(status === 'denied');
+      await recordRefusal(permissionName, status === 'denied');
       return status;
     },
   };

@@ -1,4 +1,5 @@
 import { Appearance, Linking } from 'react-native';
+import '../../../../dev/testing/nativeModules/fileSystemModule';
 import { systemSettings } from '../systemSettings';
 
 it.each([

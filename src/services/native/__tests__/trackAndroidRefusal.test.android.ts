@@ -1,5 +1,6 @@
 import { fileSystemModule } from '../../../../dev/testing/nativeModules/fileSystemModule';
 import type { PermissionStatus } from '../../Permission';
+import { systemSettings } from '../systemSettings';
 import { trackAndroidRefusal } from '../trackAndroidRefusal';
 
 /** Each call represents a new process in which the system answers with `systemStatus`. */
@@ -47,6 +48,14 @@ it('returns "granted" after a refused permission is granted in system settings',
 it('returns "undetermined" after a grant expires, despite an earlier refusal', async () => {
   await createPermission('denied').requestPermission();
   await createPermission('granted').getPermission();
+
+  expect(await createPermission('denied').getPermission()).toBe('undetermined');
+});
+
+it('returns "undetermined" after the system settings offered "Ask every time"', async () => {
+  await createPermission('denied').requestPermission();
+
+  await systemSettings.openAppSettings();
 
   expect(await createPermission('denied').getPermission()).toBe('undetermined');
 });
