@@ -48,6 +48,7 @@ export function BarChartPlot({
     centerX: `${((index + 0.5) / bars.length) * 100}%` as const,
     barHeight: Math.max(MIN_BAR_HEIGHT, (bar.value / maxValue) * height),
   }));
+  const selectedX = shapes.find(({ bar }) => bar === selectedBar)?.centerX;
   const checkedShapes = shapes.filter(
     ({ bar, barHeight }) =>
       bar.isGoalMet && barWidth >= MIN_CHECKED_BAR_WIDTH && barHeight >= barWidth,
@@ -70,6 +71,9 @@ export function BarChartPlot({
       )}
       <Animated.View style={[styles.bars, growthStyle]}>
         <Svg width="100%" height={height}>
+          {selectedX && (
+            <Line x1={selectedX} x2={selectedX} y1={0} y2={height} stroke={colors.text} />
+          )}
           {shapes.map(({ bar, centerX, barHeight }) => (
             <Rect
               key={bar.key}
@@ -79,8 +83,7 @@ export function BarChartPlot({
               height={barHeight}
               rx={Math.min(barWidth, barHeight) / 2}
               transform={`translate(${-barWidth / 2} 0)`}
-              fill={getBarColor(bar, colors)}
-              opacity={selectedBar && selectedBar !== bar ? 0.45 : 1}
+              fill={bar === selectedBar ? colors.text : getBarColor(bar, colors)}
             />
           ))}
         </Svg>
@@ -97,7 +100,11 @@ export function BarChartPlot({
               },
             ]}
           >
-            <Check size={barWidth * 0.6} color={colors.onFeatureCard} strokeWidth={3} />
+            <Check
+              size={barWidth * 0.6}
+              color={bar === selectedBar ? colors.card : colors.onFeatureCard}
+              strokeWidth={3}
+            />
           </View>
         ))}
       </Animated.View>
