@@ -39,13 +39,14 @@ function MonthlyAverageChart({ days }: { days: readonly StepDay[] }) {
   const today = useCurrentDate();
   const [selectedMonth, setSelectedMonth] = useState<string | null>(null);
   const { averageSteps } = summarizeStepDays(days);
+  const goalSteps = days.at(-1)?.goalSteps ?? 0;
   return (
     <View style={styles.captionedChart}>
       <BarChart
         summary={`Daily average by month: ${formatStepCount(averageSteps, region)} over the year`}
-        bars={createMonthlyBars(days, today, region)}
+        bars={createMonthlyBars(days, goalSteps, today, region)}
         height={CHART_HEIGHT}
-        goalValue={days.at(-1)?.goalSteps}
+        goalValue={goalSteps}
         selectedKey={selectedMonth}
         onSelect={setSelectedMonth}
       />

@@ -54,6 +54,7 @@ export function createDailyBars(
 /** Plots daily averages, so that a short or unfinished month compares fairly with the others. */
 export function createMonthlyBars(
   days: readonly StepDay[],
+  goalSteps: number,
   today: LocalDate,
   region: Region,
 ): ChartBar[] {
@@ -64,6 +65,7 @@ export function createMonthlyBars(
     description: `${formatDate(month, 'MMMM')}: ${formatStepCount(averageSteps, region)} a day`,
     axisLabel: formatDate(month, 'MMMMM'),
     isCurrent: month === currentMonth,
+    isGoalMet: averageSteps >= goalSteps,
     isFuture: month > currentMonth,
   }));
 }

@@ -1,5 +1,5 @@
 import { US_REGION } from '../../../../../dev/testing/regions';
-import { createDailyBars } from '../stepChartBars';
+import { createDailyBars, createMonthlyBars } from '../stepChartBars';
 
 test.each([
   [0, '–'],
@@ -11,4 +11,12 @@ test.each([
   expect(createDailyBars([day], day.date, US_REGION)).toMatchObject([
     { valueLabel: expectedLabel },
   ]);
+});
+
+test.each([
+  [9_999, false],
+  [10_000, true],
+])('a month that averages %i of 10,000 steps has isGoalMet %s', (steps, isGoalMet) => {
+  const day = { date: '2027-01-21', steps, goalSteps: 10_000, isGoalMet, points: 0 };
+  expect(createMonthlyBars([day], 10_000, day.date, US_REGION)).toMatchObject([{ isGoalMet }]);
 });
