@@ -68,7 +68,7 @@ test('Blessings says why a workout of 45 s earned nothing', async () => {
   await storeWorkout(services, { activeSeconds: 45 });
   await launchApp(services);
   await pressButton(/^Blessings/);
-  expect(screen.getByText('Running, under 1 min')).toBeOnTheScreen();
+  expect(screen.getByText('Running, 45 s')).toBeOnTheScreen();
   expect(screen.getByText('Too short to earn points')).toBeOnTheScreen();
 });
 

@@ -8,7 +8,7 @@ import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
 import { formatDateWithWeekday } from '../../../utils/dateFormats';
-import { formatNumber } from '../../../utils/numberFormats';
+import { formatShortDuration } from '../../../utils/durationFormats';
 import type { StepDay, WorkoutActivity } from '../types';
 import {
   calculateStepPoints,
@@ -26,13 +26,10 @@ interface DayAwardsSectionProps {
 }
 
 function WorkoutRow({ workout: { mode, activeSeconds } }: { workout: WorkoutActivity }) {
-  const { region } = useServices();
-  const minutes = Math.floor(activeSeconds / 60);
-  const minutesText = minutes > 0 ? formatNumber(minutes, region) : 'under 1';
   const points = calculateWorkoutPoints(activeSeconds);
   return (
     <PointsRow
-      title={`${MODE_TITLES[mode]}, ${minutesText} min`}
+      title={`${MODE_TITLES[mode]}, ${formatShortDuration(activeSeconds)}`}
       subtitle={points === 0 ? 'Too short to earn points' : undefined}
       {...MODE_ICONS[mode]}
       points={points}

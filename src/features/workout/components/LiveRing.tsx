@@ -4,9 +4,9 @@ import { ProgressRing } from '../../../components/charts/ProgressRing';
 import { FittedText } from '../../../components/FittedText';
 import { ThemedText } from '../../../components/ThemedText';
 import { clampNumber } from '../../../utils/clampNumber';
+import { formatElapsedTime } from '../../../utils/durationFormats';
 import { useSessionValue } from '../hooks/useWorkoutRecorder';
 import { getLiveProgress } from '../utils/liveProgress';
-import { formatElapsedTime } from '../utils/workoutFormats';
 import { getActiveSeconds } from '../utils/workoutSession';
 
 const MIN_RING_SIZE = 176;

@@ -2,8 +2,8 @@ import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import { Notice } from '../../../components/Notice';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
+import { formatShortDuration } from '../../../utils/durationFormats';
 import { useRecorderValue, useWorkoutRecorder } from '../hooks/useWorkoutRecorder';
-import { formatShortDuration } from '../utils/workoutFormats';
 import { MissingTimeSheet } from './MissingTimeSheet';
 
 /** Offers the time between the last snapshot and the restart, if the workout may have gone on. */

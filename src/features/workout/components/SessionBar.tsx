@@ -9,10 +9,11 @@ import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../hooks/useTheme';
+import { formatElapsedTime } from '../../../utils/durationFormats';
 import { preventLineBreaks } from '../../../utils/text';
 import { useRecorderValue, useSessionValue } from '../hooks/useWorkoutRecorder';
 import { getSessionDistanceM } from '../utils/sessionDistance';
-import { formatDistance, formatElapsedTime, joinFigure } from '../utils/workoutFormats';
+import { formatDistance, joinFigure } from '../utils/workoutFormats';
 import { getActiveSeconds } from '../utils/workoutSession';
 import { SESSION_STATE_TEXTS } from './sessionStateTexts';
 

@@ -24,7 +24,7 @@ export function SessionCard() {
     <Card variant="feature" style={styles.card}>
       {!isLargeText && !isNarrow && (
         <View aria-hidden style={styles.watermark}>
-          <ModeIcon size={120} color={colors.primary} strokeWidth={1.5} />
+          <ModeIcon size={120} color={colors.primary} />
         </View>
       )}
       <ThemedText variant="secondary" weight="medium" color="onFeatureCardSecondary">

@@ -4,8 +4,8 @@ import { ProgressBar } from '../../../components/charts/ProgressBar';
 import { ThemedText } from '../../../components/ThemedText';
 import { useResponsiveLayout } from '../../../hooks/useResponsiveLayout';
 import { useTheme } from '../../../hooks/useTheme';
+import { formatSplitTime } from '../../../utils/durationFormats';
 import type { SplitBar } from '../utils/splitBars';
-import { formatSplitTime } from '../utils/workoutFormats';
 
 const MAX_FONT_SCALE = 1.5;
 const LABEL_WIDTH = 56;

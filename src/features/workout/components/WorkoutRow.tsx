@@ -5,14 +5,10 @@ import { MODE_ICONS, MODE_TITLES } from '../../../constants/workoutModes';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useServices } from '../../../hooks/useServices';
 import { formatDate, formatRelativeDate } from '../../../utils/dateFormats';
+import { formatShortDuration } from '../../../utils/durationFormats';
 import { preventLineBreaks } from '../../../utils/text';
 import type { Workout } from '../types';
-import {
-  formatDistance,
-  formatKcal,
-  formatShortDuration,
-  joinFigure,
-} from '../utils/workoutFormats';
+import { formatDistance, formatKcal, joinFigure } from '../utils/workoutFormats';
 
 interface WorkoutRowProps {
   workout: Workout;

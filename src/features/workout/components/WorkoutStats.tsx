@@ -1,14 +1,10 @@
 import { Grid } from '../../../components/Grid';
 import { FigureTile } from '../../../components/FigureTile';
 import { useServices } from '../../../hooks/useServices';
+import { formatElapsedTime } from '../../../utils/durationFormats';
 import type { Workout } from '../types';
 import { explainMissingSteps } from '../utils/sensorMessages';
-import {
-  formatDistance,
-  formatElapsedTime,
-  formatKcal,
-  formatStepFigure,
-} from '../utils/workoutFormats';
+import { formatDistance, formatKcal, formatStepFigure } from '../utils/workoutFormats';
 import { Footnote } from './Footnote';
 import { METRIC_TILES } from './metricTiles';
 

@@ -1,10 +1,11 @@
 import type { Region } from '../../../services/Region';
 import type { Services } from '../../../services/Services';
 import type { WorkoutNotificationContent } from '../../../services/WorkoutForegroundService';
+import { formatShortDuration } from '../../../utils/durationFormats';
 import { logError } from '../../../utils/logError';
 import type { WorkoutSession } from '../types';
 import { getSessionDistanceM } from '../utils/sessionDistance';
-import { formatDistance, formatShortDuration, joinFigure } from '../utils/workoutFormats';
+import { formatDistance, joinFigure } from '../utils/workoutFormats';
 import { isGpsMode, MODE_NOUNS } from '../utils/workoutModes';
 import { getActiveSeconds } from '../utils/workoutSession';
 

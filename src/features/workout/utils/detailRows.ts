@@ -1,8 +1,9 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Region } from '../../../services/Region';
+import { formatElapsedTime } from '../../../utils/durationFormats';
 import { formatDecimalInput } from '../../../utils/numberFormats';
 import type { Workout } from '../types';
-import { formatDistance, formatElapsedTime, formatPace, joinFigure } from './workoutFormats';
+import { formatDistance, formatPace, joinFigure } from './workoutFormats';
 import { isGpsMode } from './workoutModes';
 
 /** Lists the secondary figures that apply to `workout`. */

@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import type { WorkoutMode } from '../../../constants/workoutModes';
 import type { Clock } from '../../../services/Clock';
 import type { Region } from '../../../services/Region';
+import { splitDuration } from '../../../utils/durationFormats';
 import {
   createNumberSchema,
   createOptionalNumberSchema,
@@ -10,7 +11,6 @@ import {
 } from '../../../utils/fieldSchemas';
 import { formatDecimalInput } from '../../../utils/numberFormats';
 import type { Workout } from '../types';
-import { splitDuration } from './workoutFormats';
 import { WORKOUT_MODES } from './workoutModes';
 import type { WorkoutInput } from './workoutRecords';
 

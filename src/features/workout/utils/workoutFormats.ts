@@ -3,6 +3,7 @@ import type { Region } from '../../../services/Region';
 import type { LocalDate } from '../../../types/calendar';
 import { formatDateWithWeekday, formatTimeOfDay } from '../../../utils/dateFormats';
 import { toLocalDate } from '../../../utils/dates';
+import { formatSplitTime } from '../../../utils/durationFormats';
 import { formatNumber } from '../../../utils/numberFormats';
 import { pluralizeNoun, preventLineBreaks } from '../../../utils/text';
 import type { Workout, WorkoutTotals } from '../types';
@@ -22,37 +23,6 @@ const MISSING_FIGURE: Figure = { value: '—' };
 
 export function joinFigure({ value, unit }: Figure): string {
   return unit ? `${value} ${unit}` : value;
-}
-
-export function splitDuration(totalSeconds: number) {
-  return {
-    hours: Math.floor(totalSeconds / 3600),
-    minutes: Math.floor(totalSeconds / 60) % 60,
-    seconds: totalSeconds % 60,
-  };
-}
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
-/** Returns "05:07" or "1:05:07". */
-export function formatElapsedTime(totalSeconds: number): string {
-  const { hours, minutes, seconds } = splitDuration(totalSeconds);
-  const minutesAndSeconds = `${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
-  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
-}
-
-/** Returns "5:07" or "1:05:07". */
-export function formatSplitTime(totalSeconds: number): string {
-  return formatElapsedTime(totalSeconds).replace(/^0/, '');
-}
-
-/** Returns "45 s", "52 min", "2 h" or "1 h 5 min". */
-export function formatShortDuration(totalSeconds: number): string {
-  const { hours, minutes, seconds } = splitDuration(totalSeconds);
-  if (hours > 0) return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
-  return minutes > 0 ? `${minutes} min` : `${seconds} s`;
 }
 
 /** Returns "Sunday 4 April, 10:01–11:00". An end on a later day has its own date. */
