@@ -54,6 +54,7 @@ export function HealthPermissionPage({ pageNavigation }: { pageNavigation: PageN
   const runtime = useRuntime();
   const { status, action } = useHealthAccess();
   const { runAction, isPending } = useExclusiveAction();
+  const isUnsupported = status === 'unsupported';
   const unavailableMessage = status && UNAVAILABLE_MESSAGES[status];
 
   function requestAccess() {
@@ -62,7 +63,7 @@ export function HealthPermissionPage({ pageNavigation }: { pageNavigation: PageN
 
   function getPrimaryAction() {
     if (status === 'install-required' && action) return action;
-    if (status === 'unsupported') return { label: 'Continue', onPress: pageNavigation.goForward };
+    if (isUnsupported) return { label: 'Continue', onPress: pageNavigation.goForward };
     return { label: 'Connect health data', onPress: requestAccess, isBusy: isPending };
   }
 
@@ -72,8 +73,13 @@ export function HealthPermissionPage({ pageNavigation }: { pageNavigation: PageN
       icon={HeartPulse}
       smallIcons={SMALL_ICONS}
       title="Bring in your steps"
-      message={`Let Cloverpace read your daily step count from ${HEALTH_STORE_NAME}.`}
+      message={
+        isUnsupported
+          ? 'Walk to collect blessing points.'
+          : `Let Cloverpace read your daily step count from ${HEALTH_STORE_NAME}.`
+      }
       primaryAction={getPrimaryAction()}
+      secondaryAction={isUnsupported ? null : undefined}
     >
       {unavailableMessage ? (
         <Notice tone="action" icon={Info} message={unavailableMessage} />

@@ -27,8 +27,8 @@ interface OnboardingPageProps extends Omit<OrbitIllustrationProps, 'size'> {
   title: string;
   message: string;
   primaryAction: LabeledAction & { isBusy?: boolean };
-  /** Defaults to skipping the page. */
-  secondaryAction?: LabeledAction;
+  /** Defaults to skipping the page. `null` omits the button. */
+  secondaryAction?: LabeledAction | null;
   children: ReactNode;
 }
 
@@ -60,7 +60,7 @@ export function OnboardingPage({
             <PageIndicator pageIndex={pageIndex} pageCount={pageCount} />
             <Animated.View style={[styles.buttons, fadeStyle]}>
               <Button {...primaryAction} />
-              <Button {...secondaryAction} variant="text" size="small" />
+              {secondaryAction && <Button {...secondaryAction} variant="text" size="small" />}
             </Animated.View>
           </>
         }
