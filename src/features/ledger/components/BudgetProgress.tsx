@@ -69,7 +69,7 @@ export function BudgetProgress({ overview }: { overview: LedgerOverview }) {
         )}
         {upcomingCents > 0 && (
           <View style={styles.upcomingRow}>
-            <LabeledAmount amountCents={upcomingCents} label="recurring, still due" />
+            <LabeledAmount amountCents={upcomingCents} label="set aside for recurring costs" />
           </View>
         )}
       </View>

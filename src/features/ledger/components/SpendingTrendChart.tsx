@@ -45,7 +45,7 @@ export function SpendingTrendChart({ trend, selectedMonth, onSelect }: SpendingT
   const caption =
     trend.averageCents === null
       ? 'So far this month'
-      : `${formatMoney(trend.averageCents)} in an average month`;
+      : `${formatMoney(trend.averageCents)} in an average finished month`;
 
   return (
     <View style={styles.container}>
