@@ -4,6 +4,7 @@ import { ThemedText } from '../components/ThemedText';
 import { Touchable } from '../components/Touchable';
 import { RADIUS, SPACING } from '../constants/spacing';
 import { createStylesHook } from '../hooks/createStylesHook';
+import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
 import { useTheme } from '../hooks/useTheme';
 import { TAB_BAR_ACCESSORIES, TABS } from './features';
 import { TAB_BAR_PILL_HEIGHT, useTabBarBottomOffset } from './tabBarGeometry';
@@ -24,9 +25,10 @@ export function FloatingTabBar({
   const styles = useStyles();
   const { colors } = useTheme();
   const bottom = useTabBarBottomOffset();
+  const sideMargin = useResponsiveLayout().isNarrow ? SPACING.sm : SPACING.lg;
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { bottom, left: sideMargin, right: sideMargin }]}>
       <View onLayout={({ nativeEvent }) => onAccessoryHeightChange(nativeEvent.layout.height)}>
         {TAB_BAR_ACCESSORIES.map((Accessory, index) => (
           <Accessory key={index} />
@@ -62,12 +64,7 @@ export function FloatingTabBar({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  container: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    pointerEvents: 'box-none',
-  },
+  container: { position: 'absolute', pointerEvents: 'box-none' },
   pill: {
     height: TAB_BAR_PILL_HEIGHT,
     flexDirection: 'row',

@@ -63,7 +63,7 @@ export function ListRow({
             <ThemedText
               weight={valueColor === 'secondaryText' ? 'regular' : 'semibold'}
               color={valueColor}
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={1.8}
             >
               {value}
             </ThemedText>

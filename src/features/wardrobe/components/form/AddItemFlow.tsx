@@ -40,7 +40,8 @@ export function AddItemFlow({ initialAttributes, onClose }: AddItemFlowProps) {
   }
 
   const { runMutation } = useDatabaseMutation<Submission>(addItem, {
-    successMessage: 'Item saved',
+    // A toast would cover the next form's title.
+    successMessage: queuedPaths.length === 0 ? 'Item saved' : undefined,
     onSuccess: (_result, { attributes: { type, seasons, formality }, addsAnother }) => {
       setPresetAttributes({ type, seasons, formality });
       finishForm({ addsAnother });
