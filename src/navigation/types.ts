@@ -4,7 +4,7 @@ import type { IconComponent } from '../types/icon';
 import type { StackRoutes, StackScreenProps, TabRoutes } from '../types/routes';
 
 /** `getComponent` is a function so that a screen's module is evaluated when it first opens. */
-export interface TabDefinition {
+interface TabDefinition {
   name: keyof TabRoutes;
   icon: IconComponent;
   getComponent: () => ComponentType;

@@ -27,7 +27,7 @@ export interface Operation {
   recoverFromFailure?(): Promise<unknown>;
 }
 
-export interface OperationKind {
+interface OperationKind {
   /** The relative probability of this kind. */
   weight: number;
   /** Chooses random input. Returns `null` if the kind is not possible in the current state. */
