@@ -15,9 +15,9 @@ export function formatMonth(month: LocalMonth): string {
 }
 
 /** Returns "21 January", with the year if it differs from that of `today`. */
-export function formatDayAndMonth(date: LocalDate, today: LocalDate): string {
+export function formatDayAndMonth(date: LocalDate, today: LocalDate, pattern = 'd MMMM'): string {
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, isCurrentYear ? 'd MMMM' : 'd MMMM yyyy');
+  return formatDate(date, isCurrentYear ? pattern : `${pattern} yyyy`);
 }
 
 /** Returns "Thursday 21 January", with the year if it differs from that of `today`. */

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { countCodePoints, pluralizeNoun } from './text';
+import { countCodePoints, pluralizeNoun, removeNulCharacters } from './text';
 
 /** Validates a text field: trimmed, then at most `maxLength` code points. */
 export function createTextSchema(maxLength: number, requiredMessage?: string) {
@@ -8,11 +8,7 @@ export function createTextSchema(maxLength: number, requiredMessage?: string) {
     .trim()
     .min(requiredMessage ? 1 : 0, requiredMessage)
     .refine(text => countCodePoints(text) <= maxLength, `Max ${maxLength} characters`);
-  // SQLite would cut the text at a pasted NUL character.
-  return z
-    .string()
-    .transform(text => text.replaceAll('\0', ''))
-    .pipe(lengthSchema);
+  return z.string().transform(removeNulCharacters).pipe(lengthSchema);
 }
 
 interface NumberRules {

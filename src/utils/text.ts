@@ -24,3 +24,8 @@ export function capitalizeText(text: string): string {
 export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');
 }
+
+/** SQLite cuts text at a NUL, and the CSV import takes a file with one for UTF-16. */
+export function removeNulCharacters(text: string): string {
+  return text.replaceAll('\0', '');
+}

@@ -3,6 +3,7 @@ import type { SqlExecutor } from '../../../services/Database';
 import type { Region } from '../../../services/Region';
 import type { Services } from '../../../services/Services';
 import { getCurrentDate } from '../../../utils/dates';
+import { removeNulCharacters } from '../../../utils/text';
 import { formatAmountInput } from '../../ledger/utils/formSchemas';
 import { FORMULA_PATTERN } from '../utils/formulaEscaping';
 import { listExportPage } from './csvRepository';
@@ -10,11 +11,6 @@ import { listExportPage } from './csvRepository';
 const HEADER_CELLS = ['Date', 'Amount', 'Category', 'Note'];
 const QUOTED_COLUMNS = [false, false, true, true];
 const NEWLINE = '\r\n';
-
-/** A pasted NUL would make the import take the file for UTF-16. */
-function removeNulCharacters(text: string): string {
-  return text.replaceAll('\0', '');
-}
 
 /** Resolves with `null` if there are no expenses. */
 async function createCsvText(executor: SqlExecutor, region: Region): Promise<string | null> {

@@ -6,8 +6,7 @@ import { FigureTile } from '../../../components/FigureTile';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { ACCENT_COLORS } from '../../../constants/colors';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
-import type { LocalDate } from '../../../types/calendar';
-import { formatDate } from '../../../utils/dateFormats';
+import { formatDate, formatDayAndMonth } from '../../../utils/dateFormats';
 import { getMonthRange, toLocalMonth } from '../../../utils/dates';
 import { useMoneyFormatter } from '../../preferences/hooks/useMoneyFormatter';
 import type { CategoryColumns, RecurringExpense } from '../types';
@@ -17,12 +16,6 @@ import { ExpenseRow } from './ExpenseRow';
 interface RecurringExpenseListProps {
   recurringExpenses: readonly (RecurringExpense & CategoryColumns)[];
   onPress: (recurringExpense: RecurringExpense) => void;
-}
-
-/** The year is omitted where it can be, which leaves a narrow row more width for its note. */
-function formatDueDate({ nextDueDate }: RecurringExpense, today: LocalDate): string {
-  const isCurrentYear = formatDate(nextDueDate, 'yyyy') === formatDate(today, 'yyyy');
-  return formatDate(nextDueDate, isCurrentYear ? 'd MMM' : 'd MMM yyyy');
 }
 
 export function RecurringExpenseList({ recurringExpenses, onPress }: RecurringExpenseListProps) {
@@ -49,7 +42,7 @@ export function RecurringExpenseList({ recurringExpenses, onPress }: RecurringEx
             key={recurringExpense.id}
             expense={recurringExpense}
             detail={FREQUENCY_LABELS[recurringExpense.frequency]}
-            caption={formatDueDate(recurringExpense, today)}
+            caption={formatDayAndMonth(recurringExpense.nextDueDate, today, 'd MMM')}
             onPress={() => onPress(recurringExpense)}
           />
         ))}
